@@ -1,0 +1,168 @@
+"""Production settings, read from the environment. docs/configuration.md lists every variable."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import environ
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY = env.str("SECRET_KEY")
+DEBUG = False
+
+# The origin of the API. Wedding sites are subdomains of its host.
+PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+PUBLIC_HOSTNAME = urlsplit(PUBLIC_URL).hostname
+EXTRA_API_HOSTNAMES = env.list("EXTRA_API_HOSTNAMES", default=[])
+# Custom domains are rows in the database, so the host middleware validates the Host header.
+ALLOWED_HOSTS = ["*"]
+
+API_APPS = [
+    "accounts",
+    "audit",
+    "layouts",
+    "sites",
+    "uploads",
+    "support",
+    "billing",
+    "content",
+    "guestbook",
+    "music",
+    "albums",
+    "guests",
+    "catalog",
+    "gifts",
+    "payments",
+    "payouts",
+    "cards",
+    "invitations",
+    "guest_site",
+    "dashboard",
+    "staff_console",
+    "privacy",
+]
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    "core",
+    "notifications",
+    *API_APPS,
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+USE_I18N = False
+USE_TZ = True
+TIME_ZONE = "UTC"
+
+# Storage
+
+DATABASES = {"default": {**env.db_url("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+REDIS_URL = env.str("REDIS_URL")
+# Installations with different databases can share one Redis server.
+REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
+
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(BASE_DIR / "var")))
+MEDIA_ROOT = DATA_DIRECTORY / "media"
+MEDIA_URL = "/media/"
+STATIC_ROOT = DATA_DIRECTORY / "static"
+STATIC_URL = "/static/"
+
+# Security
+
+SECURE_SSL_REDIRECT = True
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+CSRF_COOKIE_SECURE = True
+
+AUTH_USER_MODEL = "accounts.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15), "REFRESH_TOKEN_LIFETIME": timedelta(days=30)}
+EMAIL_CODE_GENERATOR = "accounts.codes.generate_random_code"
+
+# API
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["core.permissions.DenyAll"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "core.openapi.ApiSchema",
+    "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Convidalia API",
+    "VERSION": "1.0.0",
+    "SCHEMA_PATH_PREFIX": "/api",
+    "SCHEMA_PATH_PREFIX_TRIM": True,
+    "SERVERS": [{"url": "/api"}],
+    "SERVE_URLCONF": "config.urls",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [],
+}
+
+# Mail
+
+vars().update(env.email_url("EMAIL_URL"))
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Convidalia <no-reply@{PUBLIC_HOSTNAME}>")
+EMAIL_TIMEOUT = 15
+
+# Live updates and background jobs
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    "socket_connect_timeout": 1,
+    "max_retries": 0,
+}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+# Mail has its own queue, so that image processing cannot delay a sign-in code.
+CELERY_TASK_ROUTES = {"notifications.tasks.*": {"queue": "mail"}}
+CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat-schedule")
+# Deadlines and pending work live in PostgreSQL. These tasks sweep them; the values are intervals in seconds.
+SWEEP_INTERVALS = {
+    "core.tasks.delete_expired_records": 3600,
+    "notifications.tasks.deliver_emails": 15,
+    "accounts.tasks.delete_expired_credentials": 3600,
+}
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": interval, "options": {"expires": interval}}
+    for task_name, interval in SWEEP_INTERVALS.items()
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django.request": {"level": "ERROR"}},
+}

@@ -1,0 +1,11 @@
+from django.conf import settings
+from django.urls import include, path, re_path
+
+from core.views import UnknownRouteView
+
+api_patterns = [path("", include(f"{app_name}.urls")) for app_name in settings.API_APPS]
+
+urlpatterns = [
+    path("api/", include(api_patterns)),
+    re_path(r"^api/", UnknownRouteView.as_view()),
+]

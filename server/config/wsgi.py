@@ -1,0 +1,5 @@
+"""Entry point for HTTP."""
+
+from django.core.wsgi import get_wsgi_application
+
+application = get_wsgi_application()

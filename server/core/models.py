@@ -1,0 +1,51 @@
+import uuid
+from collections.abc import Mapping
+from typing import Any
+
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+from django.utils import timezone
+
+
+class Locale(models.TextChoices):
+    PORTUGUESE = "pt-BR"
+    SPANISH = "es"
+    ENGLISH = "en"
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        return f"{type(self).__name__} {self.pk}"
+
+
+def update_instance(instance: models.Model, changes: Mapping[str, Any]) -> None:
+    """Write only the fields in `changes`, so that a concurrent edit of another field survives."""
+    for field_name, value in changes.items():
+        setattr(instance, field_name, value)
+    instance.save(update_fields=list(changes))
+
+
+class IdempotencyRecord(models.Model):
+    key_hash = models.CharField(primary_key=True, max_length=64)
+    request_hash = models.CharField(max_length=64)
+    status_code = models.PositiveSmallIntegerField(null=True)
+    response_body = models.JSONField(null=True, encoder=DjangoJSONEncoder)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return self.key_hash
+
+
+class RateLimitCounter(models.Model):
+    key_hash = models.CharField(primary_key=True, max_length=64)
+    count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return self.key_hash

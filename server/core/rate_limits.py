@@ -1,0 +1,55 @@
+"""Fixed-window rate limits. The counters live in PostgreSQL, so they hold while Redis is down."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+from django.db.models import F, QuerySet
+from django.http import HttpRequest
+from django.utils import timezone
+from rest_framework.throttling import BaseThrottle
+
+from core.errors import RateLimitError
+from core.hashing import hash_values
+from core.models import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+    error_code: str = "too_many_requests"
+
+
+def consume_rate_limit(rate_limit: RateLimit, subject: object) -> QuerySet[RateLimitCounter]:
+    """Count one use by `subject` atomically and return its counter, or raise RateLimitError."""
+    now = timezone.now()
+    window_seconds = rate_limit.window.total_seconds()
+    window_end = datetime.fromtimestamp((now.timestamp() // window_seconds + 1) * window_seconds, UTC)
+    key_hash = hash_values(rate_limit.name, subject, window_end)
+
+    new_counter = RateLimitCounter(key_hash=key_hash, expires_at=window_end)
+    RateLimitCounter.objects.bulk_create([new_counter], ignore_conflicts=True)
+    counter = RateLimitCounter.objects.filter(key_hash=key_hash)
+    if not counter.filter(count__lt=rate_limit.max_count).update(count=F("count") + 1):
+        raise RateLimitError(
+            rate_limit.error_code,
+            f"Rate limit {rate_limit.name} allows {rate_limit.max_count} attempts in {rate_limit.window}.",
+            retry_after=window_end - now,
+        )
+    return counter
+
+
+@contextmanager
+def limit_failures(rate_limit: RateLimit, subject: object) -> Iterator[None]:
+    """Count only the attempts that raise. Call it outside a transaction, whose rollback would undo the count."""
+    counter = consume_rate_limit(rate_limit, subject)
+    yield
+    counter.update(count=F("count") - 1)
+
+
+def get_client_address(request: HttpRequest) -> str:
+    """Return the client's IP address. X-Forwarded-For counts only as far as TRUSTED_PROXY_COUNT allows."""
+    return str(BaseThrottle().get_ident(request))  # type: ignore[arg-type]

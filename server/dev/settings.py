@@ -1,0 +1,23 @@
+"""The production settings with the development stand-ins handed in."""
+
+# ruff: noqa: F403, F405
+import dev.environment  # noqa: F401
+
+# isort: split
+from config.settings import *
+
+DEBUG = True
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
+CSRF_COOKIE_SECURE = False
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+ROOT_URLCONF = "dev.urls"
+
+# The browser preview of the app calls the API from another port.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://localhost:\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+CORS_EXPOSE_HEADERS = ["retry-after"]
+
+EMAIL_CODE_GENERATOR = "dev.sign_in.get_fixed_code"

@@ -1,0 +1,1282 @@
+openapi: 3.0.3
+info:
+  title: Convidalia API
+  version: 1.0.0
+paths:
+  /auth/code/request:
+    post:
+      operationId: post_sign_in_code
+      description: Base for routes that need no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/code/verify:
+    post:
+      operationId: post_code_sign_in
+      description: Base for routes that need no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password:
+    post:
+      operationId: post_password_sign_in
+      description: Base for routes that need no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: post_token_refresh
+      description: Base for routes that need no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: post_sign_out
+      description: Base for routes that need no account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /live-token:
+    post:
+      operationId: post_live_token
+      description: Issue a 60-second token for the WebSocket at /ws/live?token=.
+      tags:
+      - live-token
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveToken'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: get_profile
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patch_profile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/password:
+    put:
+      operationId: put_password
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites:
+    get:
+      operationId: get_site_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SitePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_site_list
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}:
+    get:
+      operationId: get_site
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patch_site
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/events:
+    get:
+      operationId: get_event_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_event_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/events/{event_id}:
+    patch:
+      operationId: patch_event
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_event
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/layout:
+    put:
+      operationId: put_site_layout
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LayoutChoiceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/publish:
+    post:
+      operationId: post_site_publish
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/unpublish:
+    post:
+      operationId: post_site_unpublish
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/slug-available:
+    get:
+      operationId: get_slug_availability
+      parameters:
+      - in: query
+        name: slug
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlugAvailability'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    CodeSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          default: pt-BR
+        nonce:
+          type: string
+          minLength: 1
+          default: ''
+          description: Random; the same in request and verify.
+          maxLength: 128
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        field_errors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/FieldError'
+      required:
+      - code
+      - detail
+      - field_errors
+    Event:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        starts_at:
+          type: string
+          format: date-time
+          readOnly: true
+        venue:
+          type: string
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - address
+      - id
+      - lat
+      - lng
+      - name
+      - starts_at
+      - venue
+    EventInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        starts_at:
+          type: string
+          format: date-time
+          description: Without an offset, it is read in the site's time zone.
+        venue:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          minLength: 1
+          maxLength: 240
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - address
+      - name
+      - starts_at
+      - venue
+    EventPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+      required:
+      - count
+      - next
+      - results
+    FieldError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+    LayoutChoiceRequest:
+      type: object
+      properties:
+        layout_id:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - layout_id
+    LiveToken:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    PasswordChangeRequest:
+      type: object
+      properties:
+        new_password:
+          type: string
+          minLength: 8
+          maxLength: 128
+        current_password:
+          type: string
+          default: ''
+          maxLength: 128
+      required:
+      - new_password
+    PasswordSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    PatchedEventInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        starts_at:
+          type: string
+          format: date-time
+          description: Without an offset, it is read in the site's time zone.
+        venue:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          minLength: 1
+          maxLength: 240
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+    PatchedProfileRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 120
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+    PatchedSiteInputRequest:
+      type: object
+      properties:
+        partner_a:
+          type: string
+          minLength: 1
+          maxLength: 60
+        partner_b:
+          type: string
+          minLength: 1
+          maxLength: 60
+        wedding_date:
+          type: string
+          format: date
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        slug:
+          type: string
+          minLength: 3
+          maxLength: 40
+        country_code:
+          enum:
+          - BR
+          - MX
+          - AR
+          - BO
+          - CL
+          - CO
+          - CR
+          - CU
+          - DO
+          - EC
+          - GT
+          - HN
+          - NI
+          - PA
+          - PE
+          - PR
+          - PY
+          - SV
+          - UY
+          - VE
+          type: string
+          x-spec-enum-id: a1633ab0aa531fee
+        currency_code:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refresh
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          default: pt-BR
+        nonce:
+          type: string
+          minLength: 1
+          default: ''
+          description: Random; the same in request and verify.
+          maxLength: 128
+      required:
+      - email
+    Site:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        owner_ids:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        partner_a:
+          type: string
+          readOnly: true
+        partner_b:
+          type: string
+          readOnly: true
+        wedding_date:
+          type: string
+          format: date
+          readOnly: true
+        city:
+          type: string
+          readOnly: true
+        slug:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - draft
+          - published
+          type: string
+          x-spec-enum-id: 68a4bf21925d9818
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        preview_url:
+          type: string
+          readOnly: true
+        country_code:
+          type: string
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        is_currency_locked:
+          type: boolean
+          readOnly: true
+          description: Set by the first payment.
+        time_zone:
+          type: string
+          readOnly: true
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          readOnly: true
+        layout_id:
+          type: string
+          readOnly: true
+        effective_layout_id:
+          type: string
+          readOnly: true
+        premium_until:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        has_premium:
+          type: boolean
+          readOnly: true
+        publish_blockers:
+          type: array
+          items:
+            type: string
+            enum:
+            - event_required
+            - premium_required
+          readOnly: true
+        custom_domain:
+          type: string
+          readOnly: true
+          default: ''
+        domain_status:
+          enum:
+          - none
+          - pending
+          - active
+          - failed
+          type: string
+          x-spec-enum-id: 4682a3cc8e23fec2
+          readOnly: true
+          default: none
+        assist_granted:
+          type: boolean
+          readOnly: true
+        music_autoplay:
+          type: boolean
+          readOnly: true
+        purge_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Set while a deletion is pending; checkout is then closed.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assist_granted
+      - city
+      - country_code
+      - created_at
+      - currency_code
+      - custom_domain
+      - domain_status
+      - effective_layout_id
+      - has_premium
+      - id
+      - is_currency_locked
+      - layout_id
+      - locale
+      - music_autoplay
+      - owner_ids
+      - partner_a
+      - partner_b
+      - premium_until
+      - preview_url
+      - publish_blockers
+      - purge_at
+      - slug
+      - status
+      - time_zone
+      - url
+      - wedding_date
+    SiteInputRequest:
+      type: object
+      properties:
+        partner_a:
+          type: string
+          minLength: 1
+          maxLength: 60
+        partner_b:
+          type: string
+          minLength: 1
+          maxLength: 60
+        wedding_date:
+          type: string
+          format: date
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        slug:
+          type: string
+          minLength: 3
+          maxLength: 40
+        country_code:
+          enum:
+          - BR
+          - MX
+          - AR
+          - BO
+          - CL
+          - CO
+          - CR
+          - CU
+          - DO
+          - EC
+          - GT
+          - HN
+          - NI
+          - PA
+          - PE
+          - PR
+          - PY
+          - SV
+          - UY
+          - VE
+          type: string
+          x-spec-enum-id: a1633ab0aa531fee
+        currency_code:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+      required:
+      - city
+      - country_code
+      - partner_a
+      - partner_b
+      - slug
+      - wedding_date
+    SitePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+      required:
+      - count
+      - next
+      - results
+    SlugAvailability:
+      type: object
+      properties:
+        available:
+          type: boolean
+        reason:
+          enum:
+          - slug_invalid
+          - slug_reserved
+          - slug_taken
+          - null
+          type: string
+          x-spec-enum-id: 0da06971402759e3
+          nullable: true
+      required:
+      - available
+      - reason
+    TokenPair:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+      required:
+      - access
+      - refresh
+    User:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        auth_id:
+          type: string
+          format: uuid
+          readOnly: true
+          description: The subject of this user's tokens.
+        email:
+          type: string
+          format: email
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          readOnly: true
+        role:
+          enum:
+          - couple
+          - staff
+          type: string
+          x-spec-enum-id: 080f6545683fc950
+          readOnly: true
+        has_finance_permission:
+          type: boolean
+          readOnly: true
+        has_password:
+          type: boolean
+      required:
+      - auth_id
+      - email
+      - has_finance_permission
+      - has_password
+      - id
+      - locale
+      - name
+      - role
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api
