@@ -128,6 +128,14 @@ vars().update(env.email_url("EMAIL_URL"))
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Convidalia <no-reply@{PUBLIC_HOSTNAME}>")
 EMAIL_TIMEOUT = 15
 
+# Support contacts. An empty one is hidden. Phone numbers are in international format.
+
+SUPPORT_PHONE = env.str("SUPPORT_PHONE", default="")
+SUPPORT_WHATSAPP = env.str("SUPPORT_WHATSAPP", default="")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL", default="")
+SUPPORT_INSTAGRAM_URL = env.str("SUPPORT_INSTAGRAM_URL", default="")
+SUPPORT_FACEBOOK_URL = env.str("SUPPORT_FACEBOOK_URL", default="")
+
 # Live updates and background jobs
 
 CHANNEL_LAYERS = {

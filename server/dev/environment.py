@@ -11,6 +11,10 @@ DEFAULTS = {
     "DATABASE_URL": "postgres:///convidalia",
     "REDIS_URL": "redis://localhost:6379",
     "EMAIL_URL": "consolemail://",
+    "SUPPORT_PHONE": "+55 11 5550-0100",
+    "SUPPORT_WHATSAPP": "+55 11 95550-0100",
+    "SUPPORT_EMAIL": "ajuda@example.com",
+    "SUPPORT_INSTAGRAM_URL": "https://example.com/convidalia",
 }
 
 environ.Env.read_env(Path(__file__).resolve().parent.parent / ".env")
