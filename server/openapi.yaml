@@ -1264,6 +1264,12 @@ components:
           readOnly: true
         has_password:
           type: boolean
+        purge_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Set while the account's deletion is pending.
       required:
       - auth_id
       - email
@@ -1272,6 +1278,7 @@ components:
       - id
       - locale
       - name
+      - purge_at
       - role
   securitySchemes:
     jwtAuth:

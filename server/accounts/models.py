@@ -18,6 +18,7 @@ class User(BaseModel, AbstractBaseUser):
     locale = models.CharField(max_length=5, choices=Locale, default=Locale.PORTUGUESE)
     role = models.CharField(max_length=10, choices=Role, default=Role.COUPLE)
     has_finance_permission = models.BooleanField(default=False)
+    purge_at = models.DateTimeField(null=True, help_text="Set while the account's deletion is pending.")
 
     objects = BaseUserManager()
 

@@ -34,7 +34,9 @@ class UserSerializer(ModelOutputSerializer):
 
     class Meta:
         model = User
-        fields = ["id", "auth_id", "email", "name", "locale", "role", "has_finance_permission", "has_password"]
+        fields = [
+            "id", "auth_id", "email", "name", "locale", "role", "has_finance_permission", "has_password", "purge_at",
+        ]  # fmt: skip
 
 
 class ProfileSerializer(serializers.Serializer):
