@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from guests.views import guests, public
+
+urlpatterns = [
+    path("guest/lookup", public.GuestLookupView.as_view()),
+    path("guest/rsvp", public.GuestRsvpView.as_view()),
+    path("guest/invitations/<str:token>", public.PersonalInvitationView.as_view()),
+    path("sites/<uuid:site_id>/guests", guests.GuestListView.as_view()),
+    path("sites/<uuid:site_id>/guests/counts", guests.RsvpCountsView.as_view()),
+    path("sites/<uuid:site_id>/guests/regroup", guests.GuestRegroupView.as_view()),
+    path("sites/<uuid:site_id>/guests/delete", guests.GuestDeletionView.as_view()),
+    path("sites/<uuid:site_id>/guests/<uuid:guest_id>", guests.GuestView.as_view()),
+    path("sites/<uuid:site_id>/guests/<uuid:guest_id>/answers", guests.GuestAnswerListView.as_view()),
+]
