@@ -130,6 +130,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /guest/invitations/{token}:
+    get:
+      operationId: get_personal_invitation
+      description: Base for routes that need no account.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - guest
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PersonalInvitation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /guest/lookup:
+    post:
+      operationId: post_guest_lookup
+      description: Base for routes that need no account.
+      tags:
+      - guest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LookupInputRequest'
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LookupResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /guest/rsvp:
+    post:
+      operationId: post_guest_rsvp
+      description: Base for routes that need no account.
+      tags:
+      - guest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestRsvpInputRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpConfirmation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /live-token:
     post:
       operationId: post_live_token
@@ -483,6 +563,356 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests:
+    get:
+      operationId: get_guest_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_guest_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/{guest_id}:
+    get:
+      operationId: get_guest
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patch_guest
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGuestChangesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_guest
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/{guest_id}/answers:
+    get:
+      operationId: get_guest_answer_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpRecordPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_guest_answer_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RsvpInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/counts:
+    get:
+      operationId: get_rsvp_counts
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RsvpCounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/delete:
+    post:
+      operationId: post_guest_deletion
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/regroup:
+    post:
+      operationId: post_guest_regroup
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegroupInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/layout:
     put:
       operationId: put_site_layout
@@ -604,6 +1034,22 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AnswerCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        'yes':
+          type: integer
+        'no':
+          type: integer
+        pending:
+          type: integer
+      required:
+      - 'no'
+      - pending
+      - total
+      - 'yes'
     CodeSignInRequest:
       type: object
       properties:
@@ -753,6 +1199,210 @@ components:
       required:
       - code
       - message
+    Guest:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        group:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        seats:
+          type: integer
+          readOnly: true
+        invite_code:
+          type: string
+          readOnly: true
+        personal_url:
+          type: string
+          readOnly: true
+        rsvp:
+          enum:
+          - pending
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 734f80480dbe23d6
+          readOnly: true
+        seats_confirmed:
+          type: integer
+          readOnly: true
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatAnswer'
+          readOnly: true
+        dietary:
+          type: string
+          readOnly: true
+          description: The notes of the seats that have not declined.
+        rsvp_source:
+          enum:
+          - site
+          - app
+          - phone
+          - null
+          type: string
+          x-spec-enum-id: e1d582483e219b19
+          readOnly: true
+          nullable: true
+        answered_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        save_the_date_sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        invited_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        reminded_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        is_unsubscribed:
+          type: boolean
+          readOnly: true
+      required:
+      - answered_at
+      - dietary
+      - email
+      - group
+      - id
+      - invite_code
+      - invited_at
+      - is_unsubscribed
+      - name
+      - personal_url
+      - phone
+      - reminded_at
+      - rsvp
+      - rsvp_source
+      - save_the_date_sent_at
+      - seat_answers
+      - seats
+      - seats_confirmed
+    GuestInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        group:
+          type: string
+          nullable: true
+          maxLength: 60
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        seats:
+          type: integer
+          maximum: 10
+          minimum: 1
+        seat_names:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 10
+        invite_code:
+          type: string
+          minLength: 1
+          description: Generated when omitted.
+          maxLength: 20
+      required:
+      - name
+    GuestPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Guest'
+      required:
+      - count
+      - next
+      - results
+    GuestRsvpInputRequest:
+      type: object
+      properties:
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatAnswerInputRequest'
+          description: In seat order. An omitted seat is not attending; an omitted
+            name or dietary note is kept.
+          maxItems: 10
+          minItems: 1
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 40
+        invite_code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        token:
+          type: string
+          minLength: 1
+          description: From a look-up or a personal link.
+          maxLength: 200
+        source:
+          enum:
+          - site
+          - app
+          type: string
+          x-spec-enum-id: ac7d6f673958fa63
+      required:
+      - seat_answers
+      - slug
+    GuestSelectionRequest:
+      type: object
+      properties:
+        guest_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          minItems: 1
+      required:
+      - guest_ids
     LayoutChoiceRequest:
       type: object
       properties:
@@ -768,6 +1418,42 @@ components:
         token:
           type: string
       required:
+      - token
+    LookupInputRequest:
+      type: object
+      properties:
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 40
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        invite_code:
+          type: string
+          minLength: 1
+          maxLength: 20
+    LookupResult:
+      type: object
+      properties:
+        slug:
+          type: string
+        name:
+          type: string
+        seats:
+          type: integer
+        is_rsvp_open:
+          type: boolean
+          readOnly: true
+        token:
+          type: string
+          readOnly: true
+      required:
+      - is_rsvp_open
+      - name
+      - seats
+      - slug
       - token
     PasswordChangeRequest:
       type: object
@@ -828,6 +1514,39 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedGuestChangesRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        group:
+          type: string
+          nullable: true
+          maxLength: 60
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        seats:
+          type: integer
+          maximum: 10
+          minimum: 1
+        seat_names:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 10
     PatchedProfileRequest:
       type: object
       properties:
@@ -919,6 +1638,39 @@ components:
           - en
           type: string
           x-spec-enum-id: 53440aa6edbfb737
+    PersonalInvitation:
+      type: object
+      properties:
+        slug:
+          type: string
+        name:
+          type: string
+        seats:
+          type: integer
+        is_rsvp_open:
+          type: boolean
+          readOnly: true
+        rsvp:
+          enum:
+          - pending
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 734f80480dbe23d6
+        seats_confirmed:
+          type: integer
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatAnswer'
+      required:
+      - is_rsvp_open
+      - name
+      - rsvp
+      - seat_answers
+      - seats
+      - seats_confirmed
+      - slug
     RefreshTokenRequest:
       type: object
       properties:
@@ -928,6 +1680,153 @@ components:
           maxLength: 1000
       required:
       - refresh
+    RegroupInputRequest:
+      type: object
+      properties:
+        guest_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          minItems: 1
+        group:
+          type: string
+          maxLength: 60
+      required:
+      - group
+      - guest_ids
+    RsvpConfirmation:
+      type: object
+      properties:
+        name:
+          type: string
+        seats:
+          type: integer
+        rsvp:
+          enum:
+          - pending
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 734f80480dbe23d6
+        seats_confirmed:
+          type: integer
+      required:
+      - name
+      - rsvp
+      - seats
+      - seats_confirmed
+    RsvpCounts:
+      type: object
+      properties:
+        invitations:
+          $ref: '#/components/schemas/AnswerCounts'
+        people:
+          $ref: '#/components/schemas/AnswerCounts'
+      required:
+      - invitations
+      - people
+    RsvpInputRequest:
+      type: object
+      properties:
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatAnswerInputRequest'
+          description: In seat order. An omitted seat is not attending; an omitted
+            name or dietary note is kept.
+          maxItems: 10
+          minItems: 1
+      required:
+      - seat_answers
+    RsvpRecord:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        rsvp:
+          enum:
+          - pending
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 734f80480dbe23d6
+          readOnly: true
+        seats_confirmed:
+          type: integer
+          readOnly: true
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeatAnswer'
+          readOnly: true
+        source:
+          enum:
+          - site
+          - app
+          - phone
+          type: string
+          x-spec-enum-id: e1d582483e219b19
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - rsvp
+      - seat_answers
+      - seats_confirmed
+      - source
+    RsvpRecordPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RsvpRecord'
+      required:
+      - count
+      - next
+      - results
+    SeatAnswer:
+      type: object
+      properties:
+        name:
+          type: string
+        attending:
+          type: boolean
+          nullable: true
+        dietary:
+          type: string
+      required:
+      - attending
+      - dietary
+      - name
+    SeatAnswerInputRequest:
+      type: object
+      properties:
+        attending:
+          type: boolean
+        name:
+          type: string
+          maxLength: 120
+        dietary:
+          type: string
+          maxLength: 200
+      required:
+      - attending
     SignInCodeRequest:
       type: object
       properties:
