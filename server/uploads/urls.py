@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from uploads import views
+
+urlpatterns = [path("media", views.MediaView.as_view())]

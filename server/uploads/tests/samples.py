@@ -1,0 +1,69 @@
+"""Sample files, and the requests that upload and download them."""
+
+import wave
+from io import BytesIO
+from urllib.parse import urlsplit
+
+from django.core.files.uploadedfile import SimpleUploadedFile
+from mutagen.mp3 import EasyMP3
+from PIL import Image
+
+RED, GREEN, BLUE, WHITE = (220, 30, 30), (30, 180, 60), (30, 60, 220), (250, 250, 250)
+SILENT_MP3_FRAME = b"\xff\xfb\x90\x00" + bytes(413)
+
+
+def draw_quadrants(size=(400, 200)):
+    """Red and green on top, blue and white below."""
+    image = Image.new("RGB", (2, 2))
+    image.putdata([RED, GREEN, BLUE, WHITE])
+    return image.resize(size, Image.Resampling.NEAREST)
+
+
+def encode_sample(image, image_format="JPEG", **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def create_jpeg(size=(400, 200)):
+    return encode_sample(draw_quadrants(size))
+
+
+def create_mp3(**tags):
+    buffer = BytesIO(SILENT_MP3_FRAME * 115)
+    audio = EasyMP3(buffer)
+    audio.update(tags)
+    buffer.seek(0)
+    audio.save(buffer)
+    return buffer.getvalue()
+
+
+def create_wav():
+    output = BytesIO()
+    with wave.open(output, "wb") as writer:
+        writer.setparams((1, 1, 8000, 0, "NONE", ""))
+        writer.writeframes(bytes(16000))
+    return output.getvalue()
+
+
+def upload_file(client, content, name="foto.jpg", **fields):
+    return client.post("/api/media", {"file": SimpleUploadedFile(name, content), **fields}, format="multipart")
+
+
+def download_file(client, url):
+    return client.get(urlsplit(url).path).getvalue()
+
+
+def download_image(client, url):
+    return Image.open(BytesIO(download_file(client, url)))
+
+
+def get_quadrant_colors(image):
+    """The nearest sample colour in each quadrant, in reading order."""
+    rgb_image = image.convert("RGB")
+    pixels = [rgb_image.getpixel((image.width * x // 4, image.height * y // 4)) for y in (1, 3) for x in (1, 3)]
+    return [min((RED, GREEN, BLUE, WHITE), key=lambda color: get_color_distance(color, pixel)) for pixel in pixels]
+
+
+def get_color_distance(first, second):
+    return max(abs(first_value - second_value) for first_value, second_value in zip(first, second, strict=True))
