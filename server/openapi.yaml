@@ -297,6 +297,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /media:
+    post:
+      operationId: post_media
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedMedia'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites:
     get:
       operationId: get_site_list
@@ -1696,6 +1722,16 @@ components:
       required:
       - group
       - guest_ids
+    Rendition:
+      type: object
+      properties:
+        width:
+          type: integer
+        url:
+          type: string
+      required:
+      - url
+      - width
     RsvpConfirmation:
       type: object
       properties:
@@ -2122,6 +2158,78 @@ components:
       required:
       - access
       - refresh
+    UploadInputRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: An image or audio file of at most 20 MB.
+        upload_id:
+          type: string
+          minLength: 1
+          description: A repeated value adds no file.
+          maxLength: 64
+        site_id:
+          type: string
+          format: uuid
+          description: Defaults to the caller's own site.
+      required:
+      - file
+    UploadedMedia:
+      type: object
+      description: An image has empty audio fields, and an audio file has empty image
+        fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+          description: A data URI of a tiny copy of the image.
+        renditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rendition'
+          readOnly: true
+        kind:
+          enum:
+          - image
+          - audio
+          type: string
+          x-spec-enum-id: 50caffa04eea4da7
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        artist:
+          type: string
+          readOnly: true
+        duration_seconds:
+          type: integer
+          readOnly: true
+      required:
+      - artist
+      - duration_seconds
+      - height
+      - id
+      - kind
+      - placeholder
+      - renditions
+      - title
+      - url
+      - width
     User:
       type: object
       description: Base for responses built from a model. Read-only fields are all

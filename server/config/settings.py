@@ -59,6 +59,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "uploads.middleware.serve_media_middleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
@@ -82,6 +83,23 @@ MEDIA_ROOT = DATA_DIRECTORY / "media"
 MEDIA_URL = "/media/"
 STATIC_ROOT = DATA_DIRECTORY / "static"
 STATIC_URL = "/static/"
+
+MEDIA_QUOTA_BYTES = env.int("MEDIA_QUOTA_MEGABYTES", default=10 * 1024) * 1024 * 1024
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage", "OPTIONS": {"allow_overwrite": True}},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET_NAME,
+            "endpoint_url": env.str("S3_ENDPOINT_URL"),
+            "region_name": env.str("S3_REGION_NAME", default=None),
+            "access_key": env.str("S3_ACCESS_KEY"),
+            "secret_key": env.str("S3_SECRET_KEY"),
+        },
+    }
 
 # Security
 
@@ -162,6 +180,9 @@ SWEEP_INTERVALS = {
     "core.tasks.delete_expired_records": 3600,
     "notifications.tasks.deliver_emails": 15,
     "accounts.tasks.delete_expired_credentials": 3600,
+    "uploads.tasks.sweep_renditions": 120,
+    "uploads.tasks.sweep_abandoned_media": 3600,
+    "uploads.tasks.delete_files": 600,
 }
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval, "options": {"expires": interval}}

@@ -62,8 +62,10 @@ def decode_image(image: Image.Image) -> Image.Image:
         image = convert_to_srgb(image, color_profile)
     except DECODING_ERRORS as error:
         raise build_damaged_image_error() from error
-    image.info.clear()
-    return image
+    # A copy is detached from the file, whose decoder would otherwise restore `info` and `getexif`.
+    pixels = image.copy()
+    pixels.info.clear()
+    return pixels
 
 
 def convert_to_truecolor(image: Image.Image) -> Image.Image:

@@ -64,7 +64,9 @@ def save_media(site: Site, content: bytes, extension: str, upload_id: str, field
     """Write the file before taking the site's lock, so that slow storage blocks no other request."""
     media_id = uuid4()
     file_name = default_storage.save(f"{site.id}/{media_id.hex}.{extension}", ContentFile(content))
-    new_media = MediaFile(id=media_id, site=site, file=file_name, size_bytes=len(content), upload_id=upload_id, **fields)
+    new_media = MediaFile(
+        id=media_id, site=site, file=file_name, size_bytes=len(content), upload_id=upload_id, **fields
+    )
     stored_media = None
     try:
         stored_media = insert_media(new_media)

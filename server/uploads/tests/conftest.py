@@ -23,4 +23,7 @@ def storage_backend(request, settings):
     client = boto3.client("s3", endpoint_url=endpoint_url, region_name="us-east-1", **credentials)
     client.create_bucket(Bucket=bucket_name)
     options = {"endpoint_url": endpoint_url, "bucket_name": bucket_name, "access_key": "test", "secret_key": "test"}
-    settings.STORAGES = {**settings.STORAGES, "default": {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": options}}
+    settings.STORAGES = {
+        **settings.STORAGES,
+        "default": {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": options},
+    }

@@ -7,6 +7,9 @@ from urllib.parse import urlsplit
 from django.core.files.uploadedfile import SimpleUploadedFile
 from mutagen.mp3 import EasyMP3
 from PIL import Image
+from pillow_heif import register_heif_opener
+
+register_heif_opener()
 
 RED, GREEN, BLUE, WHITE = (220, 30, 30), (30, 180, 60), (30, 60, 220), (250, 250, 250)
 SILENT_MP3_FRAME = b"\xff\xfb\x90\x00" + bytes(413)
