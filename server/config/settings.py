@@ -142,6 +142,20 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [],
 }
 
+# Payments
+
+# The dotted path of each payment method's PaymentGateway. A method without one is not offered.
+PAYMENT_GATEWAYS = {
+    "bank_transfer": env.str("BANK_TRANSFER_GATEWAY", default="payments.gateways.bank_transfer.BankTransferGateway"),
+    "card": env.str("CARD_GATEWAY", default=""),
+}
+FEE_RATES_BASIS_POINTS = {
+    "bank_transfer": env.int("BANK_TRANSFER_FEE_BASIS_POINTS", default=199),
+    "card": env.int("CARD_FEE_BASIS_POINTS", default=369),
+}
+BANK_TRANSFER_ACCOUNTS = env.json("BANK_TRANSFER_ACCOUNTS", default=[])
+BANK_TRANSFER_CALLBACK_SECRET = env.str("BANK_TRANSFER_CALLBACK_SECRET", default="")
+
 # Mail
 
 vars().update(env.email_url("EMAIL_URL"))
@@ -180,6 +194,7 @@ SWEEP_INTERVALS = {
     "core.tasks.delete_expired_records": 3600,
     "notifications.tasks.deliver_emails": 15,
     "accounts.tasks.delete_expired_credentials": 3600,
+    "payments.tasks.expire_payments": 60,
     "uploads.tasks.sweep_renditions": 120,
     "uploads.tasks.sweep_abandoned_media": 3600,
     "uploads.tasks.delete_files": 600,

@@ -5,6 +5,7 @@ import dev.environment  # noqa: F401
 
 # isort: split
 from config.settings import *
+from dev.payments.accounts import build_operator_accounts
 
 DEBUG = True
 SECURE_SSL_REDIRECT = False
@@ -21,3 +22,10 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
 EMAIL_CODE_GENERATOR = "dev.sign_in.get_fixed_code"
+
+PAYMENT_GATEWAYS = {
+    "bank_transfer": "dev.payments.gateways.SandboxBankTransferGateway",
+    "card": "dev.payments.gateways.SandboxCardGateway",
+}
+BANK_TRANSFER_ACCOUNTS = build_operator_accounts()
+BANK_TRANSFER_CALLBACK_SECRET = "development-only-callback-secret"
