@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import re_path
 
-urlpatterns: list[URLPattern] = []
+from guest_site.views.api import PublicSiteView
+
+urlpatterns = [re_path(r"^guest/sites/(?P<slug>[A-Za-z0-9.-]+)$", PublicSiteView.as_view())]

@@ -1,0 +1,50 @@
+from datetime import datetime, time
+from functools import lru_cache
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from django.conf import settings
+
+from guest_site.sections.events import format_weekday_date
+from guest_site.sections.registry import SECTIONS
+from guest_site.serializers import PublicSiteSerializer
+from guest_site.site_state import SiteState
+from sites.links import get_site_url
+from sites.models import Site
+from sites.selectors import get_local_date
+
+CACHED_SITE_COUNT = 128
+
+PublicDocument = dict[str, Any]
+
+
+@lru_cache(maxsize=CACHED_SITE_COUNT)
+def get_public_document(state: SiteState) -> PublicDocument:
+    """Return what the web pages and the app show. Requests share the result, so callers must not mutate it."""
+    site = Site.objects.get(id=state.site_id)
+    content = {
+        "slug": site.slug,
+        "url": get_site_url(site),
+        "partner_a": site.partner_a,
+        "partner_b": site.partner_b,
+        "wedding_date": site.wedding_date,
+        "wedding_date_text": format_weekday_date(site, site.wedding_date),
+        "days_until_wedding": (site.wedding_date - get_local_date(site.time_zone)).days,
+        "countdown_ends_at": get_countdown_end(site),
+        "city": site.city,
+        "locale": site.locale,
+        "time_zone": site.time_zone,
+        "country_code": site.country_code,
+        "currency_code": site.currency_code,
+        "support_phone": getattr(settings, "SUPPORT_PHONE", ""),
+        "sections": {section.name: section.get_content(site) for section in SECTIONS},
+    }
+    return dict(PublicSiteSerializer(content).data)
+
+
+def get_countdown_end(site: Site) -> datetime:
+    """Return the start of the first event on the wedding day, or that day's local midnight if it has none."""
+    day_start = datetime.combine(site.wedding_date, time.min, ZoneInfo(site.time_zone))
+    day_end = datetime.combine(site.wedding_date, time.max, ZoneInfo(site.time_zone))
+    first_event = site.events.filter(starts_at__range=(day_start, day_end)).first()
+    return first_event.starts_at if first_event else day_start

@@ -1,0 +1,62 @@
+"""The few columns that decide whether a cached guest page is current."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from functools import cache
+from typing import Literal
+from uuid import UUID
+
+from django.db import connection
+from django.utils import timezone
+
+from sites.models import DomainStatus, Site, SiteStatus
+from sites.selectors import get_local_date
+
+LookupField = Literal["slug_claims__slug", "custom_domain"]
+STATE_COLUMNS = ("id", "slug", "status", "content_version", "domain_status", "purge_at", "premium_until", "time_zone")
+
+
+@dataclass(frozen=True)
+class SiteState:
+    """The cache key of a site's pages. It changes with each edit, a lapse of premium and the site's local date."""
+
+    site_id: UUID
+    slug: str
+    is_published: bool
+    content_version: int
+    has_active_domain: bool
+    purge_at: datetime | None
+    active_premium_until: datetime | None
+    local_date: date
+
+
+def find_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
+    """Return the state of the site with the current or former slug, or the active custom domain, `value`."""
+    sql, other_parameters = compile_state_query(lookup_field)
+    with connection.cursor() as cursor:
+        cursor.execute(sql, (value, *other_parameters))
+        row = cursor.fetchone()
+    if row is None:
+        return None
+
+    site_id, slug, status, content_version, domain_status, purge_at, premium_until, time_zone = row
+    return SiteState(
+        site_id=site_id,
+        slug=slug,
+        is_published=status == SiteStatus.PUBLISHED,
+        content_version=content_version,
+        has_active_domain=domain_status == DomainStatus.ACTIVE,
+        purge_at=purge_at,
+        active_premium_until=premium_until if premium_until and premium_until >= timezone.now() else None,
+        local_date=get_local_date(time_zone),
+    )
+
+
+@cache
+def compile_state_query(lookup_field: LookupField) -> tuple[str, tuple[object, ...]]:
+    """Return the SQL and its parameters after the first. Compiling a queryset costs more than running this one."""
+    sites = Site.objects.filter(**{lookup_field: "placeholder"})
+    if lookup_field == "custom_domain":
+        sites = sites.filter(domain_status=DomainStatus.ACTIVE)
+    sql, parameters = sites.values_list(*STATE_COLUMNS).query.sql_with_params()
+    return sql, parameters[1:]

@@ -1,0 +1,193 @@
+/* Buttons and form controls. */
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 0.5rem;
+  min-height: 3.25rem;
+  padding: 0.625rem 1.5rem;
+  border: 1.5px solid var(--color-primary);
+  border-radius: var(--radius-button);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+  font: 600 1.0625rem/1.25 var(--font-body);
+  text-align: center;
+  text-decoration: none;
+  cursor: pointer;
+  transition:
+    opacity 150ms,
+    scale 150ms;
+}
+
+.button.secondary {
+  background: none;
+  color: var(--color-text);
+}
+
+.button.plain {
+  padding-inline: 0.5rem;
+  border-color: transparent;
+  background: none;
+  color: var(--color-text);
+  text-decoration: underline;
+  text-underline-offset: 0.2em;
+}
+
+.button.compact {
+  min-height: 2.75rem;
+  padding: 0.375rem 1rem;
+  font-size: 1rem;
+}
+
+.button.block {
+  width: 100%;
+}
+
+.button:hover {
+  opacity: 0.9;
+}
+
+.button:active {
+  scale: 0.98;
+}
+
+.button:disabled,
+[aria-busy='true'] .button {
+  opacity: 0.6;
+  cursor: default;
+}
+
+.button-row {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0.75rem;
+}
+
+.field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.375rem;
+  text-align: left;
+}
+
+fieldset {
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+.field > label,
+legend {
+  padding: 0;
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+legend {
+  margin-bottom: 0.5rem;
+}
+
+.field :is(input, textarea, select) {
+  width: 100%;
+  min-height: 3.25rem;
+  padding: 0.625rem 0.875rem;
+  border: 1.5px solid var(--color-muted);
+  border-radius: var(--radius-field);
+  background: var(--color-surface);
+  color: var(--color-text);
+  font: inherit;
+}
+
+.field :focus-visible {
+  outline-width: 2px;
+  outline-offset: 0;
+}
+
+.field-hint {
+  color: var(--color-muted);
+  font-size: 1rem;
+  line-height: 1.4;
+}
+
+.field [aria-invalid='true'] {
+  border-color: #c4524b;
+}
+
+/* Errors bring their own background, so that they keep their contrast in every palette. */
+.field-error,
+.alert {
+  padding: 0.5rem 0.875rem;
+  border-radius: var(--radius-field);
+  background: #f8e1de;
+  color: #8f3b36;
+  font-size: 1rem;
+  line-height: 1.45;
+  text-align: left;
+}
+
+.alert {
+  padding-block: 0.875rem;
+}
+
+.alert.info {
+  background: var(--color-tint);
+  color: var(--color-text);
+}
+
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(6.5rem, 1fr));
+  gap: 0.625rem;
+}
+
+.choices.stacked {
+  grid-template-columns: minmax(0, 1fr);
+}
+
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 0.625rem;
+  min-height: 3.25rem;
+  padding: 0.5rem 0.75rem;
+  border: 1.5px solid var(--color-muted);
+  border-radius: var(--radius-field);
+  font-size: 1.0625rem;
+  line-height: 1.3;
+  cursor: pointer;
+}
+
+.choice input {
+  flex: none;
+  width: 1.25rem;
+  height: 1.25rem;
+  margin: 0;
+  accent-color: var(--color-primary);
+}
+
+.choice:has(:checked) {
+  border-color: var(--color-primary);
+  background: var(--color-tint);
+  box-shadow: inset 0 0 0 1px var(--color-primary);
+}
+
+.badge {
+  display: inline-flex;
+  align-items: center;
+  gap: 0.25rem;
+  padding: 0.125rem 0.75rem;
+  border-radius: var(--radius-button);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+  font-size: 0.9375rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.badge.quiet {
+  background: var(--color-tint);
+  color: var(--color-text);
+}

@@ -1,0 +1,34 @@
+{% load static translations guest_site %}<!doctype html>
+<html lang="{{ locale }}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="robots" content="noindex, nofollow">
+<title>{% block title_prefix %}{% endblock %}{{ couple_names }}</title>
+<meta name="description" content="{{ site.wedding_date_text }} · {{ site.city }}">
+<meta property="og:type" content="website">
+<meta property="og:title" content="{{ couple_names }}">
+<meta property="og:description" content="{{ site.wedding_date_text }} · {{ site.city }}">
+<link rel="icon" href="{% static 'guest_site/favicon.svg' %}">
+<link rel="stylesheet" href="{% static 'guest_site/base.css' %}">
+<link rel="stylesheet" href="{% static 'guest_site/controls.css' %}">
+{% inline_style %}:root{--color-background:#f8f6ec;--color-surface:#fffefa;--color-text:#2c3524;--color-muted:#565f4a;--color-primary:#414d35;--color-on-primary:#fff;--color-accent:#a8873f;--color-border:#ddd8c4;--font-display:Georgia,serif;--font-body:system-ui,sans-serif;--radius-button:999px}{% endinline_style %}
+<script type="module" src="{% static 'guest_site/forms.js' %}"></script>
+{% block head %}{% endblock %}
+</head>
+<body>
+{% if is_draft %}<aside class="draft-banner">{% text "site.draftBanner" %}</aside>{% endif %}
+{% block header %}
+<header class="top-bar">
+  <a class="top-bar-link" href="{% block back_path %}{{ home_path }}{% endblock %}" aria-label="{% text 'site.backToSite' %}: {{ couple_names }}">{% icon "back" %}<span>{{ couple_names }}</span></a>
+</header>
+{% endblock %}
+<main id="content">{% block main %}{% endblock %}</main>
+<footer class="site-footer">
+  <p class="footer-names">{{ couple_names }}</p>
+  <p>{{ site.wedding_date_text }} · {{ site.city }}</p>
+  <p class="footer-credit">{% text "site.credit" %}</p>
+</footer>
+{% block after_footer %}{% endblock %}
+</body>
+</html>

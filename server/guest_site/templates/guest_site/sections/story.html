@@ -1,0 +1,1 @@
+<div class="rich-text story narrow">{{ section.html|safe }}</div>
