@@ -210,6 +210,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /guest/sites/{slug}:
+    get:
+      operationId: get_public_site
+      description: Read a published site by its current or former slug, or by its
+        active custom domain.
+      parameters:
+      - in: path
+        name: slug
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9.-]+$
+        required: true
+      tags:
+      - guest
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicSite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /live-token:
     post:
       operationId: post_live_token
@@ -1215,6 +1244,15 @@ components:
       - count
       - next
       - results
+    EventsSection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicEvent'
+      required:
+      - items
     FieldError:
       type: object
       properties:
@@ -1697,6 +1735,133 @@ components:
       - seats
       - seats_confirmed
       - slug
+    PublicEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        date_text:
+          type: string
+          description: In the site's time zone and locale.
+        time_text:
+          type: string
+          description: In the site's time zone and locale.
+        venue:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        google_maps_url:
+          type: string
+          format: uri
+        waze_url:
+          type: string
+          format: uri
+      required:
+      - address
+      - date_text
+      - google_maps_url
+      - id
+      - lat
+      - lng
+      - name
+      - starts_at
+      - time_text
+      - venue
+      - waze_url
+    PublicSections:
+      type: object
+      properties:
+        story:
+          allOf:
+          - $ref: '#/components/schemas/StorySection'
+          nullable: true
+        events:
+          allOf:
+          - $ref: '#/components/schemas/EventsSection'
+          nullable: true
+        rsvp:
+          allOf:
+          - $ref: '#/components/schemas/RsvpSection'
+          nullable: true
+      required:
+      - events
+      - rsvp
+      - story
+    PublicSite:
+      type: object
+      description: Everything that any visitor may read about a site. A hidden section
+        is null.
+      properties:
+        slug:
+          type: string
+        url:
+          type: string
+          format: uri
+        partner_a:
+          type: string
+        partner_b:
+          type: string
+        wedding_date:
+          type: string
+          format: date
+        wedding_date_text:
+          type: string
+        days_until_wedding:
+          type: integer
+          description: In the site's time zone; negative after the wedding.
+        countdown_ends_at:
+          type: string
+          format: date-time
+          description: The start of the wedding day's first event.
+        city:
+          type: string
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+        time_zone:
+          type: string
+        country_code:
+          type: string
+        currency_code:
+          type: string
+        support_phone:
+          type: string
+        sections:
+          $ref: '#/components/schemas/PublicSections'
+      required:
+      - city
+      - countdown_ends_at
+      - country_code
+      - currency_code
+      - days_until_wedding
+      - locale
+      - partner_a
+      - partner_b
+      - sections
+      - slug
+      - support_phone
+      - time_zone
+      - url
+      - wedding_date
+      - wedding_date_text
     RefreshTokenRequest:
       type: object
       properties:
@@ -1836,6 +2001,17 @@ components:
       - count
       - next
       - results
+    RsvpSection:
+      type: object
+      properties:
+        is_open:
+          type: boolean
+        deadline_text:
+          type: string
+          description: The last day on which guests can answer.
+      required:
+      - deadline_text
+      - is_open
     SeatAnswer:
       type: object
       properties:
@@ -2148,6 +2324,14 @@ components:
       required:
       - available
       - reason
+    StorySection:
+      type: object
+      properties:
+        html:
+          type: string
+          description: Sanitized when it was saved.
+      required:
+      - html
     TokenPair:
       type: object
       properties:

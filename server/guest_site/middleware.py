@@ -16,8 +16,8 @@ from sites.models import Site
 
 SITE_PATH_PATTERN = re.compile(r"(?P<base_path>/s/(?P<slug>[A-Za-z0-9-]+))(?P<route>/.*)?")
 SITE_URLCONF = "guest_site.site_urls"
-# The root URL configuration, or the reverse proxy, serves these on a site's host too.
-ASSET_PATH_PREFIXES = ("/media/", "/static/", "/artwork/")
+# The root URL configuration serves these on a site's host too.
+ASSET_PATH_PREFIXES = ("/layout-assets/", "/card-images/")
 PREVIEW_PARAMETER = "preview"
 
 

@@ -36,7 +36,7 @@ def get_public_document(state: SiteState) -> PublicDocument:
         "time_zone": site.time_zone,
         "country_code": site.country_code,
         "currency_code": site.currency_code,
-        "support_phone": getattr(settings, "SUPPORT_PHONE", ""),
+        "support_phone": settings.SUPPORT_PHONE,
         "sections": {section.name: section.get_content(site) for section in SECTIONS},
     }
     return dict(PublicSiteSerializer(content).data)

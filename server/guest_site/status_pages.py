@@ -23,4 +23,4 @@ def get_browser_locale(request: HttpRequest) -> str:
     for language_tag, _ in parse_accept_lang_header(request.META.get("HTTP_ACCEPT_LANGUAGE", "")):
         if language_tag[:2] in LOCALES_BY_LANGUAGE:
             return LOCALES_BY_LANGUAGE[language_tag[:2]]
-    return Locale.PT_BR
+    return Locale.PORTUGUESE

@@ -7,9 +7,8 @@
 }
 
 :root {
-  --radius-card: min(var(--radius-button), 1.375rem);
-  --radius-field: min(var(--radius-button), 0.875rem);
-  --color-tint: color-mix(in srgb, var(--color-primary) 8%, var(--color-surface));
+  --field-radius: min(var(--button-radius), 0.875rem);
+  --color-tint: color-mix(in srgb, var(--color-button) 8%, var(--color-surface));
   --nav-height: 3.5rem;
   scroll-padding-top: var(--nav-height);
   -webkit-text-size-adjust: 100%;
@@ -27,7 +26,7 @@ body {
   min-height: 100svh;
   margin: 0;
   background: var(--color-background);
-  color: var(--color-text);
+  color: var(--color-ink);
   font: 1.125rem/1.6 var(--font-body);
   overflow-wrap: anywhere;
 }
@@ -56,7 +55,7 @@ main {
 }
 
 :focus-visible {
-  outline: 3px solid var(--color-text);
+  outline: 3px solid var(--color-ink);
   outline-offset: 3px;
 }
 
@@ -156,7 +155,7 @@ main {
 .card {
   padding: clamp(1.25rem, 5vw, 2.25rem);
   border: 1px solid var(--color-border);
-  border-radius: var(--radius-card);
+  border-radius: var(--card-radius);
   background: var(--color-surface);
 }
 
@@ -175,8 +174,8 @@ main {
   width: 4.25rem;
   height: 4.25rem;
   border-radius: 50%;
-  background: var(--color-primary);
-  color: var(--color-on-primary);
+  background: var(--color-button);
+  color: var(--color-on-button);
   font-size: 1.5rem;
 }
 
@@ -242,7 +241,7 @@ main {
 }
 
 .footer-names {
-  color: var(--color-text);
+  color: var(--color-ink);
 }
 
 .footer-credit {

@@ -7,10 +7,10 @@
   gap: 0.5rem;
   min-height: 3.25rem;
   padding: 0.625rem 1.5rem;
-  border: 1.5px solid var(--color-primary);
-  border-radius: var(--radius-button);
-  background: var(--color-primary);
-  color: var(--color-on-primary);
+  border: 1.5px solid var(--color-button);
+  border-radius: var(--button-radius);
+  background: var(--color-button);
+  color: var(--color-on-button);
   font: 600 1.0625rem/1.25 var(--font-body);
   text-align: center;
   text-decoration: none;
@@ -22,14 +22,14 @@
 
 .button.secondary {
   background: none;
-  color: var(--color-text);
+  color: var(--color-ink);
 }
 
 .button.plain {
   padding-inline: 0.5rem;
   border-color: transparent;
   background: none;
-  color: var(--color-text);
+  color: var(--color-ink);
   text-decoration: underline;
   text-underline-offset: 0.2em;
 }
@@ -95,9 +95,9 @@ legend {
   min-height: 3.25rem;
   padding: 0.625rem 0.875rem;
   border: 1.5px solid var(--color-muted);
-  border-radius: var(--radius-field);
+  border-radius: var(--field-radius);
   background: var(--color-surface);
-  color: var(--color-text);
+  color: var(--color-ink);
   font: inherit;
 }
 
@@ -120,7 +120,7 @@ legend {
 .field-error,
 .alert {
   padding: 0.5rem 0.875rem;
-  border-radius: var(--radius-field);
+  border-radius: var(--field-radius);
   background: #f8e1de;
   color: #8f3b36;
   font-size: 1rem;
@@ -134,7 +134,7 @@ legend {
 
 .alert.info {
   background: var(--color-tint);
-  color: var(--color-text);
+  color: var(--color-ink);
 }
 
 .choices {
@@ -154,7 +154,7 @@ legend {
   min-height: 3.25rem;
   padding: 0.5rem 0.75rem;
   border: 1.5px solid var(--color-muted);
-  border-radius: var(--radius-field);
+  border-radius: var(--field-radius);
   font-size: 1.0625rem;
   line-height: 1.3;
   cursor: pointer;
@@ -165,13 +165,13 @@ legend {
   width: 1.25rem;
   height: 1.25rem;
   margin: 0;
-  accent-color: var(--color-primary);
+  accent-color: var(--color-button);
 }
 
 .choice:has(:checked) {
-  border-color: var(--color-primary);
+  border-color: var(--color-button);
   background: var(--color-tint);
-  box-shadow: inset 0 0 0 1px var(--color-primary);
+  box-shadow: inset 0 0 0 1px var(--color-button);
 }
 
 .badge {
@@ -179,9 +179,9 @@ legend {
   align-items: center;
   gap: 0.25rem;
   padding: 0.125rem 0.75rem;
-  border-radius: var(--radius-button);
-  background: var(--color-primary);
-  color: var(--color-on-primary);
+  border-radius: var(--button-radius);
+  background: var(--color-button);
+  color: var(--color-on-button);
   font-size: 0.9375rem;
   font-weight: 600;
   white-space: nowrap;
@@ -189,5 +189,5 @@ legend {
 
 .badge.quiet {
   background: var(--color-tint);
-  color: var(--color-text);
+  color: var(--color-ink);
 }

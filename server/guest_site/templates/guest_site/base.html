@@ -12,7 +12,7 @@
 <link rel="icon" href="{% static 'guest_site/favicon.svg' %}">
 <link rel="stylesheet" href="{% static 'guest_site/base.css' %}">
 <link rel="stylesheet" href="{% static 'guest_site/controls.css' %}">
-{% inline_style %}:root{--color-background:#f8f6ec;--color-surface:#fffefa;--color-text:#2c3524;--color-muted:#565f4a;--color-primary:#414d35;--color-on-primary:#fff;--color-accent:#a8873f;--color-border:#ddd8c4;--font-display:Georgia,serif;--font-body:system-ui,sans-serif;--radius-button:999px}{% endinline_style %}
+{% inline_style %}:root{--color-background:#f8f6ec;--color-surface:#fffefa;--color-ink:#2c3524;--color-muted:#565f4a;--color-button:#414d35;--color-on-button:#fff;--color-accent:#a8873f;--color-border:#ddd8c4;--font-display:Georgia,serif;--font-body:system-ui,sans-serif;--button-radius:999px;--card-radius:22px}{% endinline_style %}
 <script type="module" src="{% static 'guest_site/forms.js' %}"></script>
 {% block head %}{% endblock %}
 </head>
