@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from layouts.definitions import Anchor, Orientation
 
 MINIMUM_CANVAS_SIZES: dict[Orientation, tuple[int, int]] = {"portrait": (390, 640), "landscape": (960, 540)}
+LANDSCAPE_ASPECT_RATIO = 1.2
 ANCHOR_FRACTIONS: dict[Anchor, tuple[float, float]] = {
     "top-left": (0, 0), "top": (0.5, 0), "top-right": (1, 0),
     "left": (0, 0.5), "center": (0.5, 0.5), "right": (1, 0.5),
@@ -83,3 +84,7 @@ def get_canvas_units(orientation: Orientation, width: float, height: float) -> t
     minimum_width, minimum_height = MINIMUM_CANVAS_SIZES[orientation]
     unit = min(width / minimum_width, height / minimum_height)
     return width / unit, height / unit
+
+
+def get_orientation(width: float, height: float) -> Orientation:
+    return "landscape" if width / height >= LANDSCAPE_ASPECT_RATIO else "portrait"

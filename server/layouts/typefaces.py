@@ -8,10 +8,13 @@ from pathlib import Path
 
 from fontTools.ttLib import TTFont
 
+from layouts.definitions import Layout
+
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 # The web files hold this range. A browser loads the TTF only for a character outside it.
 WEB_UNICODE_RANGE = "U+20-7E,U+A0-FF,U+2013-2014,U+2018-201D,U+2022,U+2026,U+20AC"
 FALLBACK_ADVANCE = 0.6
+LINE_BOX_HEIGHT = 1.6
 
 
 @dataclass(frozen=True)
@@ -49,10 +52,13 @@ TYPEFACES = {
         Typeface("cinzel", "cinzel", "400Regular", 0.8),
         Typeface("marcellus", "marcellus", "400Regular", 0.92),
         Typeface("alfa-slab", "alfa-slab-one", "400Regular", 0.78),
+        Typeface("gilda", "gilda-display", "400Regular", 0.92),
         # Sans serif
         Typeface("italiana", "italiana", "400Regular", 0.95),
         Typeface("poiret", "poiret-one", "400Regular", 0.95),
         Typeface("josefin", "josefin-sans", "300Light", 0.88),
+        Typeface("limelight", "limelight", "400Regular", 0.8),
+        Typeface("londrina", "londrina-solid", "400Regular", 1),
         # Script
         Typeface("pinyon", "pinyon-script", "400Regular", 1.1, is_script=True),
         Typeface("great-vibes", "great-vibes", "400Regular", 1.1, is_script=True),
@@ -83,3 +89,14 @@ def measure_text(text: str, typeface_id: str, letter_spacing: float = 0) -> floa
     advances = load_advances(typeface_id)
     characters = unicodedata.normalize("NFC", text)
     return sum(advances.get(character, FALLBACK_ADVANCE) + letter_spacing for character in characters)
+
+
+def list_layout_typefaces(layout: Layout) -> dict[str, Typeface]:
+    """Return the typefaces of `layout` by their role."""
+    typography = layout.design.typography
+    return {
+        "display": TYPEFACES[typography.display],
+        "accent": TYPEFACES[typography.accent],
+        "body": TYPEFACES[typography.body],
+        "bold": TYPEFACES[f"{typography.body}-bold"],
+    }
