@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assistance import views
+
+urlpatterns = [
+    path("sites/<uuid:site_id>/assisted-setup", views.AssistedSetupView.as_view()),
+    path("sites/<uuid:site_id>/staff-actions", views.StaffActionListView.as_view()),
+]

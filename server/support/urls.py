@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from support import views
+
+urlpatterns = [
+    path("support/status", views.SupportStatusView.as_view()),
+    path("tickets", views.TicketListView.as_view()),
+    path("tickets/<uuid:ticket_id>", views.TicketView.as_view()),
+    path("tickets/<uuid:ticket_id>/messages", views.TicketMessageListView.as_view()),
+    path("tickets/<uuid:ticket_id>/read", views.TicketReadView.as_view()),
+]
