@@ -1,6 +1,7 @@
 import pytest
 from hypothesis import settings as hypothesis_settings
 
+from accounts.tests.factories import UserFactory
 from config import celery_app
 from core.tests.clients import ApiClient, BrowserClient, create_user_client
 from notifications.tests.smtp_server import SmtpServer
@@ -45,6 +46,16 @@ def owner(site):
 @pytest.fixture
 def owner_client(owner):
     return create_user_client(owner)
+
+
+@pytest.fixture
+def staff(db):
+    return UserFactory(staff=True)
+
+
+@pytest.fixture
+def staff_client(staff):
+    return create_user_client(staff)
 
 
 @pytest.fixture

@@ -304,6 +304,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/co-owner-invitations:
+    get:
+      operationId: get_received_invitation_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInvitationPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/co-owner-invitations/{invitation_id}:
+    delete:
+      operationId: delete_received_invitation
+      description: Decline the invitation.
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/co-owner-invitations/{invitation_id}/accept:
+    post:
+      operationId: post_invitation_accept
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/password:
     put:
       operationId: put_password
@@ -466,6 +551,179 @@ paths:
               schema:
                 $ref: '#/components/schemas/Site'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/assisted-setup:
+    get:
+      operationId: get_assisted_setup
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistedSetup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_assisted_setup
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetupJobInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistedSetup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_assisted_setup
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/co-owner:
+    delete:
+      operationId: delete_co_owner
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/co-owner-invitation:
+    post:
+      operationId: post_sent_invitation
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoOwnerInvitationInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ownership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_sent_invitation
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1003,6 +1261,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/owners:
+    get:
+      operationId: get_ownership
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ownership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/publish:
     post:
       operationId: post_site_publish
@@ -1024,6 +1310,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/staff-actions:
+    get:
+      operationId: get_staff_action_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffActionPage'
           description: ''
         default:
           description: Error
@@ -1087,6 +1410,636 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /staff/members:
+    get:
+      operationId: get_staff_member_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/setup-jobs:
+    get:
+      operationId: get_setup_job_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: state
+        schema:
+          enum:
+          - active
+          - ended
+          type: string
+          x-spec-enum-id: ff560a5a93b73ee2
+          default: active
+          minLength: 1
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSetupJobPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/setup-jobs/{job_id}:
+    get:
+      operationId: get_setup_job
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSetupJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/setup-jobs/{job_id}/complete:
+    post:
+      operationId: post_setup_job_complete
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSetupJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/setup-jobs/{job_id}/start:
+    post:
+      operationId: post_setup_job_start
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSetupJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/sites:
+    get:
+      operationId: get_staff_site_list
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 120
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/sites/{site_id}/guests:
+    get:
+      operationId: get_staff_guest_list
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 120
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffGuestPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/sites/{site_id}/guests/{guest_id}/rsvp:
+    put:
+      operationId: put_staff_rsvp
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RsvpInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffGuest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/tickets:
+    get:
+      operationId: get_staff_ticket_list
+      parameters:
+      - in: query
+        name: assignment
+        schema:
+          enum:
+          - mine
+          - unassigned
+          type: string
+          x-spec-enum-id: a61ce5f6ceee15f4
+          minLength: 1
+      - in: query
+        name: channel
+        schema:
+          enum:
+          - chat
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: 2b41c04de2605f94
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          minLength: 1
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicketPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_staff_ticket_list
+      description: Log a contact from another channel.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoggedContactRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/tickets/{ticket_id}:
+    get:
+      operationId: get_staff_ticket
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patch_staff_ticket
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStaffTicketUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/tickets/{ticket_id}/messages:
+    post:
+      operationId: post_staff_ticket_message_list
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketMessageInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/tickets/{ticket_id}/read:
+    post:
+      operationId: post_staff_ticket_read
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /support/status:
+    get:
+      operationId: get_support_status
+      description: Base for routes that need no account.
+      tags:
+      - support
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets:
+    get:
+      operationId: get_ticket_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_ticket_list
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{ticket_id}:
+    get:
+      operationId: get_ticket
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{ticket_id}/messages:
+    post:
+      operationId: post_ticket_message_list
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketMessageInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{ticket_id}/read:
+    post:
+      operationId: post_ticket_read
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AnswerCounts:
@@ -1105,6 +2058,26 @@ components:
       - pending
       - total
       - 'yes'
+    AssistedSetup:
+      type: object
+      properties:
+        job:
+          allOf:
+          - $ref: '#/components/schemas/SetupJob'
+          nullable: true
+          description: The latest job, ended or not.
+      required:
+      - job
+    CoOwnerInvitationInputRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     CodeSignInRequest:
       type: object
       properties:
@@ -1483,6 +2456,38 @@ components:
           type: string
       required:
       - token
+    LoggedContactRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        channel:
+          enum:
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: ded1faf56f973b2c
+        contact:
+          type: string
+          minLength: 1
+          maxLength: 120
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
+      - channel
+      - contact
+      - subject
     LookupInputRequest:
       type: object
       properties:
@@ -1519,6 +2524,38 @@ components:
       - seats
       - slug
       - token
+    Owner:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        is_primary:
+          type: boolean
+      required:
+      - email
+      - id
+      - is_primary
+      - name
+    Ownership:
+      type: object
+      properties:
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/Owner'
+        invitation:
+          allOf:
+          - $ref: '#/components/schemas/SentInvitation'
+          nullable: true
+      required:
+      - invitation
+      - owners
     PasswordChangeRequest:
       type: object
       properties:
@@ -1702,6 +2739,19 @@ components:
           - en
           type: string
           x-spec-enum-id: 53440aa6edbfb737
+    PatchedStaffTicketUpdateRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: ff15a9edb78cc615
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
     PersonalInvitation:
       type: object
       properties:
@@ -1862,6 +2912,48 @@ components:
       - url
       - wedding_date
       - wedding_date_text
+    ReceivedInvitation:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        site:
+          $ref: '#/components/schemas/SiteSummary'
+        inviter_name:
+          type: string
+        inviter_email:
+          type: string
+          format: email
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - expires_at
+      - id
+      - inviter_email
+      - inviter_name
+      - site
+    ReceivedInvitationPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvitation'
+      required:
+      - count
+      - next
+      - results
     RefreshTokenRequest:
       type: object
       properties:
@@ -1897,6 +2989,30 @@ components:
       required:
       - url
       - width
+    Requester:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        locale:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          readOnly: true
+      required:
+      - email
+      - locale
+      - name
     RsvpConfirmation:
       type: object
       properties:
@@ -2039,6 +3155,107 @@ components:
           maxLength: 200
       required:
       - attending
+    SentInvitation:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        email:
+          type: string
+          format: email
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - email
+      - expires_at
+    SetupJob:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        brief:
+          type: string
+          readOnly: true
+        sections:
+          type: array
+          items:
+            enum:
+            - layout
+            - story
+            - events
+            - tips
+            - gifts
+            - album
+            - music
+            type: string
+            x-spec-enum-id: 6487c6ddd2b46fd4
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - in_progress
+          - completed
+          - revoked
+          type: string
+          x-spec-enum-id: a92a089b4bdc8117
+          readOnly: true
+        assignee_name:
+          type: string
+          readOnly: true
+          default: ''
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - assignee_name
+      - brief
+      - created_at
+      - ended_at
+      - id
+      - sections
+      - started_at
+      - status
+    SetupJobInputRequest:
+      type: object
+      properties:
+        brief:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        sections:
+          type: array
+          items:
+            enum:
+            - layout
+            - story
+            - events
+            - tips
+            - gifts
+            - album
+            - music
+            type: string
+            x-spec-enum-id: 6487c6ddd2b46fd4
+          maxItems: 7
+      required:
+      - brief
     SignInCodeRequest:
       type: object
       properties:
@@ -2307,6 +3524,53 @@ components:
       - count
       - next
       - results
+    SiteSummary:
+      type: object
+      description: What identifies a wedding to someone who does not own its site.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        partner_a:
+          type: string
+          readOnly: true
+        partner_b:
+          type: string
+          readOnly: true
+        wedding_date:
+          type: string
+          format: date
+          readOnly: true
+        city:
+          type: string
+          readOnly: true
+        slug:
+          type: string
+          readOnly: true
+      required:
+      - city
+      - id
+      - partner_a
+      - partner_b
+      - slug
+      - wedding_date
+    SiteSummaryPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteSummary'
+      required:
+      - count
+      - next
+      - results
     SlugAvailability:
       type: object
       properties:
@@ -2324,6 +3588,418 @@ components:
       required:
       - available
       - reason
+    StaffAction:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        actor_name:
+          type: string
+        action:
+          type: string
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+          description: What the action applied to, such as an event's name.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - actor_name
+      - created_at
+      - id
+      - subject
+    StaffActionPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAction'
+      required:
+      - count
+      - next
+      - results
+    StaffGuest:
+      type: object
+      description: 'What a call needs: no contact details, invite code or dietary
+        notes.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        group:
+          type: string
+          readOnly: true
+        seats:
+          type: integer
+          readOnly: true
+        rsvp:
+          enum:
+          - pending
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 734f80480dbe23d6
+          readOnly: true
+        seats_confirmed:
+          type: integer
+          readOnly: true
+        rsvp_source:
+          enum:
+          - site
+          - app
+          - phone
+          - null
+          type: string
+          x-spec-enum-id: e1d582483e219b19
+          readOnly: true
+          nullable: true
+        seat_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffSeat'
+      required:
+      - group
+      - id
+      - name
+      - rsvp
+      - rsvp_source
+      - seat_answers
+      - seats
+      - seats_confirmed
+    StaffGuestPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffGuest'
+      required:
+      - count
+      - next
+      - results
+    StaffMember:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+    StaffMemberPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+      required:
+      - count
+      - next
+      - results
+    StaffSeat:
+      type: object
+      properties:
+        name:
+          type: string
+        attending:
+          type: boolean
+          nullable: true
+      required:
+      - attending
+      - name
+    StaffSetupJob:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        brief:
+          type: string
+          readOnly: true
+        sections:
+          type: array
+          items:
+            enum:
+            - layout
+            - story
+            - events
+            - tips
+            - gifts
+            - album
+            - music
+            type: string
+            x-spec-enum-id: 6487c6ddd2b46fd4
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - in_progress
+          - completed
+          - revoked
+          type: string
+          x-spec-enum-id: a92a089b4bdc8117
+          readOnly: true
+        assignee_name:
+          type: string
+          readOnly: true
+          default: ''
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        site:
+          $ref: '#/components/schemas/SiteSummary'
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - assignee_id
+      - assignee_name
+      - brief
+      - created_at
+      - ended_at
+      - id
+      - sections
+      - site
+      - started_at
+      - status
+    StaffSetupJobPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffSetupJob'
+      required:
+      - count
+      - next
+      - results
+    StaffTicket:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        site:
+          allOf:
+          - $ref: '#/components/schemas/SiteSummary'
+          nullable: true
+        requester:
+          allOf:
+          - $ref: '#/components/schemas/Requester'
+          nullable: true
+        assignee:
+          allOf:
+          - $ref: '#/components/schemas/StaffMember'
+          nullable: true
+        opened_by:
+          enum:
+          - couple
+          - staff
+          - system
+          type: string
+          x-spec-enum-id: 17d488d09b050228
+          readOnly: true
+        contact:
+          type: string
+          readOnly: true
+          description: Who got in touch through another channel.
+        channel:
+          enum:
+          - chat
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: 2b41c04de2605f94
+          readOnly: true
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        preview:
+          type: string
+        is_unread:
+          type: boolean
+        last_message_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assignee
+      - channel
+      - contact
+      - id
+      - is_unread
+      - last_message_at
+      - opened_by
+      - preview
+      - requester
+      - site
+      - status
+      - subject
+    StaffTicketPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffTicket'
+      required:
+      - count
+      - next
+      - results
+    StaffTicketThread:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        site:
+          allOf:
+          - $ref: '#/components/schemas/SiteSummary'
+          nullable: true
+        requester:
+          allOf:
+          - $ref: '#/components/schemas/Requester'
+          nullable: true
+        assignee:
+          allOf:
+          - $ref: '#/components/schemas/StaffMember'
+          nullable: true
+        opened_by:
+          enum:
+          - couple
+          - staff
+          - system
+          type: string
+          x-spec-enum-id: 17d488d09b050228
+          readOnly: true
+        contact:
+          type: string
+          readOnly: true
+          description: Who got in touch through another channel.
+        channel:
+          enum:
+          - chat
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: 2b41c04de2605f94
+          readOnly: true
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        preview:
+          type: string
+        is_unread:
+          type: boolean
+        last_message_at:
+          type: string
+          format: date-time
+          readOnly: true
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+          readOnly: true
+      required:
+      - assignee
+      - channel
+      - contact
+      - id
+      - is_unread
+      - last_message_at
+      - messages
+      - opened_by
+      - preview
+      - requester
+      - site
+      - status
+      - subject
     StorySection:
       type: object
       properties:
@@ -2332,6 +4008,231 @@ components:
           description: Sanitized when it was saved.
       required:
       - html
+    SupportContact:
+      type: object
+      properties:
+        kind:
+          enum:
+          - whatsapp
+          - phone
+          - email
+          - instagram
+          - facebook
+          type: string
+          x-spec-enum-id: c9955d74c7b68f1b
+        label:
+          type: string
+        url:
+          type: string
+      required:
+      - kind
+      - label
+      - url
+    SupportStatus:
+      type: object
+      properties:
+        is_open:
+          type: boolean
+        opens_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while support is open.
+        closes_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while support is closed.
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportContact'
+      required:
+      - closes_at
+      - contacts
+      - is_open
+      - opens_at
+    Ticket:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        channel:
+          enum:
+          - chat
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: 2b41c04de2605f94
+          readOnly: true
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        preview:
+          type: string
+        is_unread:
+          type: boolean
+        last_message_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - channel
+      - id
+      - is_unread
+      - last_message_at
+      - preview
+      - site_id
+      - status
+      - subject
+    TicketInputRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - body
+      - subject
+    TicketMessage:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sender:
+          enum:
+          - couple
+          - staff
+          - system
+          type: string
+          x-spec-enum-id: 17d488d09b050228
+          readOnly: true
+        author_name:
+          type: string
+          readOnly: true
+          default: ''
+        body:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author_name
+      - body
+      - created_at
+      - id
+      - sender
+    TicketMessageInputRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - body
+    TicketPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+      required:
+      - count
+      - next
+      - results
+    TicketThread:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        channel:
+          enum:
+          - chat
+          - phone
+          - email
+          - whatsapp
+          - social
+          type: string
+          x-spec-enum-id: 2b41c04de2605f94
+          readOnly: true
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        preview:
+          type: string
+        is_unread:
+          type: boolean
+        last_message_at:
+          type: string
+          format: date-time
+          readOnly: true
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+          readOnly: true
+      required:
+      - channel
+      - id
+      - is_unread
+      - last_message_at
+      - messages
+      - preview
+      - site_id
+      - status
+      - subject
     TokenPair:
       type: object
       properties:

@@ -195,6 +195,7 @@ SWEEP_INTERVALS = {
     "core.tasks.delete_expired_records": 3600,
     "notifications.tasks.deliver_emails": 15,
     "accounts.tasks.delete_expired_credentials": 3600,
+    "co_owners.tasks.delete_expired_invitations": 3600,
     "payments.tasks.expire_payments": 60,
     "uploads.tasks.sweep_renditions": 120,
     "uploads.tasks.sweep_abandoned_media": 3600,

@@ -20,6 +20,8 @@ from sites.slugs import find_slug_format_error
 def create_site(*, owner: User, fields: dict[str, Any]) -> Site:
     if owner.role != Role.COUPLE:
         raise ForbiddenError("permission_denied", "A staff account cannot own a site.")
+    if owner.purge_at:
+        raise ConflictError("deletion_pending", f"User {owner.id} is scheduled for deletion.")
     site = Site(**{**get_country_defaults(fields["country_code"]), **fields})
     require_upcoming_date(site.wedding_date, site.time_zone)
     claim_slug(site, site.slug)
