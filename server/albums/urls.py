@@ -1,3 +1,14 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from albums.views import albums, photos
+
+urlpatterns = [
+    path("sites/<uuid:site_id>/albums", albums.AlbumListView.as_view()),
+    path("sites/<uuid:site_id>/albums/order", albums.AlbumOrderView.as_view()),
+    path("sites/<uuid:site_id>/albums/<uuid:album_id>", albums.AlbumView.as_view()),
+    path("sites/<uuid:site_id>/albums/<uuid:album_id>/photos", photos.PhotoListView.as_view()),
+    path("sites/<uuid:site_id>/albums/<uuid:album_id>/photos/order", photos.PhotoOrderView.as_view()),
+    path("sites/<uuid:site_id>/albums/<uuid:album_id>/photos/delete", photos.PhotoDeletionView.as_view()),
+    path("sites/<uuid:site_id>/photos/<uuid:photo_id>", photos.PhotoView.as_view()),
+    path("sites/<uuid:site_id>/photos/<uuid:photo_id>/edit", photos.PhotoEditView.as_view()),
+]

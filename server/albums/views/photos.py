@@ -1,0 +1,73 @@
+from typing import cast
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from albums.editing import NEUTRAL_EDIT, PhotoEdit
+from albums.selectors import list_photos, list_site_photos
+from albums.serializers import (
+    CaptionSerializer,
+    PhotoEditSerializer,
+    PhotoInputSerializer,
+    PhotoSelectionSerializer,
+    PhotoSerializer,
+)
+from albums.services.photos import add_photo, delete_photos, edit_photo, reorder_photos, update_photo
+from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
+from core.serializers import OrderSerializer, validate_input
+from sites.access import SiteEditorView
+
+
+class PhotoListView(SiteEditorView):
+    @extend_schema(parameters=PAGE_PARAMETERS, responses=describe_page(PhotoSerializer))
+    def get(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
+        album = get_object_or_404(self.site.albums, id=album_id)
+        return build_page_response(request, list_photos(album=album), PhotoSerializer)
+
+    @extend_schema(request=PhotoInputSerializer, responses={201: PhotoSerializer})
+    def post(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
+        album = get_object_or_404(self.site.albums, id=album_id)
+        fields = validate_input(PhotoInputSerializer, request.data)
+        photo = add_photo(album=album, actor=self.user, media_id=fields.pop("media_id"), fields=fields)
+        return Response(PhotoSerializer(photo).data, status=201)
+
+
+class PhotoOrderView(SiteEditorView):
+    @extend_schema(request=OrderSerializer, responses={204: None})
+    def put(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
+        album = get_object_or_404(self.site.albums, id=album_id)
+        reorder_photos(album=album, actor=self.user, **validate_input(OrderSerializer, request.data))
+        return Response(status=204)
+
+
+class PhotoDeletionView(SiteEditorView):
+    @extend_schema(request=PhotoSelectionSerializer, responses={204: None})
+    def post(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
+        album = get_object_or_404(self.site.albums, id=album_id)
+        delete_photos(album=album, actor=self.user, **validate_input(PhotoSelectionSerializer, request.data))
+        return Response(status=204)
+
+
+class PhotoView(SiteEditorView):
+    @extend_schema(request=CaptionSerializer, responses=PhotoSerializer)
+    def patch(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
+        photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
+        changes = validate_input(CaptionSerializer, request.data, partial=True)
+        return Response(PhotoSerializer(update_photo(photo=photo, actor=self.user, changes=changes)).data)
+
+
+class PhotoEditView(SiteEditorView):
+    @extend_schema(request=PhotoEditSerializer, responses=PhotoSerializer)
+    def put(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
+        photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
+        edit = cast(PhotoEdit, validate_input(PhotoEditSerializer, request.data))
+        return Response(PhotoSerializer(edit_photo(photo=photo, actor=self.user, edit=edit)).data)
+
+    @extend_schema(responses={200: PhotoSerializer})
+    def delete(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
+        """Restore the original."""
+        photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
+        return Response(PhotoSerializer(edit_photo(photo=photo, actor=self.user, edit=NEUTRAL_EDIT)).data)
