@@ -17,7 +17,7 @@ MAX_ALBUM_COUNT = 30
 
 def ensure_default_album(*, site: Site) -> Album:
     """Create the default album on first use, since the sites app knows nothing of albums."""
-    title = translate("albums.default_title", site.locale)
+    title = translate(site.locale, "albums.default_title")
     album, _ = site.albums.get_or_create(is_default=True, defaults={"title": title})
     return album
 
