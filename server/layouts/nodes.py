@@ -12,7 +12,10 @@ TextAlignment = Literal["left", "center", "right"]
 
 @dataclass(frozen=True)
 class Keyframe:
-    """`x` and `y` are fractions of the node's size. `reveal` is the visible fraction of its width, from the left."""
+    """`x` and `y` are fractions of the node's size.
+
+    `reveal` is the visible fraction of its width, from the left. An animation sets it in all keyframes or in none.
+    """
 
     offset: float
     opacity: float = 1
@@ -21,7 +24,7 @@ class Keyframe:
     scale_x: float = 1
     scale_y: float = 1
     rotation: float = 0
-    reveal: float = 1
+    reveal: float | None = None
 
 
 @dataclass(frozen=True)

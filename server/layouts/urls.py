@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from layouts import views
+
+urlpatterns = [
+    path("layouts", views.LayoutListView.as_view()),
+    path("designs", views.DesignListView.as_view()),
+]

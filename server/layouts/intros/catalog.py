@@ -13,7 +13,7 @@ SETTLE = (Keyframe(0, opacity=0, scale_x=1.08, scale_y=1.08), Keyframe(1))
 GROW = (Keyframe(0, opacity=0, scale_x=0.2, scale_y=0.2, rotation=-14), Keyframe(0.7, rotation=1.5), Keyframe(1))
 BLOOM = (Keyframe(0, opacity=0, scale_x=0.55, scale_y=0.55, rotation=-28), Keyframe(1))
 DROP = (Keyframe(0, opacity=0, y=-1.1), Keyframe(0.55, y=0.05), Keyframe(0.8, y=-0.03), Keyframe(1))
-WRITE = (Keyframe(0, reveal=0), Keyframe(1))
+WRITE = (Keyframe(0, reveal=0), Keyframe(1, reveal=1))
 
 
 @dataclass(frozen=True)

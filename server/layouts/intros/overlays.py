@@ -92,7 +92,12 @@ def build_constellation(palette: Palette, orientation: Orientation) -> list[Node
         Keyframe(0.8),
         Keyframe(1, opacity=0),
     )
-    trace = (Keyframe(0, reveal=0), Keyframe(0.25), Keyframe(0.75), Keyframe(1, opacity=0))
+    trace = (
+        Keyframe(0, reveal=0),
+        Keyframe(0.25, reveal=1),
+        Keyframe(0.75, reveal=1),
+        Keyframe(1, opacity=0, reveal=1),
+    )
     nodes = [create_fill(palette.background, CANVAS, Animation(1200, 700, FADE_OUT))]
     for index, ((x, y), (next_x, next_y)) in enumerate(pairwise([*CONSTELLATION_POINTS, CONSTELLATION_POINTS[0]])):
         length, angle = math.hypot(next_x - x, next_y - y), math.degrees(math.atan2(next_y - y, next_x - x))

@@ -1,0 +1,62 @@
+"""The files that pages and the app load for a layout. Their paths hold a version, so they can be cached for good."""
+
+import hashlib
+from functools import cache, lru_cache
+from pathlib import Path
+
+from layouts.content import get_sample_content
+from layouts.raster import encode_image, rasterize_svg, render_hero_image
+from layouts.registry import LAYOUTS, Layout
+from layouts.scene import list_artworks
+from layouts.svg import draw_artwork
+from layouts.typefaces import FONT_DIRECTORY, Typeface
+
+ASSET_PREFIX = "layout-assets"
+PIXELS_PER_UNIT = 3
+MAX_ARTWORK_PIXELS = 1500
+THUMBNAIL_SIZE = (480, 720)
+
+
+@cache
+def get_asset_version() -> str:
+    """Return a digest of everything that decides how a layout looks."""
+    sources = [path for path in Path(__file__).parent.rglob("*.py") if "tests" not in path.parts[-2:]]
+    digest = hashlib.sha256()
+    for path in sorted([*sources, *FONT_DIRECTORY.glob("*.woff2")]):
+        digest.update(path.read_bytes())
+    return digest.hexdigest()[:10]
+
+
+def get_artwork_path(layout: Layout, artwork_name: str, extension: str) -> str:
+    return f"/{ASSET_PREFIX}/{get_asset_version()}/artwork/{layout.id}/{artwork_name}.{extension}"
+
+
+def get_font_path(typeface: Typeface, extension: str) -> str:
+    return f"/{ASSET_PREFIX}/{get_asset_version()}/fonts/{typeface.id}.{extension}"
+
+
+def get_thumbnail_path(layout: Layout, locale: str) -> str:
+    return f"/{ASSET_PREFIX}/{get_asset_version()}/thumbnails/{layout.id}/{locale}.webp"
+
+
+@lru_cache(maxsize=128)
+def render_artwork_svg(layout_id: str, artwork_name: str) -> bytes:
+    layout = LAYOUTS[layout_id]
+    return draw_artwork(list_artworks(layout.design)[artwork_name], layout.palette).encode()
+
+
+@lru_cache(maxsize=64)
+def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
+    """The app draws rasters, because the phones' SVG decoders differ in what they support."""
+    layout = LAYOUTS[layout_id]
+    artwork = list_artworks(layout.design)[artwork_name]
+    scale = min(PIXELS_PER_UNIT, MAX_ARTWORK_PIXELS / max(artwork.width, artwork.height))
+    size = (round(artwork.width * scale), round(artwork.height * scale))
+    image = rasterize_svg(render_artwork_svg(layout_id, artwork_name).decode(), size, layout)
+    return encode_image(image, "WEBP", quality=88, method=2)
+
+
+@lru_cache(maxsize=256)
+def render_thumbnail(layout_id: str, locale: str) -> bytes:
+    image = render_hero_image(LAYOUTS[layout_id], get_sample_content(locale), THUMBNAIL_SIZE)
+    return encode_image(image, "WEBP", quality=82, method=2)
