@@ -130,6 +130,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /designs:
+    get:
+      operationId: get_design_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          default: pt-BR
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - designs
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DesignPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /guest/invitations/{token}:
     get:
       operationId: get_personal_invitation
@@ -232,6 +274,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PublicSite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /layouts:
+    get:
+      operationId: get_layout_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          default: pt-BR
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - layouts
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LayoutPage'
           description: ''
         default:
           description: Error
@@ -551,6 +635,341 @@ paths:
               schema:
                 $ref: '#/components/schemas/Site'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums:
+    get:
+      operationId: get_album_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlbumPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_album_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlbumInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Album'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums/{album_id}:
+    patch:
+      operationId: patch_album
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAlbumChangeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Album'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_album
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums/{album_id}/photos:
+    get:
+      operationId: get_photo_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_photo_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums/{album_id}/photos/delete:
+    post:
+      operationId: post_photo_deletion
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums/{album_id}/photos/order:
+    put:
+      operationId: put_photo_order
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/albums/order:
+    put:
+      operationId: put_album_order
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1282,6 +1701,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Ownership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/photos/{photo_id}:
+    patch:
+      operationId: patch_photo
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCaptionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/photos/{photo_id}/edit:
+    put:
+      operationId: put_photo_edit
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoEditRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_photo_edit
+      description: Restore the original.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
           description: ''
         default:
           description: Error
@@ -2042,6 +2575,78 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Album:
+      type: object
+      description: Serializes an AlbumSummary.
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        style:
+          enum:
+          - grid
+          - mosaic
+          - story
+          type: string
+          x-spec-enum-id: 1409bbf07f128242
+        is_default:
+          type: boolean
+        photo_count:
+          type: integer
+        cover_photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+      required:
+      - cover
+      - cover_photo_id
+      - id
+      - is_default
+      - photo_count
+      - site_id
+      - style
+      - title
+    AlbumInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        style:
+          enum:
+          - grid
+          - mosaic
+          - story
+          type: string
+          x-spec-enum-id: 1409bbf07f128242
+      required:
+      - title
+    AlbumPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Album'
+      required:
+      - count
+      - next
+      - results
     AnswerCounts:
       type: object
       properties:
@@ -2108,6 +2713,165 @@ components:
       required:
       - code
       - email
+    Crop:
+      type: object
+      description: Fractions of the rotated image.
+      properties:
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        width:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0.01
+        height:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0.01
+      required:
+      - height
+      - width
+      - x
+      - y
+    CropRequest:
+      type: object
+      description: Fractions of the rotated image.
+      properties:
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        width:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0.01
+        height:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0.01
+      required:
+      - height
+      - width
+      - x
+      - y
+    Design:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        premium:
+          type: boolean
+        styles:
+          type: array
+          items:
+            enum:
+            - botanical
+            - floral
+            - regional
+            - tropical
+            - classic
+            - modern
+            - rustic
+            type: string
+            x-spec-enum-id: 8bff3d2b85188547
+        intro_animation:
+          enum:
+          - branches
+          - envelope
+          - petals
+          - gates
+          - curtain
+          - tiles
+          - banners
+          - handwriting
+          - sunrise
+          - constellation
+          - bloom
+          - tide
+          type: string
+          x-spec-enum-id: 5e46508402fc5309
+        shows_cover:
+          type: boolean
+        layouts:
+          type: array
+          items:
+            $ref: '#/components/schemas/DesignLayout'
+      required:
+      - id
+      - intro_animation
+      - layouts
+      - name
+      - premium
+      - shows_cover
+      - styles
+    DesignLayout:
+      type: object
+      properties:
+        id:
+          type: string
+        palette_name:
+          type: string
+        color_family:
+          enum:
+          - green
+          - blue
+          - pink
+          - red
+          - orange
+          - yellow
+          - purple
+          - neutral
+          - dark
+          type: string
+          x-spec-enum-id: dbbb0c707c7abda1
+        background:
+          type: string
+        swatch:
+          type: string
+        thumbnail_url:
+          type: string
+      required:
+      - background
+      - color_family
+      - id
+      - palette_name
+      - swatch
+      - thumbnail_url
+    DesignPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Design'
+      required:
+      - count
+      - next
+      - results
     Error:
       type: object
       properties:
@@ -2440,6 +3204,82 @@ components:
           minItems: 1
       required:
       - guest_ids
+    Image:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+          description: A data URI of a tiny copy of the image.
+        renditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rendition'
+          readOnly: true
+      required:
+      - height
+      - id
+      - placeholder
+      - renditions
+      - url
+      - width
+    Layout:
+      type: object
+      properties:
+        id:
+          type: string
+        design_id:
+          type: string
+        name:
+          type: string
+        premium:
+          type: boolean
+        intro_animation:
+          enum:
+          - branches
+          - envelope
+          - petals
+          - gates
+          - curtain
+          - tiles
+          - banners
+          - handwriting
+          - sunrise
+          - constellation
+          - bloom
+          - tide
+          type: string
+          x-spec-enum-id: 5e46508402fc5309
+        palette:
+          type: object
+          additionalProperties:
+            type: string
+          description: Colours by role.
+        thumbnail_url:
+          type: string
+      required:
+      - design_id
+      - id
+      - intro_animation
+      - name
+      - palette
+      - premium
+      - thumbnail_url
     LayoutChoiceRequest:
       type: object
       properties:
@@ -2449,6 +3289,22 @@ components:
           maxLength: 60
       required:
       - layout_id
+    LayoutPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Layout'
+      required:
+      - count
+      - next
+      - results
     LiveToken:
       type: object
       properties:
@@ -2524,6 +3380,17 @@ components:
       - seats
       - slug
       - token
+    OrderRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - ids
     Owner:
       type: object
       properties:
@@ -2584,6 +3451,31 @@ components:
       required:
       - email
       - password
+    PatchedAlbumChangeRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        style:
+          enum:
+          - grid
+          - mosaic
+          - story
+          type: string
+          x-spec-enum-id: 1409bbf07f128242
+        cover_photo_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: With null, the first photo is the cover.
+    PatchedCaptionRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 2200
     PatchedEventInputRequest:
       type: object
       properties:
@@ -2785,6 +3677,172 @@ components:
       - seats
       - seats_confirmed
       - slug
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+        placeholder:
+          type: string
+        renditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rendition'
+          readOnly: true
+        caption:
+          type: string
+        album_id:
+          type: string
+          format: uuid
+        source:
+          enum:
+          - upload
+          - instagram
+          type: string
+          x-spec-enum-id: '2134123425959076'
+        created_at:
+          type: string
+          format: date-time
+        edit:
+          allOf:
+          - $ref: '#/components/schemas/PhotoEdit'
+          nullable: true
+        original:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+          readOnly: true
+          description: Null unless the photo is edited.
+      required:
+      - album_id
+      - caption
+      - created_at
+      - edit
+      - height
+      - id
+      - original
+      - placeholder
+      - renditions
+      - source
+      - url
+      - width
+    PhotoEdit:
+      type: object
+      properties:
+        rotation:
+          enum:
+          - 0
+          - 90
+          - 180
+          - 270
+          type: integer
+          x-spec-enum-id: 2db73ba301d187b2
+          description: Degrees clockwise, applied before the crop.
+        crop:
+          $ref: '#/components/schemas/Crop'
+        filter_id:
+          enum:
+          - none
+          - vivid
+          - golden
+          - blush
+          - airy
+          - breeze
+          - film
+          - dramatic
+          - sepia
+          - mono
+          - noir
+          type: string
+          x-spec-enum-id: d9029be2678e696a
+      required:
+      - crop
+      - filter_id
+      - rotation
+    PhotoEditRequest:
+      type: object
+      properties:
+        rotation:
+          enum:
+          - 0
+          - 90
+          - 180
+          - 270
+          type: integer
+          x-spec-enum-id: 2db73ba301d187b2
+          description: Degrees clockwise, applied before the crop.
+        crop:
+          $ref: '#/components/schemas/CropRequest'
+        filter_id:
+          enum:
+          - none
+          - vivid
+          - golden
+          - blush
+          - airy
+          - breeze
+          - film
+          - dramatic
+          - sepia
+          - mono
+          - noir
+          type: string
+          x-spec-enum-id: d9029be2678e696a
+      required:
+      - crop
+      - filter_id
+      - rotation
+    PhotoInputRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 2200
+        media_id:
+          type: string
+          format: uuid
+        source:
+          enum:
+          - upload
+          - instagram
+          type: string
+          x-spec-enum-id: '2134123425959076'
+      required:
+      - media_id
+    PhotoPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+      required:
+      - count
+      - next
+      - results
+    PhotoSelectionRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - ids
     PublicEvent:
       type: object
       properties:

@@ -6,6 +6,7 @@ from core.views import UnknownRouteView
 api_patterns = [path("", include(f"{app_name}.urls")) for app_name in settings.API_APPS]
 
 urlpatterns = [
+    path("layout-assets/", include("layouts.asset_urls")),
     path("api/", include(api_patterns)),
     re_path(r"^api/", UnknownRouteView.as_view()),
 ]
