@@ -8,11 +8,10 @@ from django.utils.decorators import method_decorator
 from django.views import View
 from django.views.decorators.csrf import csrf_exempt
 
-from core.translations import translate
 from guest_site.rendering import build_html_response, render_page
 from guest_site.requests import SiteRequest
 from guest_site.sections.registry import SECTIONS
-from guest_site.selectors import get_public_document
+from guest_site.selectors import format_couple_names, get_public_document
 from guest_site.site_state import SiteState
 from sites.models import Site
 
@@ -45,7 +44,6 @@ class SitePageView(View):
 
 def build_site_context(state: SiteState, base_path: str) -> dict[str, Any]:
     document = get_public_document(state)
-    locale = document["locale"]
     visible_sections = [
         (section, document["sections"][section.name])
         for section in SECTIONS
@@ -53,8 +51,8 @@ def build_site_context(state: SiteState, base_path: str) -> dict[str, Any]:
     ]
     return {
         "site": document,
-        "locale": locale,
-        "couple_names": translate(locale, "site.coupleNames", a=document["partner_a"], b=document["partner_b"]),
+        "locale": document["locale"],
+        "couple_names": format_couple_names(document),
         "base_path": base_path,
         "home_path": base_path or "/",
         "is_draft": not state.is_published,

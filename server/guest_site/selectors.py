@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from django.conf import settings
 
+from core.translations import translate
 from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS
 from guest_site.serializers import PublicSiteSerializer
@@ -48,3 +49,7 @@ def get_countdown_end(site: Site) -> datetime:
     day_end = datetime.combine(site.wedding_date, time.max, ZoneInfo(site.time_zone))
     first_event = site.events.filter(starts_at__range=(day_start, day_end)).first()
     return first_event.starts_at if first_event else day_start
+
+
+def format_couple_names(document: PublicDocument) -> str:
+    return translate(document["locale"], "site.coupleNames", a=document["partner_a"], b=document["partner_b"])

@@ -1,18 +1,49 @@
 from functools import lru_cache
 
 from django.http import HttpResponse
+from django.template.loader import render_to_string
 
+from core.errors import NotFoundError
 from guest_site.pages import SitePageView, build_site_context
 from guest_site.rendering import RenderedPage, build_html_response, render_page
 from guest_site.requests import SiteRequest
 from guest_site.selectors import CACHED_SITE_COUNT
 from guest_site.site_state import SiteState
+from guest_site.views.rsvp import RsvpPageView
+from guests.models import Guest
+from guests.selectors import get_guest_by_token
+
+# Comments in the cached page, and the templates that replace them for one guest. User text cannot hold a comment.
+PERSONAL_SLOTS = {
+    b"<!--slot:greeting-->": "guest_site/rsvp/greeting.html",
+    b"<!--slot:invitation-->": "guest_site/rsvp/invitation.html",
+}
 
 
 class HomeView(SitePageView):
     def get(self, request: SiteRequest) -> HttpResponse:
-        page = get_home_page(request.site_state, request.base_path)
+        page = get_home_page(request.site_state, request.base_path, is_personal=False)
         return build_html_response(request, page, cache_control="no-cache")
+
+
+class PersonalHomeView(RsvpPageView):
+    """The home page behind a personal link. Only the parts that every guest shares are cached."""
+
+    def get(self, request: SiteRequest, token: str) -> HttpResponse:
+        try:
+            guest = get_guest_by_token(token=token, slug=request.site_state.slug)
+        except NotFoundError as error:
+            return self.render_token_error(error)
+
+        page = get_home_page(request.site_state, request.base_path, is_personal=True)
+        return build_html_response(request, RenderedPage(self.fill_slots(page.body, guest), page.security_policy))
+
+    def fill_slots(self, body: bytes, guest: Guest) -> bytes:
+        context = build_site_context(self.request.site_state, self.request.base_path)
+        context |= {"guest": guest, "form_path": self.get_form_path(guest.link_token)}
+        for marker, template_name in PERSONAL_SLOTS.items():
+            body = body.replace(marker, render_to_string(template_name, context).encode())
+        return body
 
 
 class UnknownPageView(SitePageView):
@@ -22,6 +53,6 @@ class UnknownPageView(SitePageView):
     post = get
 
 
-@lru_cache(maxsize=CACHED_SITE_COUNT)
-def get_home_page(state: SiteState, base_path: str) -> RenderedPage:
-    return render_page("guest_site/home.html", {**build_site_context(state, base_path), "is_home": True})
+@lru_cache(maxsize=2 * CACHED_SITE_COUNT)
+def get_home_page(state: SiteState, base_path: str, *, is_personal: bool) -> RenderedPage:
+    return render_page("guest_site/home.html", {**build_site_context(state, base_path), "is_personal": is_personal})

@@ -191,3 +191,43 @@ legend {
   background: var(--color-tint);
   color: var(--color-ink);
 }
+
+.action-list {
+  display: grid;
+  gap: 0.75rem;
+  width: 100%;
+  max-width: 22rem;
+  margin-top: 0.5rem;
+}
+
+.disclosure > summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
+  min-height: 2.75rem;
+  font-weight: 600;
+  list-style: none;
+  cursor: pointer;
+}
+
+.disclosure > summary::-webkit-details-marker {
+  display: none;
+}
+
+.disclosure > summary .icon {
+  rotate: 90deg;
+}
+
+.disclosure[open] > summary {
+  margin-bottom: 0.5rem;
+}
+
+.disclosure[open] > summary .icon {
+  rotate: -90deg;
+}
+
+.code-form input {
+  letter-spacing: 0.2em;
+  text-transform: uppercase;
+}

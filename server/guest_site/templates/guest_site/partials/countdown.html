@@ -1,9 +1,14 @@
 {% load translations %}
 <section class="section countdown" aria-labelledby="countdown-title">
-  <div class="container narrow">
+  <div class="container narrow stack">
     {% if site.days_until_wedding > 0 %}
     <p class="eyebrow">{% text "site.countdown.eyebrow" %}</p>
     <h2 class="section-title" id="countdown-title">{% text "site.countdown.daysLeft" count=site.days_until_wedding %}</h2>
+    <div class="countdown-clock" data-ends-at="{{ site.countdown_ends_at }}" aria-hidden="true" hidden>
+      <p data-unit="days" data-one="{% text 'site.countdown.days_one' %}" data-other="{% text 'site.countdown.days_other' %}"><strong></strong><span></span></p>
+      <p data-unit="hours" data-one="{% text 'site.countdown.hours_one' %}" data-other="{% text 'site.countdown.hours_other' %}"><strong></strong><span></span></p>
+      <p data-unit="minutes" data-one="{% text 'site.countdown.minutes_one' %}" data-other="{% text 'site.countdown.minutes_other' %}"><strong></strong><span></span></p>
+    </div>
     <p class="muted">{{ site.wedding_date_text }} · {{ site.city }}</p>
     {% elif site.days_until_wedding == 0 %}
     <p class="eyebrow">{{ site.wedding_date_text }}</p>

@@ -1,0 +1,39 @@
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+from icalendar import Calendar, Event
+
+from guest_site.selectors import PublicDocument, format_couple_names
+
+# Events have no end time, and calendars draw an entry without one as a line.
+EVENT_DURATION = timedelta(hours=2)
+TIME_ZONE_MARGIN = timedelta(days=366)
+
+
+def build_calendar_file(document: PublicDocument, events: Sequence[dict[str, Any]]) -> bytes:
+    """Return `events`, items of the document's events section, as iCalendar with times in the site's time zone."""
+    calendar = Calendar(prodid="-//Convidalia//Wedding//EN", version="2.0")
+    for event in events:
+        calendar.add_component(build_calendar_event(document, event))
+
+    start_dates = [datetime.fromisoformat(event["starts_at"]).date() for event in events]
+    calendar.add_missing_timezones(min(start_dates) - TIME_ZONE_MARGIN, max(start_dates) + TIME_ZONE_MARGIN)
+    return bytes(calendar.to_ical())
+
+
+def build_calendar_event(document: PublicDocument, event: dict[str, Any]) -> Event:
+    starts_at = datetime.fromisoformat(event["starts_at"]).astimezone(ZoneInfo(document["time_zone"]))
+    entry = Event()
+    entry.add("uid", event["id"])
+    entry.add("dtstamp", timezone.now())
+    entry.add("dtstart", starts_at)
+    entry.add("dtend", starts_at + EVENT_DURATION)
+    entry.add("summary", f"{event['name']} · {format_couple_names(document)}")
+    entry.add("location", f"{event['venue']}, {event['address']}")
+    entry.add("url", document["url"])
+    if event["lat"] is not None:
+        entry.add("geo", (event["lat"], event["lng"]))
+    return entry

@@ -1,0 +1,1 @@
+{% load translations guest_site %}<a class="greeting" href="#{% if site.sections.rsvp %}rsvp{% else %}content{% endif %}">{% icon "mail" %}<span>{% text "rsvp.invitationFor" name=guest.name %}</span></a>
