@@ -3905,10 +3905,15 @@ components:
           allOf:
           - $ref: '#/components/schemas/RsvpSection'
           nullable: true
+        tips:
+          allOf:
+          - $ref: '#/components/schemas/TipsSection'
+          nullable: true
       required:
       - events
       - rsvp
       - story
+      - tips
     PublicSite:
       type: object
       description: Everything that any visitor may read about a site. A hidden section
@@ -3970,6 +3975,21 @@ components:
       - url
       - wedding_date
       - wedding_date_text
+    PublicTip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body_html:
+          type: string
+          description: Sanitized when it was saved.
+      required:
+      - body_html
+      - id
+      - title
     ReceivedInvitation:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -5291,6 +5311,15 @@ components:
       - site_id
       - status
       - subject
+    TipsSection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicTip'
+      required:
+      - items
     TokenPair:
       type: object
       properties:

@@ -102,6 +102,10 @@ if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
         },
     }
 
+# The guest site draws maps only when the reverse proxy serves tiles on each site's own origin: /tiles/{z}/{x}/{y}.png
+MAP_TILE_PATH = env.str("MAP_TILE_PATH", default="")
+MAP_ATTRIBUTION = env.str("MAP_ATTRIBUTION", default="© OpenStreetMap contributors")
+
 # Security
 
 SECURE_SSL_REDIRECT = True

@@ -1,18 +1,22 @@
 """Selects the API or a wedding site from the request's host and path."""
 
+import logging
 import re
 from collections.abc import Callable
 from typing import cast
 
 from django.conf import settings
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.http.request import split_domain_port
 
 from guest_site.requests import SiteRequest
 from guest_site.site_state import SiteState, find_site_state
-from guest_site.status_pages import render_service_page
+from guest_site.status_pages import render_service_page, render_unavailable_page
 from sites.links import PREVIEW_LIFETIME, get_subdomain_url, is_preview_token_valid
 from sites.models import Site
+
+logger = logging.getLogger(__name__)
 
 SITE_PATH_PATTERN = re.compile(r"(?P<base_path>/s/(?P<slug>[A-Za-z0-9-]+))(?P<route>/.*)?")
 SITE_URLCONF = "guest_site.site_urls"
@@ -27,9 +31,13 @@ class HostMiddleware:
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
         hostname, _ = split_domain_port(request.get_host())
-        if hostname == settings.PUBLIC_HOSTNAME or hostname in settings.EXTRA_API_HOSTNAMES:
-            return self.serve_api_host(request)
-        return self.serve_site_host(request, hostname)
+        try:
+            if hostname == settings.PUBLIC_HOSTNAME or hostname in settings.EXTRA_API_HOSTNAMES:
+                return self.serve_api_host(request)
+            return self.serve_site_host(request, hostname)
+        except (OperationalError, InterfaceError) as error:
+            logger.error("The database is unavailable: %s", type(error).__name__)
+            return render_unavailable_page(request, status=503)
 
     def serve_api_host(self, request: HttpRequest) -> HttpResponse:
         match = SITE_PATH_PATTERN.fullmatch(request.path_info)

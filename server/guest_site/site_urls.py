@@ -2,9 +2,18 @@
 
 from django.urls import path, re_path
 
-from guest_site.views import home
+from guest_site.views import calendar, home, rsvp
 
 urlpatterns = [
     path("", home.HomeView.as_view()),
+    re_path(r"^i/(?P<token>[0-9a-f]{32})/?$", home.PersonalHomeView.as_view()),
+    re_path(r"^i/", rsvp.InvalidLinkView.as_view()),
+    path("rsvp", rsvp.LookupView.as_view()),
+    path("rsvp/<str:token>", rsvp.AnswerView.as_view()),
+    path("rsvp/<str:token>/confirmed/<int:confirmed_count>", rsvp.ConfirmationView.as_view()),
+    path("events.ics", calendar.CalendarFileView.as_view()),
+    path("events/<uuid:event_id>.ics", calendar.CalendarFileView.as_view()),
     re_path("", home.UnknownPageView.as_view()),
 ]
+
+handler500 = "guest_site.status_pages.render_unavailable_page"

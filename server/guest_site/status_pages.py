@@ -19,6 +19,10 @@ def render_service_page(request: HttpRequest, text_key: str, *, status: int = 40
     return build_html_response(request, render_page("guest_site/service_page.html", context), status=status)
 
 
+def render_unavailable_page(request: HttpRequest, *, status: int = 500) -> HttpResponse:
+    return render_service_page(request, "unavailable", status=status)
+
+
 def get_browser_locale(request: HttpRequest) -> str:
     for language_tag, _ in parse_accept_lang_header(request.META.get("HTTP_ACCEPT_LANGUAGE", "")):
         if language_tag[:2] in LOCALES_BY_LANGUAGE:

@@ -1,10 +1,12 @@
 from guest_site.sections.events import EVENTS_SECTION
 from guest_site.sections.rsvp import RSVP_SECTION
 from guest_site.sections.story import STORY_SECTION
+from guest_site.sections.tips import TIPS_SECTION
 
 # In page order.
 SECTIONS = [
     STORY_SECTION,
     EVENTS_SECTION,
     RSVP_SECTION,
+    TIPS_SECTION,
 ]

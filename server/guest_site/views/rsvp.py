@@ -38,6 +38,13 @@ class RsvpPageView(SitePageView):
         return self.render_lookup(error.status_code, alert_key=f"rsvp.errors.{error_code}")
 
 
+class InvalidLinkView(RsvpPageView):
+    """A personal link that was cut short or mistyped."""
+
+    def get(self, request: SiteRequest) -> HttpResponse:
+        return self.render_lookup(404, alert_key="rsvp.errors.link_invalid")
+
+
 class LookupView(RsvpPageView):
     def get(self, request: SiteRequest) -> HttpResponse:
         return self.render_lookup()
@@ -113,7 +120,7 @@ class AnswerView(RsvpPageView):
     ) -> HttpResponse:
         context = {
             "guest": guest,
-            "rows": rows,
+            "seat_rows": rows,
             "alert_key": alert_key,
             "form_path": self.get_form_path(token),
             "home_path": self.get_home_path(token),

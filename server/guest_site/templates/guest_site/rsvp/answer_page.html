@@ -7,7 +7,7 @@
 <p class="section-lead">{% text "rsvp.seatsReserved" count=guest.seats %} {% text "rsvp.answerPrompt" count=guest.seats %}</p>
 <form class="stack" method="post" action="{{ form_path }}">
   {% if alert_key %}<p class="alert" role="alert">{% text alert_key %}</p>{% endif %}
-  {% for row in rows %}{% with index=forloop.counter0|stringformat:"d" %}
+  {% for row in seat_rows %}{% with index=forloop.counter0|stringformat:"d" %}
   <div class="card stack seat">
     <fieldset>
       <legend>{% if row.values.name %}{{ row.values.name }}{% elif forloop.first %}{{ guest.name }}{% else %}{% text "rsvp.seat.companion" number=index %}{% endif %}</legend>
