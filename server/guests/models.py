@@ -43,6 +43,7 @@ class Guest(BaseModel):
     seats = models.PositiveSmallIntegerField(default=1)
     invite_code = models.CharField(max_length=INVITE_CODE_LENGTH)
     link_token = models.CharField(max_length=32, default=generate_link_token)
+    import_key = models.CharField(max_length=32, blank=True, help_text="Identifies its imported row after edits.")
 
     rsvp = models.CharField(max_length=10, choices=Rsvp, default=Rsvp.PENDING)
     seats_confirmed = models.PositiveSmallIntegerField(default=0)
