@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing import views
+
+urlpatterns = [path("sites/<uuid:site_id>/purchases", views.PurchaseListView.as_view())]
