@@ -1064,6 +1064,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/banner:
+    get:
+      operationId: get_banner
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Banner'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/cards:
+    get:
+      operationId: get_card_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteCards'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/cards/{kind}:
+    patch:
+      operationId: patch_card
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - invitation
+          - save_the_date
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCardWordingInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/co-owner:
     delete:
       operationId: delete_co_owner
@@ -1557,6 +1655,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/{guest_id}/card:
+    get:
+      operationId: get_guest_card
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardFiles'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/guests/counts:
     get:
       operationId: get_rsvp_counts
@@ -1609,6 +1741,95 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/export:
+    get:
+      operationId: get_guest_export
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: file_format
+        schema:
+          enum:
+          - csv
+          - xlsx
+          type: string
+          x-spec-enum-id: b48a7dc2cc239c88
+          default: csv
+          minLength: 1
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - guests
+          - caterer
+          type: string
+          x-spec-enum-id: fc2bec420134fdce
+          default: guests
+          minLength: 1
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv; charset=utf-8:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/import:
+    post:
+      operationId: post_guest_import
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportInputRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
         default:
           description: Error
           content:
@@ -1673,6 +1894,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/layouts/{layout_id}/preview:
+    get:
+      operationId: get_layout_preview
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: layout_id
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LayoutPreview'
           description: ''
         default:
           description: Error
@@ -1843,6 +2098,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/purchases:
+    post:
+      operationId: post_purchase_list
+      description: Submit a new or restored store purchase. `store_tx_id` makes it
+        safe to repeat.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
           description: ''
         default:
           description: Error
@@ -2647,6 +2937,30 @@ components:
       - count
       - next
       - results
+    Animation:
+      type: object
+      properties:
+        delay:
+          type: integer
+        duration:
+          type: integer
+        keyframes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyframe'
+        origin:
+          type: array
+          items:
+            type: number
+            format: double
+        is_linear:
+          type: boolean
+      required:
+      - delay
+      - duration
+      - is_linear
+      - keyframes
+      - origin
     AnswerCounts:
       type: object
       properties:
@@ -2673,6 +2987,82 @@ components:
           description: The latest job, ended or not.
       required:
       - job
+    Banner:
+      type: object
+      properties:
+        presentation:
+          $ref: '#/components/schemas/Presentation'
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+      required:
+      - cover
+      - presentation
+    Box:
+      type: object
+      properties:
+        x:
+          $ref: '#/components/schemas/Length'
+        y:
+          $ref: '#/components/schemas/Length'
+        width:
+          $ref: '#/components/schemas/Length'
+        height:
+          $ref: '#/components/schemas/Length'
+        top_radius:
+          type: number
+          format: double
+        bottom_radius:
+          type: number
+          format: double
+        rotation:
+          type: number
+          format: double
+      required:
+      - bottom_radius
+      - height
+      - rotation
+      - top_radius
+      - width
+      - x
+      - y
+    Card:
+      type: object
+      properties:
+        image_url:
+          type: string
+        pdf_url:
+          type: string
+        wording:
+          $ref: '#/components/schemas/CardWording'
+        default_wording:
+          $ref: '#/components/schemas/CardWording'
+      required:
+      - default_wording
+      - image_url
+      - pdf_url
+      - wording
+    CardFiles:
+      type: object
+      properties:
+        image_url:
+          type: string
+        pdf_url:
+          type: string
+      required:
+      - image_url
+      - pdf_url
+    CardWording:
+      type: object
+      properties:
+        headline:
+          type: string
+        message:
+          type: string
+      required:
+      - headline
+      - message
     CoOwnerInvitationInputRequest:
       type: object
       properties:
@@ -2872,6 +3262,30 @@ components:
       - count
       - next
       - results
+    Entitlement:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          type: string
+          readOnly: true
+        store_tx_id:
+          type: string
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - expires_at
+      - product
+      - store_tx_id
+      - user_id
     Error:
       type: object
       properties:
@@ -3000,6 +3414,19 @@ components:
       required:
       - code
       - message
+    FontFile:
+      type: object
+      properties:
+        id:
+          type: string
+        family:
+          type: string
+        url:
+          type: string
+      required:
+      - family
+      - id
+      - url
     Guest:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -3238,6 +3665,203 @@ components:
       - renditions
       - url
       - width
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        sample:
+          type: string
+        field:
+          enum:
+          - ignored
+          - name
+          - middle_name
+          - last_name
+          - invitation_name
+          - party
+          - group
+          - email
+          - phone
+          - calling_code
+          - area_code
+          - seats
+          - adults
+          - companions
+          - companion_last_name
+          - seat_names
+          - invite_code
+          type: string
+          x-spec-enum-id: a7c4ca53afb147cb
+      required:
+      - field
+      - header
+      - sample
+    ImportInputRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV or XLSX.
+        text:
+          type: string
+          minLength: 1
+          description: Names, one a line.
+          maxLength: 1000000
+        dry_run:
+          type: boolean
+          default: false
+        column_fields:
+          type: array
+          items:
+            enum:
+            - ignored
+            - name
+            - middle_name
+            - last_name
+            - invitation_name
+            - party
+            - group
+            - email
+            - phone
+            - calling_code
+            - area_code
+            - seats
+            - adults
+            - companions
+            - companion_last_name
+            - seat_names
+            - invite_code
+            type: string
+            x-spec-enum-id: a7c4ca53afb147cb
+          description: 'Replaces the detected mapping: one value for each column.'
+          maxItems: 150
+        has_header:
+          type: boolean
+          nullable: true
+        sheet_index:
+          type: integer
+          maximum: 19
+          minimum: 0
+    ImportResult:
+      type: object
+      properties:
+        guests:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedGuest'
+          description: The guests that are, or would be, added.
+        duplicates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedGuest'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportWarning'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        has_header:
+          type: boolean
+        sheet_names:
+          type: array
+          items:
+            type: string
+        sheet_index:
+          type: integer
+      required:
+      - columns
+      - duplicates
+      - guests
+      - has_header
+      - sheet_index
+      - sheet_names
+      - warnings
+    ImportWarning:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        code:
+          enum:
+          - columns_guessed
+          - name_missing
+          - name_repeated
+          - email_invalid
+          - phone_invalid
+          - seats_invalid
+          - seats_over_limit
+          - text_truncated
+          type: string
+          x-spec-enum-id: 161fea9903a1479d
+        value:
+          type: string
+      required:
+      - code
+      - row_number
+      - value
+    ImportedGuest:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        name:
+          type: string
+        group:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        seats:
+          type: integer
+      required:
+      - email
+      - group
+      - name
+      - phone
+      - row_number
+      - seats
+    Keyframe:
+      type: object
+      properties:
+        offset:
+          type: number
+          format: double
+        opacity:
+          type: number
+          format: double
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        scale_x:
+          type: number
+          format: double
+        scale_y:
+          type: number
+          format: double
+        rotation:
+          type: number
+          format: double
+        reveal:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - offset
+      - opacity
+      - reveal
+      - rotation
+      - scale_x
+      - scale_y
+      - x
+      - y
     Layout:
       type: object
       properties:
@@ -3289,6 +3913,22 @@ components:
           maxLength: 60
       required:
       - layout_id
+    LayoutFonts:
+      type: object
+      properties:
+        display:
+          $ref: '#/components/schemas/FontFile'
+        accent:
+          $ref: '#/components/schemas/FontFile'
+        body:
+          $ref: '#/components/schemas/FontFile'
+        bold:
+          $ref: '#/components/schemas/FontFile'
+      required:
+      - accent
+      - body
+      - bold
+      - display
     LayoutPage:
       type: object
       properties:
@@ -3305,6 +3945,64 @@ components:
       - count
       - next
       - results
+    LayoutPreview:
+      type: object
+      properties:
+        presentation:
+          $ref: '#/components/schemas/Presentation'
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+        save_the_date_url:
+          type: string
+        invitation_url:
+          type: string
+      required:
+      - cover
+      - invitation_url
+      - presentation
+      - save_the_date_url
+    LayoutTheme:
+      type: object
+      properties:
+        colors:
+          $ref: '#/components/schemas/ThemeColors'
+        is_dark:
+          type: boolean
+        is_heading_uppercase:
+          type: boolean
+        heading_spacing:
+          type: number
+          format: double
+          description: In em.
+        heading_scale:
+          type: number
+          format: double
+        button_radius:
+          type: integer
+        card_radius:
+          type: integer
+      required:
+      - button_radius
+      - card_radius
+      - colors
+      - heading_scale
+      - heading_spacing
+      - is_dark
+      - is_heading_uppercase
+    Length:
+      type: object
+      properties:
+        fraction:
+          type: number
+          format: double
+        units:
+          type: number
+          format: double
+      required:
+      - fraction
+      - units
     LiveToken:
       type: object
       properties:
@@ -3391,6 +4089,24 @@ components:
           maxItems: 2000
       required:
       - ids
+    Ornament:
+      type: object
+      properties:
+        url:
+          type: string
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+        is_repeated:
+          type: boolean
+      required:
+      - height
+      - is_repeated
+      - url
+      - width
     Owner:
       type: object
       properties:
@@ -3476,6 +4192,18 @@ components:
         caption:
           type: string
           maxLength: 2200
+    PatchedCardWordingInputRequest:
+      type: object
+      description: A null field returns to its default.
+      properties:
+        headline:
+          type: string
+          nullable: true
+          maxLength: 40
+        message:
+          type: string
+          nullable: true
+          maxLength: 160
     PatchedEventInputRequest:
       type: object
       properties:
@@ -3843,6 +4571,32 @@ components:
           maxItems: 2000
       required:
       - ids
+    Presentation:
+      type: object
+      properties:
+        layout_id:
+          type: string
+        shows_cover:
+          type: boolean
+          description: Whether the scene has a slot for the cover photo.
+        theme:
+          $ref: '#/components/schemas/LayoutTheme'
+        fonts:
+          $ref: '#/components/schemas/LayoutFonts'
+        divider:
+          $ref: '#/components/schemas/Ornament'
+        footer:
+          $ref: '#/components/schemas/Ornament'
+        scene:
+          $ref: '#/components/schemas/Scene'
+      required:
+      - divider
+      - fonts
+      - footer
+      - layout_id
+      - scene
+      - shows_cover
+      - theme
     PublicEvent:
       type: object
       properties:
@@ -3990,6 +4744,20 @@ components:
       - body_html
       - id
       - title
+    PurchaseInputRequest:
+      type: object
+      properties:
+        product_id:
+          type: string
+          minLength: 1
+          maxLength: 100
+        store_tx_id:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - product_id
+      - store_tx_id
     ReceivedInvitation:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -4206,6 +4974,129 @@ components:
       required:
       - deadline_text
       - is_open
+    Scene:
+      type: object
+      properties:
+        min_width:
+          type: integer
+        min_height:
+          type: integer
+        intro_duration:
+          type: integer
+        nodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SceneNode'
+        artwork_urls:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - artwork_urls
+      - intro_duration
+      - min_height
+      - min_width
+      - nodes
+    SceneNode:
+      type: object
+      properties:
+        kind:
+          enum:
+          - artwork
+          - shape
+          - photo
+          - text
+          - action
+          type: string
+          x-spec-enum-id: a05f1fe0f9e2e499
+        role:
+          enum:
+          - pattern
+          - ornament
+          - panel
+          - photo
+          - names
+          - caption
+          - overlay
+          type: string
+          x-spec-enum-id: 629e1553adc12eb2
+        box:
+          $ref: '#/components/schemas/Box'
+        artwork_name:
+          type: string
+          nullable: true
+        is_cropped:
+          type: boolean
+        tile_size:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+        flip_x:
+          type: boolean
+        flip_y:
+          type: boolean
+        fill:
+          type: string
+          nullable: true
+        stroke:
+          type: string
+          nullable: true
+        stroke_width:
+          type: number
+          format: double
+        text:
+          allOf:
+          - $ref: '#/components/schemas/SceneText'
+          nullable: true
+        animation:
+          allOf:
+          - $ref: '#/components/schemas/Animation'
+          nullable: true
+      required:
+      - animation
+      - artwork_name
+      - box
+      - fill
+      - flip_x
+      - flip_y
+      - is_cropped
+      - kind
+      - role
+      - stroke
+      - stroke_width
+      - text
+      - tile_size
+    SceneText:
+      type: object
+      properties:
+        value:
+          type: string
+        typeface_id:
+          type: string
+        size:
+          type: number
+          format: double
+        color:
+          type: string
+        letter_spacing:
+          type: number
+          format: double
+        alignment:
+          enum:
+          - left
+          - center
+          - right
+          type: string
+          x-spec-enum-id: d065a720306ab2b1
+      required:
+      - alignment
+      - color
+      - letter_spacing
+      - size
+      - typeface_id
+      - value
     SeatAnswer:
       type: object
       properties:
@@ -4501,6 +5392,16 @@ components:
       - time_zone
       - url
       - wedding_date
+    SiteCards:
+      type: object
+      properties:
+        save_the_date:
+          $ref: '#/components/schemas/Card'
+        invitation:
+          $ref: '#/components/schemas/Card'
+      required:
+      - invitation
+      - save_the_date
     SiteInputRequest:
       type: object
       properties:
@@ -5130,6 +6031,40 @@ components:
       - contacts
       - is_open
       - opens_at
+    ThemeColors:
+      type: object
+      properties:
+        background:
+          type: string
+        surface:
+          type: string
+        ink:
+          type: string
+        muted:
+          type: string
+        heading:
+          type: string
+        accent:
+          type: string
+        button:
+          type: string
+        on_button:
+          type: string
+        line:
+          type: string
+        border:
+          type: string
+      required:
+      - accent
+      - background
+      - border
+      - button
+      - heading
+      - ink
+      - line
+      - muted
+      - on_button
+      - surface
     Ticket:
       type: object
       description: Base for responses built from a model. Read-only fields are all

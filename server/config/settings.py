@@ -161,6 +161,10 @@ FEE_RATES_BASIS_POINTS = {
 BANK_TRANSFER_ACCOUNTS = env.json("BANK_TRANSFER_ACCOUNTS", default=[])
 BANK_TRANSFER_CALLBACK_SECRET = env.str("BANK_TRANSFER_CALLBACK_SECRET", default="")
 
+# Premium
+
+RECEIPT_VALIDATOR = env.str("RECEIPT_VALIDATOR", default="billing.receipts.NoStoreValidator")
+
 # Mail
 
 vars().update(env.email_url("EMAIL_URL"))

@@ -7,6 +7,7 @@ api_patterns = [path("", include(f"{app_name}.urls")) for app_name in settings.A
 
 urlpatterns = [
     path("layout-assets/", include("layouts.asset_urls")),
+    path("card-images/", include("cards.image_urls")),
     path("api/", include(api_patterns)),
     re_path(r"^api/", UnknownRouteView.as_view()),
 ]

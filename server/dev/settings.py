@@ -22,6 +22,7 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
 EMAIL_CODE_GENERATOR = "dev.sign_in.get_fixed_code"
+RECEIPT_VALIDATOR = "dev.receipts.SandboxReceiptValidator"
 
 PAYMENT_GATEWAYS = {
     "bank_transfer": "dev.payments.gateways.SandboxBankTransferGateway",
