@@ -24,17 +24,20 @@ class AlbumChangeSerializer(AlbumInputSerializer):
     cover_photo_id = serializers.UUIDField(allow_null=True, help_text="With null, the first photo is the cover.")
 
 
-class AlbumSerializer(serializers.Serializer):
+class PublicAlbumSerializer(serializers.Serializer):
     """Serializes an AlbumSummary."""
 
     id = serializers.UUIDField(source="album.id")
-    site_id = serializers.UUIDField(source="album.site_id")
     title = serializers.CharField(source="album.title")
     style = serializers.ChoiceField(AlbumStyle.choices, source="album.style")  # type: ignore[assignment]
-    is_default = serializers.BooleanField(source="album.is_default")
     photo_count = serializers.IntegerField()
-    cover_photo_id = serializers.UUIDField(source="cover.id", allow_null=True)
     cover = ImageSerializer(source="cover.image", allow_null=True)
+
+
+class AlbumSerializer(PublicAlbumSerializer):
+    site_id = serializers.UUIDField(source="album.site_id")
+    is_default = serializers.BooleanField(source="album.is_default")
+    cover_photo_id = serializers.UUIDField(source="cover.id", allow_null=True)
 
 
 class CaptionSerializer(serializers.Serializer):

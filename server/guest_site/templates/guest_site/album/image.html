@@ -1,0 +1,1 @@
+{% load images %}{% if image.placeholder %}<img class="photo-placeholder" src="{{ image.placeholder }}" alt="">{% endif %}<img class="photo-image" src="{{ image|rendition_url:640 }}" srcset="{{ image|srcset }}" sizes="auto, {{ sizes }}" width="{{ image.width }}" height="{{ image.height }}" loading="lazy" decoding="async" alt="{{ image.caption|truncatechars:140 }}">
