@@ -281,6 +281,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /guest/sites/{slug}/albums/{album_id}/photos:
+    get:
+      operationId: get_public_photo_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: path
+        name: album_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - guest
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicPhotoPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /layouts:
     get:
       operationId: get_layout_list
@@ -2872,9 +2914,6 @@ components:
         id:
           type: string
           format: uuid
-        site_id:
-          type: string
-          format: uuid
         title:
           type: string
         style:
@@ -2884,17 +2923,20 @@ components:
           - story
           type: string
           x-spec-enum-id: 1409bbf07f128242
-        is_default:
-          type: boolean
         photo_count:
           type: integer
-        cover_photo_id:
-          type: string
-          format: uuid
-          nullable: true
         cover:
           allOf:
           - $ref: '#/components/schemas/Image'
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+        is_default:
+          type: boolean
+        cover_photo_id:
+          type: string
+          format: uuid
           nullable: true
       required:
       - cover
@@ -2937,6 +2979,22 @@ components:
       - count
       - next
       - results
+    AlbumSection:
+      type: object
+      properties:
+        albums:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicAlbum'
+          description: The albums that hold photos.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicPhoto'
+          description: The first photos of the first album.
+      required:
+      - albums
+      - photos
     Animation:
       type: object
       properties:
@@ -4597,6 +4655,34 @@ components:
       - scene
       - shows_cover
       - theme
+    PublicAlbum:
+      type: object
+      description: Serializes an AlbumSummary.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        style:
+          enum:
+          - grid
+          - mosaic
+          - story
+          type: string
+          x-spec-enum-id: 1409bbf07f128242
+        photo_count:
+          type: integer
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+      required:
+      - cover
+      - id
+      - photo_count
+      - style
+      - title
     PublicEvent:
       type: object
       properties:
@@ -4644,6 +4730,51 @@ components:
       - time_text
       - venue
       - waze_url
+    PublicPhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+        placeholder:
+          type: string
+        renditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rendition'
+          readOnly: true
+        caption:
+          type: string
+      required:
+      - caption
+      - height
+      - id
+      - placeholder
+      - renditions
+      - url
+      - width
+    PublicPhotoPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicPhoto'
+      required:
+      - count
+      - next
+      - results
     PublicSections:
       type: object
       properties:
@@ -4663,7 +4794,12 @@ components:
           allOf:
           - $ref: '#/components/schemas/TipsSection'
           nullable: true
+        album:
+          allOf:
+          - $ref: '#/components/schemas/AlbumSection'
+          nullable: true
       required:
+      - album
       - events
       - rsvp
       - story

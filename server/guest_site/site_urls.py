@@ -2,7 +2,7 @@
 
 from django.urls import path, re_path
 
-from guest_site.views import calendar, home, rsvp
+from guest_site.views import album, calendar, home, rsvp
 
 urlpatterns = [
     path("", home.HomeView.as_view()),
@@ -13,6 +13,8 @@ urlpatterns = [
     path("rsvp/<str:token>/confirmed/<int:confirmed_count>", rsvp.ConfirmationView.as_view()),
     path("events.ics", calendar.CalendarFileView.as_view()),
     path("events/<uuid:event_id>.ics", calendar.CalendarFileView.as_view()),
+    path("albums/<uuid:album_id>", album.AlbumPageView.as_view()),
+    path("albums/<uuid:album_id>/slides", album.AlbumSlidesView.as_view()),
     re_path("", home.UnknownPageView.as_view()),
 ]
 

@@ -45,7 +45,10 @@ TRIPS = [(NOON, LANDSCAPE, "Noronha"), (DUNES, PORTRAIT, "Lençóis"), (NIGHT, L
 def seed_albums(site: Site, owner: User) -> None:
     albums = [
         (ensure_default_album(site=site), FAVORITES),
-        (create_album(site=site, actor=owner, fields={"title": "Como tudo começou", "style": AlbumStyle.STORY}), OUR_STORY),
+        (
+            create_album(site=site, actor=owner, fields={"title": "Como tudo começou", "style": AlbumStyle.STORY}),
+            OUR_STORY,
+        ),
         (create_album(site=site, actor=owner, fields={"title": "Viagens", "style": AlbumStyle.GRID}), TRIPS),
     ]
     with ThreadPoolExecutor() as executor:

@@ -64,16 +64,19 @@ def draw_couple(x: float, y: float, scale: float, color: str) -> str:
 def draw_palm(x: float, y: float, height: float, lean: float, color: str) -> str:
     top_x, top_y = x + lean, y - height
     leaflets = "".join(
-        f"M{step * 9} {(step - 4) ** 2 * 0.7 - 11}l{8 + step * 0.4} {24 - abs(step - 5) * 2.4}l-1-{26 - abs(step - 5) * 2.4}z"
+        f"M{step * 9} {(step - 4) ** 2 * 0.7 - 11}"
+        f"l{8 + step * 0.4} {24 - abs(step - 5) * 2.4}l-1-{26 - abs(step - 5) * 2.4}z"
         for step in range(12)
     )
     frond = f'<path d="{leaflets}"/><path d="M0 0Q45-36 106 28" fill="none" stroke="{color}" stroke-width="2.5"/>'
     fronds = "".join(
-        f'<g transform="translate({top_x} {top_y}) scale({side * height / 330} {height / 330}) rotate({angle})">{frond}</g>'
+        f'<g transform="translate({top_x} {top_y}) '
+        f'scale({side * height / 330} {height / 330}) rotate({angle})">{frond}</g>'
         for side in (-1, 1)
         for angle in (-58 + side * 6, -26, 6, 38)
     )
-    trunk = f'<path d="M{x - 9} {y}Q{x} {top_y + height / 3} {top_x - 3} {top_y}h6Q{x + 10} {top_y + height / 3} {x + 9} {y}z"/>'
+    bend_y = top_y + height / 3
+    trunk = f'<path d="M{x - 9} {y}Q{x} {bend_y} {top_x - 3} {top_y}h6Q{x + 10} {bend_y} {x + 9} {y}z"/>'
     return f'<g fill="{color}">{trunk}{fronds}</g>'
 
 
@@ -122,7 +125,8 @@ def draw_street(sky: Colors, canvas: Canvas) -> str:
     for index, x in enumerate(range(-40, canvas.width, 160)):
         top = ground - canvas.random.uniform(240, 340)
         openings = "".join(
-            f'<path d="M{x + left} {y}v-{tall}a19 19 0 0 1 38 0v{tall}z" fill="#2d4a63" stroke="#fffaf0" stroke-width="6"/>'
+            f'<path d="M{x + left} {y}v-{tall}a19 19 0 0 1 38 0v{tall}z" fill="#2d4a63" '
+            'stroke="#fffaf0" stroke-width="6"/>'
             for left, y, tall in ((28, top + 110, 48), (94, top + 110, 48), (28, ground, 78), (94, ground - 34, 44))
         )
         houses += (
@@ -131,7 +135,8 @@ def draw_street(sky: Colors, canvas: Canvas) -> str:
             f'<rect x="{x - 4}" y="{top}" width="168" height="10" fill="#fffaf0"/>{openings}'
         )
     flags = "".join(
-        f'<path d="M{x} {50 + 70 * math.sin(x / canvas.width * math.pi)}h30v40l-15-12-15 12z" fill="{FACADE_COLORS[index % 6]}"/>'
+        f'<path d="M{x} {50 + 70 * math.sin(x / canvas.width * math.pi)}h30v40l-15-12-15 12z" '
+        f'fill="{FACADE_COLORS[index % 6]}"/>'
         for index, x in enumerate(range(0, canvas.width, 40))
     )
     palm = draw_palm(canvas.width * 0.76, ground, canvas.height * 0.62, -24, "#2f6b4f")

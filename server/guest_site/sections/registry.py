@@ -1,3 +1,4 @@
+from guest_site.sections.album import ALBUM_SECTION
 from guest_site.sections.events import EVENTS_SECTION
 from guest_site.sections.rsvp import RSVP_SECTION
 from guest_site.sections.story import STORY_SECTION
@@ -9,4 +10,5 @@ SECTIONS = [
     EVENTS_SECTION,
     RSVP_SECTION,
     TIPS_SECTION,
+    ALBUM_SECTION,
 ]

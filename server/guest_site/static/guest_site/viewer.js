@@ -61,7 +61,10 @@ function showSlide(index) {
 function goToSlide(index, behavior = 'instant') {
   const wrappedIndex = (index + slides.length) % slides.length
   showSlide(wrappedIndex)
-  track.scrollTo({ left: track.children[wrappedIndex].offsetLeft, behavior: index === wrappedIndex ? behavior : 'instant' })
+  track.scrollTo({
+    left: track.children[wrappedIndex].offsetLeft,
+    behavior: index === wrappedIndex ? behavior : 'instant',
+  })
 }
 
 function stepSlide(step) {

@@ -15,7 +15,7 @@
   {% for album in section.albums|slice:"1:" %}
   <li>
     <a class="album-link" href="{{ base_path }}/albums/{{ album.id }}">
-      <span class="photo-frame">{% include "guest_site/album/image.html" with image=album.cover sizes="(min-width: 48rem) 20rem, 50vw" %}</span>
+      <span class="photo-frame">{% include "guest_site/album/image.html" with image=album.cover %}</span>
       <span class="album-link-title">{{ album.title }}</span>
       <span class="muted">{% text "album.photoCount" count=album.photo_count %}</span>
     </a>
