@@ -4,7 +4,8 @@ In artwork, `primary` is the main subject, `secondary` its companion, `tertiary`
 `highlight` the warm colour of suns and stamens.
 """
 
-from layouts.artwork.colors import BLACK, WHITE, get_contrast, is_dark_color, mix_colors
+from layouts.artwork.colors import BLACK, WHITE, is_dark_color
+from layouts.colors import get_contrast, mix_colors
 from layouts.definitions import ColorFamily, Palette
 
 MINIMUM_TEXT_CONTRAST = 4.8

@@ -52,7 +52,9 @@ def build_polygon(points: Sequence[complex]) -> str:
 
 def build_star(point_count: int, outer_radius: float, inner_radius: float) -> str:
     radii = [outer_radius, inner_radius] * point_count
-    return build_polygon([get_polar_point(radius, 180 * index / point_count - 90) for index, radius in enumerate(radii)])
+    return build_polygon(
+        [get_polar_point(radius, 180 * index / point_count - 90) for index, radius in enumerate(radii)]
+    )
 
 
 def build_blob(random: Random, radius: float, roughness: float = 0.15, point_count: int = 8) -> str:

@@ -2,9 +2,10 @@
 
 import math
 
-from layouts.artwork.colors import mix_colors, shade_color
+from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import GOLDEN_ANGLE, build_spline, format_points, get_polar_point, list_spiral_points
 from layouts.artwork.svg import Drawing, draw_circle, draw_line, draw_path, move_shape
+from layouts.colors import mix_colors
 
 
 def build_petal(drawing: Drawing, span: float, ruffle: float, point_count: int = 7) -> str:
@@ -17,10 +18,14 @@ def build_petal(drawing: Drawing, span: float, ruffle: float, point_count: int =
     return build_spline([0, get_polar_point(52, -span * 0.54), *edge, get_polar_point(52, span * 0.54)], is_closed=True)
 
 
-def draw_petal(drawing: Drawing, color: str, span: float = 70, ruffle: float = 3, *, start: float = 10, point_count: int = 7) -> str:
+def draw_petal(
+    drawing: Drawing, color: str, span: float = 70, ruffle: float = 3, *, start: float = 10, point_count: int = 7
+) -> str:
     """Draw a veined petal that casts a shadow and fades towards its edge from the radius `start`."""
     outline = build_petal(drawing, span, ruffle, point_count)
-    fill = drawing.define_radial_fill(shade_color(color, 1.9), shade_color(color, 1.05), shade_color(color, 0.52), start=start)
+    fill = drawing.define_radial_fill(
+        shade_color(color, 1.9), shade_color(color, 1.05), shade_color(color, 0.52), start=start
+    )
     veins = "".join(
         f"M{format_points(get_polar_point(20, angle))} {format_points(get_polar_point(drawing.random.uniform(62, 86), angle))}"
         for angle in (span * step * 0.13 for step in range(-2, 3))
@@ -37,7 +42,12 @@ def draw_petal_ring(drawing: Drawing, petals: list[str], count: int, scale: floa
     offset = random.uniform(0, 360)
     indices = [*range(0, count, 2), *range(1, count, 2)]
     return "".join(
-        move_shape(random.choice(petals), 0, offset + 360 * (index + random.uniform(-0.14, 0.14)) / count, scale * random.uniform(0.92, 1.04))
+        move_shape(
+            random.choice(petals),
+            0,
+            offset + 360 * (index + random.uniform(-0.14, 0.14)) / count,
+            scale * random.uniform(0.92, 1.04),
+        )
         for index in indices
     )
 
@@ -67,7 +77,9 @@ def draw_rose(drawing: Drawing, color: str) -> str:
 
 def draw_peony(drawing: Drawing, color: str) -> str:
     petals = [draw_petal(drawing, color, 62, 7, start=25, point_count=9) for _ in range(3)]
-    rings = [draw_petal_ring(drawing, petals, count, scale) for count, scale in ((8, 1), (8, 0.82), (7, 0.62), (6, 0.43))]
+    rings = [
+        draw_petal_ring(drawing, petals, count, scale) for count, scale in ((8, 1), (8, 0.82), (7, 0.62), (6, 0.43))
+    ]
     highlight = drawing.palette.highlight
     return drawing.define_shape(*rings, draw_stamens(drawing, 21, highlight, shade_color(highlight, 1.7)))
 
@@ -84,7 +96,9 @@ def draw_blossom(drawing: Drawing, color: str, petal_count: int = 5, center_colo
     center = center_color or drawing.palette.highlight
     seeds = "".join(f"M{format_points(point)}h.1" for point in list_spiral_points(14, 17))
     return drawing.define_shape(
-        draw_petal_ring(drawing, petals, petal_count), draw_circle(0, 20, center), draw_line(seeds, shade_color(center, 2), 4, 0.6)
+        draw_petal_ring(drawing, petals, petal_count),
+        draw_circle(0, 20, center),
+        draw_line(seeds, shade_color(center, 2), 4, 0.6),
     )
 
 
@@ -103,7 +117,9 @@ def draw_dahlia(drawing: Drawing, color: str) -> str:
 
 
 def draw_marigold(drawing: Drawing, color: str) -> str:
-    petals = [draw_petal(drawing, shade_color(color, density), 40, 6, start=48, point_count=9) for density in (1, 1.15, 1.4)]
+    petals = [
+        draw_petal(drawing, shade_color(color, density), 40, 6, start=48, point_count=9) for density in (1, 1.15, 1.4)
+    ]
     return drawing.define_shape(
         *(move_shape(petals[index // 18], 0, index * GOLDEN_ANGLE, 1 - 0.88 * index / 54) for index in range(54))
     )
@@ -128,7 +144,9 @@ def draw_hydrangea(drawing: Drawing, color: str, second_color: str) -> str:
         tone = shade_color(mix_colors(color, second_color, ratio), density)
         fill = drawing.define_radial_fill(shade_color(tone, 1.5), tone, shade_color(tone, 0.6))
         petal = draw_path("M0 0C22-52 80-56 102 0 80 54 24 50 0 0", fill, shade_color(tone, 1.4), 2)
-        florets.append(drawing.define_shape(drawing.repeat_radially(petal, 4), draw_circle(0, 10, shade_color(tone, 0.2))))
+        florets.append(
+            drawing.define_shape(drawing.repeat_radially(petal, 4), draw_circle(0, 10, shade_color(tone, 0.2)))
+        )
     return drawing.define_shape(draw_circle(0, 80, shade_color(color, 1.8)), draw_cluster(drawing, florets, 46, 0.22))
 
 
@@ -138,5 +156,8 @@ def draw_bud(drawing: Drawing, color: str) -> str:
     return drawing.define_shape(
         draw_path("M8 0C14-42 66-40 98-8Q102 2 94 12C62 42 14 40 8 0", fill),
         draw_path("M8 0C30-14 66 4 94 12 62 42 14 40 8 0", shade_color(color, 1.7), opacity=0.4),
-        draw_path("M-4 0C2-34 34-38 64-36 42-26 30-16 26-6L58 2 26 8C32 20 44 28 60 36 30 38 2 32-4 0", drawing.palette.foliage),
+        draw_path(
+            "M-4 0C2-34 34-38 64-36 42-26 30-16 26-6L58 2 26 8C32 20 44 28 60 36 30 38 2 32-4 0",
+            drawing.palette.foliage,
+        ),
     )

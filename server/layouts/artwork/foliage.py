@@ -4,9 +4,10 @@ import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from layouts.artwork.colors import mix_colors, shade_color
+from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import Curve, build_spline, create_bent_curve, format_points, get_polar_point
 from layouts.artwork.svg import Drawing, draw_circle, draw_line, draw_path, draw_stroke, move_shape
+from layouts.colors import mix_colors
 
 
 @dataclass(frozen=True)
@@ -63,7 +64,10 @@ def draw_leaves(drawing: Drawing, shape: LeafShape, *colors: str) -> list[str]:
 
 
 def draw_flat_leaf(color: str, half_width: float = 24) -> str:
-    return draw_path(f"M0 0C20 {-half_width * 1.4:g} 65 {-half_width * 1.3:g} 100 0C65 {half_width * 1.3:g} 20 {half_width * 1.4:g} 0 0", color)
+    return draw_path(
+        f"M0 0C20 {-half_width * 1.4:g} 65 {-half_width * 1.3:g} 100 0C65 {half_width * 1.3:g} 20 {half_width * 1.4:g} 0 0",
+        color,
+    )
 
 
 def draw_branch(
@@ -93,7 +97,9 @@ def draw_branch(
     return move_shape("".join(parts), opacity=opacity)
 
 
-def draw_frond(drawing: Drawing, curve: Curve, leaves: Sequence[str], size: float, count: int = 20, spread: float = 62) -> str:
+def draw_frond(
+    drawing: Drawing, curve: Curve, leaves: Sequence[str], size: float, count: int = 20, spread: float = 62
+) -> str:
     """Draw a palm or a fern: `count` pairs of `leaves` that close towards the tip."""
     random = drawing.random
     parts = []
@@ -110,10 +116,14 @@ def draw_frond(drawing: Drawing, curve: Curve, leaves: Sequence[str], size: floa
 def draw_berry(drawing: Drawing, color: str) -> str:
     """Draw a glossy sphere of radius 1 at the origin."""
     stops = [(0, shade_color(color, 0.45), 1), (0.55, color, 1), (1, shade_color(color, 1.5), 1)]
-    return drawing.define_shape(draw_circle(0, 1, drawing.define_gradient("radialGradient", stops, cx=0.36, cy=0.32, r=0.7)))
+    return drawing.define_shape(
+        draw_circle(0, 1, drawing.define_gradient("radialGradient", stops, cx=0.36, cy=0.32, r=0.7))
+    )
 
 
-def draw_sprig(drawing: Drawing, curve: Curve, tip: str, size: float, *, count: int = 8, stem: str | None = None) -> str:
+def draw_sprig(
+    drawing: Drawing, curve: Curve, tip: str, size: float, *, count: int = 8, stem: str | None = None
+) -> str:
     """Draw a thin stem whose `count` side shoots, up to `size` long, each end in the shape `tip`."""
     random = drawing.random
     stems, tips = curve.data, [move_shape(tip, curve.get_point(1), curve.get_angle(1))]
@@ -127,11 +137,18 @@ def draw_sprig(drawing: Drawing, curve: Curve, tip: str, size: float, *, count: 
     return draw_line(stems, stem or drawing.palette.foliage, 0.7) + "".join(tips)
 
 
-def draw_leaf_fan(drawing: Drawing, leaves: Sequence[str], center: complex, angles: Sequence[float], size: float) -> str:
+def draw_leaf_fan(
+    drawing: Drawing, leaves: Sequence[str], center: complex, angles: Sequence[float], size: float
+) -> str:
     """Draw one leaf from `center` at each of `angles`, to show from behind a flower."""
     random = drawing.random
     return "".join(
-        move_shape(random.choice(leaves), center + get_polar_point(size * 0.4, angle), angle, size / 100 * random.uniform(0.85, 1.1))
+        move_shape(
+            random.choice(leaves),
+            center + get_polar_point(size * 0.4, angle),
+            angle,
+            size / 100 * random.uniform(0.85, 1.1),
+        )
         for angle in angles
     )
 

@@ -29,7 +29,8 @@ def build_scallops(count: int, radius: float) -> str:
 def build_rays(count: int, inner_radius: float, outer_radius: float, start_angle: float = 0, span: float = 360) -> str:
     angles = [start_angle + span * (index + 0.5) / count for index in range(count)]
     return "".join(
-        f"M{format_points(get_polar_point(inner_radius, angle), get_polar_point(outer_radius, angle))}" for angle in angles
+        f"M{format_points(get_polar_point(inner_radius, angle), get_polar_point(outer_radius, angle))}"
+        for angle in angles
     )
 
 
@@ -44,7 +45,9 @@ def draw_dotted_ring(count: int, radius: float, color: str, diameter: float) -> 
 def draw_scroll(color: str, width: float = 7) -> str:
     """Draw a stroke that leaves the origin along the x axis and curls upwards within 100 units."""
     curve = Curve("0,0 35,2 72,-4 96,-26 90,-54 64,-60 50,-42 60,-28 72,-36")
-    return draw_stroke(curve, color, [width * factor for factor in (0.2, 0.4, 0.7, 1, 1.1, 1, 0.9, 0.7, 0.6, 0.5, 0.5, 0.7, 1)])
+    return draw_stroke(
+        curve, color, [width * factor for factor in (0.2, 0.4, 0.7, 1, 1.1, 1, 0.9, 0.7, 0.6, 0.5, 0.5, 0.7, 1)]
+    )
 
 
 def draw_sparkle(color: str) -> str:

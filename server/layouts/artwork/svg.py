@@ -44,7 +44,9 @@ def draw_circle(center: complex, radius: float, fill: str, opacity: float | None
 
 def draw_ring(center: complex, radius: float, color: str, width: float = 1, opacity: float | None = None) -> str:
     x, y = format_number(center.real), format_number(center.imag)
-    return format_element("circle", cx=x, cy=y, r=radius, fill="none", stroke=color, stroke_width=width, opacity=opacity)
+    return format_element(
+        "circle", cx=x, cy=y, r=radius, fill="none", stroke=color, stroke_width=width, opacity=opacity
+    )
 
 
 def draw_rectangle(x: float, y: float, width: float, height: float, fill: str, opacity: float | None = None) -> str:
@@ -61,7 +63,13 @@ def draw_stroke(curve: Curve, color: str, widths: Sequence[float], opacity: floa
 
 
 def move_shape(
-    shape: str, point: complex = 0, angle: float = 0, scale: float = 1, *, aspect: float = 1, opacity: float | None = None
+    shape: str,
+    point: complex = 0,
+    angle: float = 0,
+    scale: float = 1,
+    *,
+    aspect: float = 1,
+    opacity: float | None = None,
 ) -> str:
     """Scale `shape` (its height also by `aspect`, which flips it if negative), rotate it, and move it to `point`."""
     transform = f"translate({format_number(point.real)} {format_number(point.imag)})" if point else ""
@@ -135,7 +143,9 @@ class Drawing:
     def scatter_shape(self, shape: str, placements: str) -> str:
         """Draw `shape`, of radius 100, at each "x,y,radius" of `placements`, turned by up to 50 degrees."""
         circles = [map(float, placement.split(",")) for placement in placements.split()]
-        return "".join(move_shape(shape, complex(x, y), self.random.uniform(-50, 50), radius / 100) for x, y, radius in circles)
+        return "".join(
+            move_shape(shape, complex(x, y), self.random.uniform(-50, 50), radius / 100) for x, y, radius in circles
+        )
 
     def repeat_radially(self, shape: str, count: int, start_angle: float = 0) -> str:
         reference = self.define_shape(shape)
@@ -160,7 +170,9 @@ def render_drawing(draw: DrawFunction, origin: complex, seed: int, palette: Pale
     return format_element("defs", "".join(drawing.definitions.values())) + body
 
 
-def create_artwork(width: float, height: float, draw: DrawFunction, *, is_centered: bool = False, seed: int = 1) -> Artwork:
+def create_artwork(
+    width: float, height: float, draw: DrawFunction, *, is_centered: bool = False, seed: int = 1
+) -> Artwork:
     """The origin of `draw` is the top left corner, or the centre if `is_centered`."""
     origin = complex(width, height) / 2 if is_centered else 0
     return Artwork(width, height, partial(render_drawing, draw, origin, seed))

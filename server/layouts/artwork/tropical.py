@@ -16,7 +16,12 @@ MONSTERA_HALF = (
 
 def draw_monstera(drawing: Drawing, color: str) -> str:
     """The stem joins the leaf near the origin, and the tip is at x = 100."""
-    veins = draw_line("M14 0Q4-10 0-24M24 0Q24-4 25-4M28 0Q22-20 23-38M42 0Q40-20 48-37M54 0Q60-18 72-25M70 0Q78-7 88-8", shade_color(color, 0.5), 0.5, 0.6)
+    veins = draw_line(
+        "M14 0Q4-10 0-24M24 0Q24-4 25-4M28 0Q22-20 23-38M42 0Q40-20 48-37M54 0Q60-18 72-25M70 0Q78-7 88-8",
+        shade_color(color, 0.5),
+        0.5,
+        0.6,
+    )
     halves = [
         draw_path(MONSTERA_HALF, drawing.define_linear_fill(shade_color(tone, 1.25), shade_color(tone, 0.78))) + veins
         for tone in (color, shade_color(color, 1.2))

@@ -2,10 +2,11 @@
 
 from collections.abc import Iterator
 
-from layouts.artwork.colors import mix_colors, shade_color
+from layouts.artwork.colors import shade_color
 from layouts.artwork.layers import add_opposite_layers, create_corner_layers, create_divider, create_footer
 from layouts.artwork.ornaments import DIAMOND, build_rays
 from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_ring, move_shape
+from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -13,7 +14,9 @@ from layouts.palettes import select_palettes
 def draw_scale_pattern(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     color = mix_colors(palette.background, palette.line, 0.6)
-    ribs = "".join(f"M0 22Q{x * 0.15:g} 0 {x} {y}" for x, y in ((-15, -16), (-8, -20.5), (0, -22), (8, -20.5), (15, -16)))
+    ribs = "".join(
+        f"M0 22Q{x * 0.15:g} 0 {x} {y}" for x, y in ((-15, -16), (-8, -20.5), (0, -22), (8, -20.5), (15, -16))
+    )
     fan = draw_circle(0, 22, palette.background) + draw_ring(0, 22, color) + draw_line(ribs, color, 0.6)
     for row in range(4):
         yield drawing.repeat_linearly(fan, 3, 44, complex(-22 * (row % 2), 22 * row))
@@ -25,7 +28,9 @@ def draw_fan(drawing: Drawing) -> str:
     foil = drawing.define_linear_fill(shade_color(palette.line, 1.6), shade_color(palette.line, 0.5), palette.line)
     blade = draw_path("M20 0 60-8.500Q73-7 80 0 73 7 60 8.500Z", palette.background, palette.line)
     blade += draw_path("M30 0 59-4.500Q68-4 73 0 68 4 59 4.500Z", foil)
-    blades = [move_shape(blade, 0, -90 + 19.5 * step, 1 - abs(step) * 0.035) for step in (-4, 4, -3, 3, -2, 2, -1, 1, 0)]
+    blades = [
+        move_shape(blade, 0, -90 + 19.5 * step, 1 - abs(step) * 0.035) for step in (-4, 4, -3, 3, -2, 2, -1, 1, 0)
+    ]
     return (
         draw_line(build_rays(8, 50, 92, -168, 156), palette.line, 0.6)
         + "".join(blades)
@@ -38,14 +43,17 @@ def draw_fan(drawing: Drawing) -> str:
 def draw_crest(drawing: Drawing) -> Iterator[str]:
     color = drawing.palette.line
     rules = drawing.mirror_shape(
-        draw_line("M0 0H128M0 5H96M72-6H108M76-12H92", color, 0.9), move_shape(draw_path(DIAMOND, color), 134, scale=0.35)
+        draw_line("M0 0H128M0 5H96M72-6H108M76-12H92", color, 0.9),
+        move_shape(draw_path(DIAMOND, color), 134, scale=0.35),
     )
     yield move_shape(draw_fan(drawing) + rules + draw_path("M-9 5H9L0 14Z", color), 39j)
 
 
 def draw_corner(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    half = draw_line("M18 18H34V7M26 26H42V13H96M50 13V19H72", palette.line, 0.9) + move_shape(draw_path(DIAMOND, palette.line), 101 + 13j, scale=0.26)
+    half = draw_line("M18 18H34V7M26 26H42V13H96M50 13V19H72", palette.line, 0.9) + move_shape(
+        draw_path(DIAMOND, palette.line), 101 + 13j, scale=0.26
+    )
     yield half + move_shape(half, angle=90, aspect=-1)
     yield draw_path("M0 0H18V18H0Z", palette.background, palette.line)
     yield move_shape(draw_path(DIAMOND, palette.line), 9 + 9j, scale=0.55)
@@ -64,7 +72,9 @@ DESIGN = Design(
     styles=("classic",),
     composition="frame",
     intro="gates",
-    typography=Typography("italiana", "pinyon", "jost", is_uppercase=True, letter_spacing=0.06, uses_ampersand=True),
+    typography=Typography(
+        "italiana", "cormorant-italic", "jost", is_uppercase=True, letter_spacing=0.06, uses_ampersand=True
+    ),
     palettes=select_palettes("midnight onyx emerald wine petrol aubergine champagne blush"),
     layers=(
         Layer(create_artwork(44, 44, draw_scale_pattern), repeat="both"),

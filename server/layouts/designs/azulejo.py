@@ -2,10 +2,20 @@
 
 from collections.abc import Iterator
 
-from layouts.artwork.colors import mix_colors, shade_color
+from layouts.artwork.colors import shade_color
 from layouts.artwork.layers import create_ruled_divider
 from layouts.artwork.ornaments import OGEE_PETAL, TEARDROP, build_scallops, draw_dotted_ring, draw_scroll
-from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_rectangle, draw_ring, move_shape
+from layouts.artwork.svg import (
+    Drawing,
+    create_artwork,
+    draw_circle,
+    draw_line,
+    draw_path,
+    draw_rectangle,
+    draw_ring,
+    move_shape,
+)
+from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
 from layouts.palettes import select_palettes
 

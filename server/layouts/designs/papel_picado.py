@@ -20,12 +20,20 @@ def draw_cut_motifs(drawing: Drawing) -> list[str]:
     drop, petal, heart = (draw_path(data, BLACK) for data in (TEARDROP, OGEE_PETAL, HEART))
     sprig = "".join(move_shape(petal, 18, angle, 0.1) for angle in (-50, 0, 50))
     flower = drawing.repeat_radially(move_shape(drop, 3.5, scale=0.12), 10, 18) + draw_circle(0, 2.2, BLACK)
-    doves = drawing.mirror_shape(move_shape(draw_path(DOVE, BLACK), -14.5 + 0j, -8, 0.26), move_shape(petal, 2 + 14j, -10, 0.12))
-    leaves = drawing.mirror_shape(*(move_shape(drop, 13 + 6j, angle, 0.13, aspect=0.8) for angle in (-55, -20, 15)), move_shape(petal, 3 + 14j, -8, 0.11))
+    doves = drawing.mirror_shape(
+        move_shape(draw_path(DOVE, BLACK), -14.5 + 0j, -8, 0.26), move_shape(petal, 2 + 14j, -10, 0.12)
+    )
+    leaves = drawing.mirror_shape(
+        *(move_shape(drop, 13 + 6j, angle, 0.13, aspect=0.8) for angle in (-55, -20, 15)),
+        move_shape(petal, 3 + 14j, -8, 0.11),
+    )
     return [
         flower + drawing.mirror_shape(sprig),
         doves + move_shape(heart, -11j, scale=0.5),
-        move_shape(heart, -2j, scale=1.35) + move_shape(draw_path(HEART, "#fff"), -2j, scale=0.95) + move_shape(heart, -2j, scale=0.55) + leaves,
+        move_shape(heart, -2j, scale=1.35)
+        + move_shape(draw_path(HEART, "#fff"), -2j, scale=0.95)
+        + move_shape(heart, -2j, scale=0.55)
+        + leaves,
     ]
 
 
@@ -42,7 +50,9 @@ def draw_flags(drawing: Drawing) -> list[str]:
     colors = [palette.primary, palette.highlight, palette.foliage, palette.secondary, palette.tertiary]
     return [
         drawing.cut_shape(
-            draw_path(FLAG, drawing.define_linear_fill(shade_color(color, 1.1), shade_color(color, 0.85), is_vertical=True)),
+            draw_path(
+                FLAG, drawing.define_linear_fill(shade_color(color, 1.1), shade_color(color, 0.85), is_vertical=True)
+            ),
             border + move_shape(motifs[index % 3], 28j),
         )
         for index, color in enumerate(colors)
@@ -50,12 +60,12 @@ def draw_flags(drawing: Drawing) -> list[str]:
 
 
 def draw_garland(drawing: Drawing, first_index: int = 0) -> Iterator[str]:
-    string = Curve("0,3 97,17 195,22 293,17 390,3")
+    string = Curve("0,6 97,17 195,21 293,17 390,6")
     flags = draw_flags(drawing)
     yield draw_line(string.data, drawing.palette.muted, 0.8)
     for index in range(5):
         position = (index + 0.5) / 5
-        yield move_shape(flags[(index + first_index) % 5], string.get_point(position), string.get_angle(position), 0.98)
+        yield move_shape(flags[(index + first_index) % 5], string.get_point(position), string.get_angle(position), 0.95)
 
 
 def draw_garlands(drawing: Drawing) -> Iterator[str]:
@@ -68,12 +78,18 @@ def draw_flower_bed(drawing: Drawing) -> Iterator[str]:
     leaves = draw_leaves(drawing, OVATE)
     stems = ("40,110 34,60 18,22", "110,120 118,80 136,50", "280,120 272,80 254,52", "345,110 356,60 372,24")
     parts = [draw_branches(drawing, draw_leaves(drawing, LANCEOLATE), 22, *stems, spacing=0.3)]
-    parts += [draw_leaf_fan(drawing, leaves, complex(x, y), (-150, -95, -35), 38) for x, y in ((0, 84), (70, 96), (195, 116), (320, 96))]
+    parts += [
+        draw_leaf_fan(drawing, leaves, complex(x, y), (-150, -95, -35), 38)
+        for x, y in ((0, 84), (70, 96), (195, 116), (320, 96))
+    ]
     parts += [
         drawing.scatter_shape(draw_marigold(drawing, palette.secondary), "128,108,29 262,108,29"),
         drawing.scatter_shape(draw_dahlia(drawing, shade_color(palette.primary, 0.85)), "68,98,37 322,98,37"),
         drawing.scatter_shape(draw_marigold(drawing, palette.highlight), "0,88,42 195,116,40"),
-        drawing.scatter_shape(draw_blossom(drawing, shade_color(palette.tertiary, 0.8), 6), "48,60,12 342,62,12 158,88,11 232,88,11 100,76,9 292,76,9"),
+        drawing.scatter_shape(
+            draw_blossom(drawing, shade_color(palette.tertiary, 0.8), 6),
+            "48,60,12 342,62,12 158,88,11 232,88,11 100,76,9 292,76,9",
+        ),
     ]
     yield drawing.wrap_shape("".join(parts), 390)
 

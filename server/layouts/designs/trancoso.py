@@ -2,12 +2,13 @@
 
 from collections.abc import Iterator
 
-from layouts.artwork.colors import mix_colors, shade_color
+from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import Curve
 from layouts.artwork.foliage import LINEAR, draw_frond, draw_leaves
 from layouts.artwork.layers import add_landscape_layer, add_opposite_layers, create_divider
 from layouts.artwork.svg import Drawing, create_artwork, draw_line, move_shape
 from layouts.artwork.tropical import draw_banana_leaf, draw_hibiscus, draw_monstera
+from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -26,7 +27,9 @@ def draw_large_corner(drawing: Drawing) -> Iterator[str]:
     yield move_shape(draw_banana_leaf(drawing, palette.foliage), 50 - 22j, 30, 1.9)
     yield move_shape(draw_banana_leaf(drawing, palette.foliage), -14 + 30j, 76, 1.7, aspect=-1)
     yield draw_palm(drawing, "-10,0 80,50 142,104", palette.highlight, 56)
-    yield move_shape(draw_monstera(drawing, mix_colors(palette.foliage, palette.foliage_light, 0.75)), -6 + 14j, 56, 1.22)
+    yield move_shape(
+        draw_monstera(drawing, mix_colors(palette.foliage, palette.foliage_light, 0.75)), -6 + 14j, 56, 1.22
+    )
     yield drawing.scatter_shape(draw_hibiscus(drawing, palette.primary), "84,26,34")
 
 
