@@ -50,8 +50,8 @@ def purge_account(*, user_id: UUID) -> None:
 
 
 def purge_site(site: Site) -> None:
-    if (balance_cents := get_balance_cents(site=site)) > 0:
-        report_owed_balance(site, balance_cents)
+    if (balance_cents := get_balance_cents(site=site)) != 0:
+        report_unsettled_balance(site, balance_cents)
     for owner in list_owners(site=site):
         broadcast_change(get_user_group(owner.id), Topic.ACCOUNT)
 
@@ -64,8 +64,8 @@ def purge_site(site: Site) -> None:
     site.delete()
 
 
-def report_owed_balance(site: Site, balance_cents: int) -> None:
-    """The ticket keeps the owners' addresses, since nothing else will say whom to pay."""
+def report_unsettled_balance(site: Site, balance_cents: int) -> None:
+    """The ticket keeps the owners' addresses, since nothing else will say whom to contact."""
     values = {
         "couple": f"{site.partner_a} & {site.partner_b}",
         "amount": format_site_money(site, balance_cents),
@@ -74,8 +74,8 @@ def report_owed_balance(site: Site, balance_cents: int) -> None:
     }
     open_staff_ticket(
         site=site,
-        subject=translate(Locale.PORTUGUESE, "account_notices.balance_owed.subject", **values),
-        body=translate(Locale.PORTUGUESE, "account_notices.balance_owed.body", **values),
+        subject=translate(Locale.PORTUGUESE, "account_notices.balance_unsettled.subject", **values),
+        body=translate(Locale.PORTUGUESE, "account_notices.balance_unsettled.body", **values),
     )
 
 
