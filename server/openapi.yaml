@@ -130,6 +130,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /data-exports/{token}:
+    get:
+      operationId: get_data_export_download
+      description: The token is the credential, so that the link in the e-mail opens
+        in any browser.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - data-exports
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /designs:
     get:
       operationId: get_design_list
@@ -365,6 +394,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /legal-text:
+    get:
+      operationId: get_legal_text
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: document
+        schema:
+          enum:
+          - privacy
+          - terms
+          type: string
+          x-spec-enum-id: b32bf7c8316c9a2e
+          minLength: 1
+        required: true
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 53440aa6edbfb737
+          default: pt-BR
+          minLength: 1
+      tags:
+      - legal-text
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LegalText'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /live-token:
     post:
       operationId: post_live_token
@@ -508,6 +580,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/data-export:
+    get:
+      operationId: get_data_export
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestExport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_data_export
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestExport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion:
+    put:
+      operationId: put_account_deletion
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_account_deletion
+      description: Cancel the pending deletion.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
           description: ''
         default:
           description: Error
@@ -2219,6 +2370,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/takeover:
+    post:
+      operationId: post_site_takeover
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/unpublish:
     post:
       operationId: post_site_unpublish
@@ -3219,6 +3398,38 @@ components:
       - width
       - x
       - y
+    DataExport:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        download_url:
+          type: string
+          nullable: true
+          description: Null until the archive is built.
+          readOnly: true
+        size_bytes:
+          type: integer
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - download_url
+      - expires_at
+      - id
+      - size_bytes
     Design:
       type: object
       properties:
@@ -3920,6 +4131,15 @@ components:
       - scale_y
       - x
       - y
+    LatestExport:
+      type: object
+      properties:
+        export:
+          allOf:
+          - $ref: '#/components/schemas/DataExport'
+          nullable: true
+      required:
+      - export
     Layout:
       type: object
       properties:
@@ -4049,6 +4269,37 @@ components:
       - heading_spacing
       - is_dark
       - is_heading_uppercase
+    LegalSection:
+      type: object
+      properties:
+        heading:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            type: string
+      required:
+      - heading
+      - paragraphs
+    LegalText:
+      type: object
+      properties:
+        title:
+          type: string
+        summary:
+          type: string
+        revised_on:
+          type: string
+          format: date
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegalSection'
+      required:
+      - revised_on
+      - sections
+      - summary
+      - title
     Length:
       type: object
       properties:

@@ -21,7 +21,10 @@ def build_legal_text(*, document: str, locale: str) -> dict[str, Any]:
         "summary": translate(locale, f"{namespace}.summary"),
         "revised_on": REVISION_DATE,
         "sections": [
-            {"heading": translate(locale, f"{key}.heading"), "paragraphs": translate(locale, f"{key}.body").split("\n\n")}
+            {
+                "heading": translate(locale, f"{key}.heading"),
+                "paragraphs": translate(locale, f"{key}.body").split("\n\n"),
+            }
             for key in section_keys
         ],
     }

@@ -1,4 +1,4 @@
-"""Each sweep queues one task for each row, so a row that fails does not hold back the others."""
+"""The sweeps of accounts and exports queue one task for each row, so a failing row holds back no other."""
 
 from uuid import UUID
 
@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from privacy.models import DataExport
-from privacy.services import exports, purge
+from privacy.services import exports, purge, retention
 
 
 @shared_task
@@ -31,3 +31,8 @@ def sweep_exports() -> None:
 @shared_task
 def build_export(export_id: str) -> None:
     exports.build_export(export_id=UUID(export_id))
+
+
+@shared_task
+def sweep_outbox() -> None:
+    retention.delete_finished_notices()

@@ -24,11 +24,11 @@ def co_owner_client(co_owner):
 
 
 def test_a_request_closes_checkout_at_once(site, owner_client):
-    assert is_checkout_open(site=site)
+    assert is_checkout_open(site)
 
     owner_client.put("/api/me/deletion")
 
-    assert not is_checkout_open(site=Site.objects.get())
+    assert not is_checkout_open(Site.objects.get())
 
 
 def test_a_repeated_request_keeps_the_first_date(owner_client):
@@ -51,7 +51,7 @@ def test_cancelling_keeps_the_account_and_reopens_checkout(owner_client):
 
     run_sweeps()
 
-    assert is_checkout_open(site=Site.objects.get())
+    assert is_checkout_open(Site.objects.get())
 
 
 def test_cancelling_is_refused_after_thirty_days(owner, owner_client):

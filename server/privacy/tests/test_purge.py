@@ -1,21 +1,17 @@
-import pytest
 from django.apps import apps
 from django.core.management import call_command
 
 from accounts.models import User
-from accounts.tests.factories import UserFactory
 from audit.models import AuditEntry
 from core.tests.clients import create_user_client
 from guests.models import Guest
 from guests.services.rsvp import record_rsvp
 from guests.tests.factories import GuestFactory
 from notifications.models import OutboxEmail
-from payments.models import GiftPayment, LedgerEntry
 from privacy.tests.helpers import list_stored_files, run_sweeps
 from sites.models import Site
 from sites.selectors import find_slug_error
 from sites.tests.factories import SiteFactory, get_owner
-from support.models import Ticket
 from uploads.tests.samples import create_jpeg, create_mp3, upload_file
 
 RETAINED_MODELS = {
