@@ -2,13 +2,10 @@
 
 from dataclasses import dataclass
 from functools import cache
-from pathlib import Path
 
 from django.templatetags.static import static
 
 from catalog.categories import CATEGORY_STYLES
-
-PICTURE_DIRECTORY = Path(__file__).parent / "static/catalog/pictures"
 
 
 @dataclass(frozen=True)

@@ -7,6 +7,8 @@ from uploads.models import MediaFile
 
 MAX_SHARE_COUNT = 100
 MAX_TITLE_LENGTH = 120
+# With MAX_SHARE_COUNT shares, a total stays below 2**53, which JavaScript holds exactly.
+MAX_UNIT_PRICE_CENTS = 10**11
 
 
 class GiftItem(BaseModel):

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gifts import views
+
+urlpatterns = [
+    path("sites/<uuid:site_id>/gift-items", views.GiftItemListView.as_view()),
+    path("sites/<uuid:site_id>/gift-items/order", views.GiftItemOrderView.as_view()),
+    path("sites/<uuid:site_id>/gift-items/starter-list", views.GiftStarterListView.as_view()),
+    path("sites/<uuid:site_id>/gift-items/<uuid:item_id>", views.GiftItemView.as_view()),
+]
