@@ -130,6 +130,383 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /catalog:
+    get:
+      operationId: get_catalog
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: currency_code
+        schema:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+          default: BRL
+          minLength: 1
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 5a325e67497a15b9
+          default: pt-BR
+          minLength: 1
+      tags:
+      - catalog
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Catalog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog-ideas:
+    get:
+      operationId: get_catalog_idea_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+          minLength: 1
+      - in: query
+        name: currency_code
+        schema:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+          default: BRL
+          minLength: 1
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 5a325e67497a15b9
+          default: pt-BR
+          minLength: 1
+      - in: query
+        name: max_price_cents
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: min_price_cents
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - catalog-ideas
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogIdeaPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog-ideas/{idea_id}:
+    get:
+      operationId: get_catalog_idea
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: currency_code
+        schema:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+          default: BRL
+          minLength: 1
+      - in: path
+        name: idea_id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 5a325e67497a15b9
+          default: pt-BR
+          minLength: 1
+      tags:
+      - catalog-ideas
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogIdeaDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog-items:
+    get:
+      operationId: get_catalog_item_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+          minLength: 1
+      - in: query
+        name: currency_code
+        schema:
+          enum:
+          - BRL
+          - MXN
+          - ARS
+          - BOB
+          - CLP
+          - COP
+          - CRC
+          - CUP
+          - DOP
+          - USD
+          - GTQ
+          - HNL
+          - NIO
+          - PEN
+          - PYG
+          - UYU
+          - VES
+          type: string
+          x-spec-enum-id: 36e7e73c5104d0cf
+          default: BRL
+          minLength: 1
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - es
+          - en
+          type: string
+          x-spec-enum-id: 5a325e67497a15b9
+          default: pt-BR
+          minLength: 1
+      - in: query
+        name: max_price_cents
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: min_price_cents
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - catalog-items
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogItemPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog-pictures:
+    get:
+      operationId: get_catalog_picture_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+          default: other
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - catalog-pictures
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PicturePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /data-exports/{token}:
     get:
       operationId: get_data_export_download
@@ -1575,6 +1952,220 @@ paths:
         required: true
       tags:
       - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/gift-items:
+    get:
+      operationId: get_gift_item_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiftItemPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_gift_item_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GiftItemInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiftItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/gift-items/{item_id}:
+    patch:
+      operationId: patch_gift_item
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGiftItemInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiftItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_gift_item
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiftItem'
+          description: The item has payments, so it was archived.
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/gift-items/order:
+    put:
+      operationId: put_gift_item_order
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/gift-items/starter-list:
+    post:
+      operationId: post_gift_starter_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StarterListChoiceRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -3300,6 +3891,227 @@ components:
       required:
       - headline
       - message
+    Catalog:
+      type: object
+      properties:
+        idea_count:
+          type: integer
+        item_count:
+          type: integer
+        price_steps_cents:
+          type: array
+          items:
+            type: integer
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogCategory'
+        starter_lists:
+          type: array
+          items:
+            $ref: '#/components/schemas/StarterList'
+      required:
+      - categories
+      - idea_count
+      - item_count
+      - price_steps_cents
+      - starter_lists
+    CatalogCategory:
+      type: object
+      properties:
+        id:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+        name:
+          type: string
+        picture:
+          $ref: '#/components/schemas/Picture'
+      required:
+      - id
+      - name
+      - picture
+    CatalogChoice:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        variant_ids:
+          type: array
+          items:
+            type: string
+        price_cents:
+          type: integer
+          description: unit_price_cents times shares.
+        unit_price_cents:
+          type: integer
+        shares:
+          type: integer
+      required:
+      - id
+      - price_cents
+      - shares
+      - title
+      - unit_price_cents
+      - variant_ids
+    CatalogIdea:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        item_count:
+          type: integer
+          description: The number of the idea's items that match the query.
+        cheapest_item:
+          $ref: '#/components/schemas/CatalogItem'
+      required:
+      - cheapest_item
+      - id
+      - item_count
+      - title
+    CatalogIdeaDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+        picture:
+          $ref: '#/components/schemas/Picture'
+        variant_groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantGroup'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogChoice'
+          description: Cheapest first. variant_ids follows variant_groups.
+      required:
+      - category
+      - id
+      - items
+      - picture
+      - title
+      - variant_groups
+    CatalogIdeaPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogIdea'
+      required:
+      - count
+      - next
+      - results
+    CatalogItem:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        variant_ids:
+          type: array
+          items:
+            type: string
+        price_cents:
+          type: integer
+          description: unit_price_cents times shares.
+        unit_price_cents:
+          type: integer
+        shares:
+          type: integer
+        idea_id:
+          type: string
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+        currency_code:
+          type: string
+        picture:
+          $ref: '#/components/schemas/Picture'
+      required:
+      - category
+      - currency_code
+      - id
+      - idea_id
+      - picture
+      - price_cents
+      - shares
+      - title
+      - unit_price_cents
+      - variant_ids
+    CatalogItemPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogItem'
+      required:
+      - count
+      - next
+      - results
     CoOwnerInvitationInputRequest:
       type: object
       properties:
@@ -3696,6 +4508,156 @@ components:
       - family
       - id
       - url
+    GiftItem:
+      type: object
+      description: What guests may see. Clients draw `picture` when `photo` is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 44417706baecdb32
+          readOnly: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          readOnly: true
+          nullable: true
+        picture:
+          allOf:
+          - $ref: '#/components/schemas/Picture'
+          readOnly: true
+        unit_price_cents:
+          type: integer
+          readOnly: true
+        shares:
+          type: integer
+          readOnly: true
+        shares_taken:
+          type: integer
+          readOnly: true
+          description: Maintained by the payments app.
+        site_id:
+          type: string
+          format: uuid
+          readOnly: true
+        catalog_id:
+          type: string
+          nullable: true
+          readOnly: true
+        photo_url:
+          type: string
+          readOnly: true
+          nullable: true
+        received_cents:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: Gross. Null for staff.
+        archived:
+          type: boolean
+          readOnly: true
+      required:
+      - archived
+      - catalog_id
+      - category
+      - id
+      - photo
+      - photo_url
+      - picture
+      - received_cents
+      - shares
+      - shares_taken
+      - site_id
+      - title
+      - unit_price_cents
+    GiftItemInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        unit_price_cents:
+          type: integer
+          maximum: 100000000000
+          minimum: 1
+          format: int64
+        shares:
+          type: integer
+          maximum: 100
+          minimum: 1
+        catalog_id:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Gives a new item its default category and picture.
+          maxLength: 120
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+        picture_id:
+          type: string
+          maxLength: 80
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The id that POST /media returned.
+        archived:
+          type: boolean
+      required:
+      - title
+      - unit_price_cents
+    GiftItemPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GiftItem'
+      required:
+      - count
+      - next
+      - results
     Guest:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -4544,6 +5506,55 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedGiftItemInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        unit_price_cents:
+          type: integer
+          maximum: 100000000000
+          minimum: 1
+          format: int64
+        shares:
+          type: integer
+          maximum: 100
+          minimum: 1
+        catalog_id:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Gives a new item its default category and picture.
+          maxLength: 120
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 4a5cc44183dcdd7c
+        picture_id:
+          type: string
+          maxLength: 80
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The id that POST /media returned.
+        archived:
+          type: boolean
     PatchedGuestChangesRequest:
       type: object
       properties:
@@ -4880,6 +5891,37 @@ components:
           maxItems: 2000
       required:
       - ids
+    Picture:
+      type: object
+      properties:
+        id:
+          type: string
+        url:
+          type: string
+          description: A square image with a transparent background.
+        tint:
+          type: string
+          description: 'The background colour, as #RRGGBB.'
+      required:
+      - id
+      - tint
+      - url
+    PicturePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Picture'
+      required:
+      - count
+      - next
+      - results
     Presentation:
       type: object
       properties:
@@ -6366,6 +7408,31 @@ components:
       - site
       - status
       - subject
+    StarterList:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        picture:
+          $ref: '#/components/schemas/Picture'
+        item_count:
+          type: integer
+      required:
+      - id
+      - item_count
+      - name
+      - picture
+    StarterListChoiceRequest:
+      type: object
+      properties:
+        starter_list_id:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - starter_list_id
     StorySection:
       type: object
       properties:
@@ -6781,6 +7848,37 @@ components:
       - name
       - purge_at
       - role
+    Variant:
+      type: object
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+      required:
+      - id
+      - label
+    VariantGroup:
+      type: object
+      properties:
+        kind:
+          enum:
+          - material
+          - color
+          - style
+          - destination
+          - size
+          - duration
+          - option
+          type: string
+          x-spec-enum-id: 084ef7b68c576a4c
+        variants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Variant'
+      required:
+      - kind
+      - variants
   securitySchemes:
     jwtAuth:
       type: http
