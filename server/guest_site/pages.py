@@ -1,6 +1,7 @@
 """What every page of a wedding site has in common."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 
 from django.http import HttpResponse
@@ -13,6 +14,8 @@ from guest_site.requests import SiteRequest
 from guest_site.sections.registry import SECTIONS
 from guest_site.selectors import format_couple_names, get_public_document
 from guest_site.site_state import SiteState
+from layouts.registry import LAYOUTS
+from layouts.web import build_theme_css
 from sites.models import Site
 
 
@@ -53,6 +56,7 @@ def build_site_context(state: SiteState, base_path: str) -> dict[str, Any]:
         "site": document,
         "locale": document["locale"],
         "couple_names": format_couple_names(document),
+        "theme_css": get_theme_css(document["presentation"]["layout_id"]),
         "base_path": base_path,
         "home_path": base_path or "/",
         "is_draft": not state.is_published,
@@ -60,3 +64,8 @@ def build_site_context(state: SiteState, base_path: str) -> dict[str, Any]:
         "floating_sections": [entry for entry in visible_sections if entry[0].is_floating],
         "visible_sections": visible_sections,
     }
+
+
+@cache
+def get_theme_css(layout_id: str) -> str:
+    return build_theme_css(LAYOUTS[layout_id])

@@ -6,13 +6,15 @@ from zoneinfo import ZoneInfo
 from django.conf import settings
 
 from core.translations import translate
+from guest_site.hero import build_hero_content, get_hero_target
 from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS
 from guest_site.serializers import PublicSiteSerializer
 from guest_site.site_state import SiteState
+from layouts.presentation import build_presentation
 from sites.links import get_site_url
 from sites.models import Site
-from sites.selectors import get_local_date
+from sites.selectors import get_effective_layout, get_local_date
 
 CACHED_SITE_COUNT = 128
 
@@ -22,7 +24,7 @@ PublicDocument = dict[str, Any]
 @lru_cache(maxsize=CACHED_SITE_COUNT)
 def get_public_document(state: SiteState) -> PublicDocument:
     """Return what the web pages and the app show. Requests share the result, so callers must not mutate it."""
-    site = Site.objects.get(id=state.site_id)
+    site = Site.objects.select_related("cover_photo").get(id=state.site_id)
     content = {
         "slug": site.slug,
         "url": get_site_url(site),
@@ -38,6 +40,11 @@ def get_public_document(state: SiteState) -> PublicDocument:
         "country_code": site.country_code,
         "currency_code": site.currency_code,
         "support_phone": settings.SUPPORT_PHONE,
+        "cover_photo": site.cover_photo,
+        "presentation": build_presentation(
+            get_effective_layout(site), build_hero_content(site), has_cover=site.cover_photo is not None
+        ),
+        "hero_target": get_hero_target(site),
         "sections": {section.name: section.get_content(site) for section in SECTIONS},
     }
     return dict(PublicSiteSerializer(content).data)

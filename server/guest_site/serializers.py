@@ -2,6 +2,8 @@ from rest_framework import serializers
 
 from core.models import Locale
 from guest_site.sections.registry import SECTIONS
+from layouts.serializers import PresentationSerializer
+from uploads.serializers import ImageSerializer
 
 PublicSectionsSerializer = type(
     "PublicSectionsSerializer",
@@ -27,4 +29,7 @@ class PublicSiteSerializer(serializers.Serializer):
     country_code = serializers.CharField()
     currency_code = serializers.CharField()
     support_phone = serializers.CharField(allow_blank=True)
+    cover_photo = ImageSerializer(allow_null=True)
+    presentation = PresentationSerializer()
+    hero_target = serializers.ChoiceField(["rsvp", "events"], allow_null=True, help_text="The section of its button.")
     sections = PublicSectionsSerializer()

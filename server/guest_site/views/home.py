@@ -4,14 +4,18 @@ from django.http import HttpResponse
 from django.template.loader import render_to_string
 
 from core.errors import NotFoundError
+from guest_site.hero import build_hero_content
 from guest_site.pages import SitePageView, build_site_context
 from guest_site.rendering import RenderedPage, build_html_response, render_page
 from guest_site.requests import SiteRequest
-from guest_site.selectors import CACHED_SITE_COUNT
+from guest_site.selectors import CACHED_SITE_COUNT, get_public_document
 from guest_site.site_state import SiteState
 from guest_site.views.rsvp import RsvpPageView
 from guests.models import Guest
 from guests.selectors import get_guest_by_token
+from layouts.registry import LAYOUTS
+from layouts.web import render_hero
+from sites.models import Site
 
 # Comments in the cached page, and the templates that replace them for one guest. User text cannot hold a comment.
 PERSONAL_SLOTS = {
@@ -55,4 +59,12 @@ class UnknownPageView(SitePageView):
 
 @lru_cache(maxsize=2 * CACHED_SITE_COUNT)
 def get_home_page(state: SiteState, base_path: str, *, is_personal: bool) -> RenderedPage:
-    return render_page("guest_site/home.html", {**build_site_context(state, base_path), "is_personal": is_personal})
+    document = get_public_document(state)
+    hero = render_hero(
+        LAYOUTS[document["presentation"]["layout_id"]],
+        build_hero_content(Site.objects.get(id=state.site_id)),
+        cover=document["cover_photo"],
+        action_url=f"#{document['hero_target']}",
+    )
+    context = {**build_site_context(state, base_path), "hero": hero, "is_personal": is_personal}
+    return render_page("guest_site/home.html", context)

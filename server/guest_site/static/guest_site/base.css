@@ -132,12 +132,15 @@ main {
 .section-title,
 .card-title,
 .footer-names {
-  font: var(--font-display-weight, 400) 1.75rem/1.2 var(--font-display);
+  color: var(--color-heading);
+  font: 400 calc(1.625rem * var(--heading-scale)) / 1.2 var(--font-display);
+  letter-spacing: var(--heading-spacing);
+  text-transform: var(--heading-transform);
   text-wrap: balance;
 }
 
 .section-title {
-  font-size: clamp(2.125rem, 8vw, 3.25rem);
+  font-size: calc(clamp(1.875rem, 8vw, 3rem) * var(--heading-scale));
 }
 
 .section-lead {
@@ -148,8 +151,8 @@ main {
   text-wrap: pretty;
 }
 
-.divider {
-  width: 11rem;
+.layout-divider {
+  width: min(100%, 16rem);
 }
 
 .card {
@@ -234,14 +237,19 @@ main {
   grid-template-columns: minmax(0, 1fr);
   justify-items: center;
   gap: 0.5rem;
-  padding: 2.5rem 1rem 6rem;
+  padding-top: 3rem;
   color: var(--color-muted);
   font-size: 1rem;
   text-align: center;
 }
 
-.footer-names {
-  color: var(--color-ink);
+.site-footer p {
+  padding-inline: 1rem;
+}
+
+.layout-footer {
+  width: 100%;
+  margin-top: 1.5rem;
 }
 
 .footer-credit {

@@ -1,5 +1,13 @@
 /* The home page: navigation, countdown, story, events and tips. */
 
+#top {
+  --header-height: var(--nav-height);
+}
+
+#top:has(.greeting) {
+  --header-height: calc(var(--nav-height) + 3rem);
+}
+
 .greeting {
   display: flex;
   align-items: center;
@@ -60,6 +68,14 @@ main > .section:nth-of-type(even) {
 
 .countdown {
   text-align: center;
+}
+
+.cover-photo {
+  width: 100%;
+  max-height: 36rem;
+  margin-bottom: 1.5rem;
+  border-radius: var(--card-radius);
+  object-fit: cover;
 }
 
 .countdown-clock {

@@ -9,10 +9,11 @@
 <meta property="og:type" content="website">
 <meta property="og:title" content="{{ couple_names }}">
 <meta property="og:description" content="{{ site.wedding_date_text }} · {{ site.city }}">
+<meta name="theme-color" content="{{ site.presentation.theme.colors.background }}">
 <link rel="icon" href="{% static 'guest_site/favicon.svg' %}">
 <link rel="stylesheet" href="{% static 'guest_site/base.css' %}">
 <link rel="stylesheet" href="{% static 'guest_site/controls.css' %}">
-{% inline_style %}:root{--color-background:#f8f6ec;--color-surface:#fffefa;--color-ink:#2c3524;--color-muted:#565f4a;--color-button:#414d35;--color-on-button:#fff;--color-accent:#a8873f;--color-border:#ddd8c4;--font-display:Georgia,serif;--font-body:system-ui,sans-serif;--button-radius:999px;--card-radius:22px}{% endinline_style %}
+{% inline_style %}{{ theme_css|safe }}{% endinline_style %}
 <script type="module" src="{% static 'guest_site/forms.js' %}"></script>
 {% block head %}{% endblock %}
 </head>
@@ -28,6 +29,7 @@
   <p class="footer-names">{{ couple_names }}</p>
   <p>{{ site.wedding_date_text }} · {{ site.city }}</p>
   <p class="footer-credit">{% text "site.credit" %}</p>
+  <div class="layout-footer"></div>
 </footer>
 {% block after_footer %}{% endblock %}
 </body>

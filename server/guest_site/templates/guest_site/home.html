@@ -4,6 +4,7 @@
 {% block head %}
 <link rel="stylesheet" href="{% static 'guest_site/home.css' %}">
 <script type="module" src="{% static 'guest_site/home.js' %}"></script>
+{% inline_style %}{{ hero.css|safe }}{% endinline_style %}
 {% for definition, section in visible_sections %}
 {% for stylesheet in definition.stylesheets %}<link rel="stylesheet" href="{% static stylesheet %}">{% endfor %}
 {% for script in definition.scripts %}<script type="module" src="{% static script %}"></script>{% endfor %}
@@ -11,7 +12,7 @@
 {% endblock %}
 
 {% block header %}
-<header id="top"><h1 class="section-title">{{ couple_names }}</h1></header>
+<header id="top">{% if is_personal %}<!--slot:greeting-->{% endif %}{{ hero.html }}</header>
 <nav class="section-nav" aria-label="{% text 'site.navigation' %}">
   <ul>
     <li><a href="#top">{% text "site.home" %}</a></li>

@@ -1,1 +1,1 @@
-<hr class="divider">
+<div class="layout-divider"></div>
