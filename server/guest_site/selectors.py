@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from django.conf import settings
 
+from cards.links import get_link_preview_path
 from core.translations import translate
 from guest_site.hero import build_hero_content, get_hero_target
 from guest_site.sections.events import format_weekday_date
@@ -45,6 +46,7 @@ def get_public_document(state: SiteState) -> PublicDocument:
             get_effective_layout(site), build_hero_content(site), has_cover=site.cover_photo is not None
         ),
         "hero_target": get_hero_target(site),
+        "link_preview_url": get_link_preview_path(site),
         "sections": {section.name: section.get_content(site) for section in SECTIONS},
     }
     return dict(PublicSiteSerializer(content).data)

@@ -32,4 +32,5 @@ class PublicSiteSerializer(serializers.Serializer):
     cover_photo = ImageSerializer(allow_null=True)
     presentation = PresentationSerializer()
     hero_target = serializers.ChoiceField(["rsvp", "events"], allow_null=True, help_text="The section of its button.")
+    link_preview_url = serializers.CharField()
     sections = PublicSectionsSerializer()

@@ -2,6 +2,7 @@ import gzip
 import hashlib
 import re
 from base64 import b64encode
+from urllib.parse import urlsplit
 
 import brotli
 import pytest
@@ -81,3 +82,9 @@ def test_the_page_is_compressed_as_the_browser_accepts(browser, site, header, de
     compressed = open_page(browser, site, HTTP_ACCEPT_ENCODING=header)
 
     assert decompress(compressed.content) == open_page(browser, site).content
+
+
+def test_the_link_preview_is_served_on_the_host_of_the_site(browser, site):
+    image_url = urlsplit(re.search('og:image" content="(.*?)"', open_page(browser, site).text)[1])
+
+    assert browser.get(image_url.path, HTTP_HOST=image_url.netloc)["Content-Type"] == "image/jpeg"

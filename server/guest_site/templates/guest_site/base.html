@@ -9,6 +9,10 @@
 <meta property="og:type" content="website">
 <meta property="og:title" content="{{ couple_names }}">
 <meta property="og:description" content="{{ site.wedding_date_text }} · {{ site.city }}">
+<meta property="og:image" content="{{ site.url }}{{ site.link_preview_url }}">
+<meta property="og:image:width" content="1200">
+<meta property="og:image:height" content="630">
+<meta name="twitter:card" content="summary_large_image">
 <meta name="theme-color" content="{{ site.presentation.theme.colors.background }}">
 <link rel="icon" href="{% static 'guest_site/favicon.svg' %}">
 <link rel="stylesheet" href="{% static 'guest_site/base.css' %}">
