@@ -6140,17 +6140,38 @@ components:
           type: string
         support_phone:
           type: string
+        cover_photo:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+        presentation:
+          $ref: '#/components/schemas/Presentation'
+        hero_target:
+          enum:
+          - rsvp
+          - events
+          - null
+          type: string
+          x-spec-enum-id: 6230a5fc63ffc9f9
+          nullable: true
+          description: The section of its button.
+        link_preview_url:
+          type: string
         sections:
           $ref: '#/components/schemas/PublicSections'
       required:
       - city
       - countdown_ends_at
       - country_code
+      - cover_photo
       - currency_code
       - days_until_wedding
+      - hero_target
+      - link_preview_url
       - locale
       - partner_a
       - partner_b
+      - presentation
       - sections
       - slug
       - support_phone

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 from io import BytesIO
 from random import Random
@@ -14,8 +15,15 @@ from uploads.services.storing import store_upload
 
 
 @pytest.fixture
-def photo_layout():
-    return next(layout for layout in LAYOUTS.values() if layout.design.composition == "full_photo" and layout.premium)
+def photo_layout(monkeypatch):
+    """A premium layout whose cover photo fills the canvas."""
+    default = LAYOUTS[DEFAULT_LAYOUT_ID]
+    design = replace(
+        default.design, id="photo", composition="full_photo", photo_fallback=default.design.footer, premium=True
+    )
+    layout = replace(default, design=design)
+    monkeypatch.setitem(LAYOUTS, layout.id, layout)
+    return layout
 
 
 def list_texts(presentation, role):

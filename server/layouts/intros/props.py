@@ -66,7 +66,8 @@ def draw_curtain(palette: Palette) -> str:
     shadow, sheen = mix_colors(palette.button, "#000000", 0.3), mix_colors(palette.button, "#ffffff", 0.14)
     return (
         '<linearGradient id="fold" x2=".2" spreadMethod="repeat">'
-        f'<stop stop-color="{shadow}"/><stop offset=".55" stop-color="{sheen}"/><stop offset="1" stop-color="{shadow}"/>'
+        f'<stop stop-color="{shadow}"/><stop offset=".55" stop-color="{sheen}"/>'
+        f'<stop offset="1" stop-color="{shadow}"/>'
         '</linearGradient><rect width="200" height="600" fill="url(#fold)"/>'
         f'<path d="M0 572H200M0 580H200" stroke="{palette.line}" stroke-width="3"/>'
     )
