@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 from accounts.models import User
@@ -51,12 +50,7 @@ def seed_albums(site: Site, owner: User) -> None:
         ),
         (create_album(site=site, actor=owner, fields={"title": "Viagens", "style": AlbumStyle.GRID}), TRIPS),
     ]
-    with ThreadPoolExecutor() as executor:
-        renders = [
-            (album, caption, executor.submit(render_picture, scene, *size, seed))
-            for album, pictures in albums
-            for seed, (scene, size, caption) in enumerate(pictures)
-        ]
-    for album, caption, render in renders:
-        image = store_image(site=site, image=render.result())
-        add_photo(album=album, actor=owner, media_id=image.id, fields={"caption": caption})
+    for album, pictures in albums:
+        for seed, (scene, size, caption) in enumerate(pictures):
+            image = store_image(site=site, image=render_picture(scene, *size, seed))
+            add_photo(album=album, actor=owner, media_id=image.id, fields={"caption": caption})

@@ -9,7 +9,10 @@ from random import Random
 import resvg_py
 from PIL import Image
 
+from layouts.colors import mix_colors
+
 Colors = tuple[str, ...]
+BAND_HEIGHT = 3
 FACADE_COLORS = ("#f2b441", "#e2664f", "#4f9fb8", "#f4e3c1", "#7fb685", "#e58fa5")
 
 
@@ -30,12 +33,13 @@ def render_picture(scene: Scene, width: int, height: int, seed: int) -> Image.Im
 
 
 def draw_gradient(canvas: Canvas, top: float, bottom: float, colors: Colors) -> str:
-    stops = "".join(f'<stop offset="{i / (len(colors) - 1)}" stop-color="{color}"/>' for i, color in enumerate(colors))
-    gradient_id = f"gradient{top:.0f}"
-    return (
-        f'<linearGradient id="{gradient_id}" x2="0" y2="1">{stops}</linearGradient>'
-        f'<rect y="{top}" width="{canvas.width}" height="{bottom - top}" fill="url(#{gradient_id})"/>'
-    )
+    """Draw flat bands, which render several times faster than an SVG gradient."""
+    bands = ""
+    for y in range(int(top), int(bottom), BAND_HEIGHT):
+        index, fraction = divmod((y - int(top)) / (bottom - top) * (len(colors) - 1), 1)
+        color = mix_colors(colors[int(index)], colors[int(index) + 1], fraction)
+        bands += f'<rect y="{y}" width="{canvas.width}" height="{BAND_HEIGHT}" fill="{color}"/>'
+    return bands
 
 
 def draw_glow(x: float, y: float, radius: float, color: str) -> str:
