@@ -85,6 +85,10 @@ class GiftPayment(BaseModel):
         return self.amount_cents - self.fee_cents
 
     @property
+    def refund_status(self) -> str | None:
+        return self.refund.status if hasattr(self, "refund") else None
+
+    @property
     def is_expired(self) -> bool:
         return self.status == PaymentStatus.CREATED and (self.is_marked_expired or self.expires_at <= timezone.now())
 

@@ -6,7 +6,7 @@ from django.db.models import OuterRef, QuerySet, Subquery, Sum
 from django.utils import timezone
 
 from payments.models import LedgerEntry
-from payments.selectors import LedgerTotals, get_gift_total_cents, get_ledger_totals
+from payments.selectors import LedgerTotals, get_gift_total_cents, get_ledger_totals, list_pending_refunds, list_receipts_to_return, list_unconfirmed_transfers
 from payouts.models import BankAccount, Payout, PayoutStatus
 from sites.models import Site
 
@@ -77,3 +77,11 @@ def list_finance_payouts(*, status: str = PayoutStatus.REQUESTED) -> QuerySet[Pa
     balance = Subquery(site_entries.annotate(total=Sum("amount_cents")).values("total"))
     ordering = "created_at" if status == PayoutStatus.REQUESTED else "-finished_at"
     return Payout.objects.filter(status=status).annotate(balance_cents=balance).order_by(ordering)
+
+
+def count_finance_queue() -> dict[str, int]:
+    return {
+        "transfer_count": list_unconfirmed_transfers().count(),
+        "payout_count": Payout.objects.filter(status=PayoutStatus.REQUESTED).count(),
+        "refund_count": list_pending_refunds().count() + list_receipts_to_return().count(),
+    }
