@@ -35,6 +35,16 @@ class PaymentStatus(models.TextChoices):
     REFUNDED = "refunded"
 
 
+class CheckoutState(models.TextChoices):
+    """What the giver is shown: the status, with `created` split by the deadline."""
+
+    WAITING = "waiting"
+    EXPIRED = "expired"
+    PAID = "paid"
+    FAILED = "failed"
+    REFUNDED = "refunded"
+
+
 class GiftPayment(BaseModel):
     site_id = models.UUIDField()
     couple_names = models.CharField(max_length=123)
@@ -94,7 +104,13 @@ class GiftPayment(BaseModel):
 
     @property
     def is_payable(self) -> bool:
-        return self.status == PaymentStatus.CREATED and not self.is_expired
+        return self.checkout_state == CheckoutState.WAITING
+
+    @property
+    def checkout_state(self) -> CheckoutState:
+        if self.status != PaymentStatus.CREATED:
+            return CheckoutState(self.status)
+        return CheckoutState.EXPIRED if self.is_expired else CheckoutState.WAITING
 
 
 class ReceiptOutcome(models.TextChoices):

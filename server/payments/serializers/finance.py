@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from core.serializers import ModelOutputSerializer
 from payments.gateways.signed_json import MAX_AMOUNT_CENTS
-from payments.models import GiftPayment, Receipt, Refund
+from payments.models import CheckoutState, GiftPayment, Receipt, Refund
 
 
 class TransferSearchSerializer(serializers.Serializer):
@@ -18,7 +18,7 @@ class TransferConfirmationSerializer(serializers.Serializer):
 class FinancePaymentSerializer(ModelOutputSerializer):
     """It omits the note, which is private to the couple."""
 
-    is_expired = serializers.BooleanField()
+    checkout_state = serializers.ChoiceField(CheckoutState.choices)
 
     class Meta:
         model = GiftPayment
@@ -26,7 +26,7 @@ class FinancePaymentSerializer(ModelOutputSerializer):
             "id",
             "reference",
             "status",
-            "is_expired",
+            "checkout_state",
             "created_at",
             "paid_at",
             "couple_names",

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from core.serializers import EmailAddressField, ModelOutputSerializer, SingleLineField
 from gifts.models import MAX_SHARE_COUNT
 from payments.links import get_pay_path
-from payments.models import GiftPayment, PaymentMethod
+from payments.models import CheckoutState, GiftPayment, PaymentMethod
 from payments.selectors import get_transfer_instructions, has_checkout_page
 from sites.models import Site
 
@@ -46,7 +46,7 @@ class GiverPaymentSerializer(ModelOutputSerializer):
     """A payment as the holder of its token sees it."""
 
     gift_item_id = serializers.UUIDField(allow_null=True)
-    is_expired = serializers.BooleanField()
+    checkout_state = serializers.ChoiceField(CheckoutState.choices)
     payment_url = serializers.SerializerMethodField(help_text="The page on which to pay; null when it takes no attempt.")
     has_checkout_page = serializers.SerializerMethodField()
     transfer_instructions = serializers.SerializerMethodField()
@@ -58,7 +58,7 @@ class GiverPaymentSerializer(ModelOutputSerializer):
             "token",
             "reference",
             "status",
-            "is_expired",
+            "checkout_state",
             "expires_at",
             "paid_at",
             "gift_item_id",

@@ -1,5 +1,7 @@
 """Records money that arrives. Each arrival becomes one Receipt, which is credited or queued for return."""
 
+from uuid import UUID
+
 from django.db import transaction
 from django.utils import timezone
 
@@ -12,6 +14,9 @@ from payments.services.ledger import append_ledger_entries, update_item_totals
 from payments.services.locking import lock_payment
 from payments.services.notices import format_staff_money, open_purged_site_ticket, open_return_ticket, send_gift_notices
 from sites.models import Site
+
+# The audit log files each entry under a site, and money with an unknown reference has none.
+NO_SITE_ID = UUID(int=0)
 
 
 @transaction.atomic
@@ -64,7 +69,7 @@ def mark_receipt_returned(*, receipt: Receipt, actor: User | None) -> Receipt:
     if receipt.returned_at is None:
         update_instance(receipt, {"returned_at": timezone.now()})
         if actor:
-            site_id = receipt.payment.site_id if receipt.payment else None
+            site_id = receipt.payment.site_id if receipt.payment else NO_SITE_ID
             record_staff_action(site_id=site_id, actor=actor, action="receipt_returned", subject=receipt.reference)
         broadcast_change(STAFF_GROUP, Topic.FINANCE)
     return receipt
