@@ -59,6 +59,11 @@ def staff_client(staff):
 
 
 @pytest.fixture
+def finance_client(db):
+    return create_user_client(UserFactory(finance=True))
+
+
+@pytest.fixture
 def anonymous_client(db):
     return ApiClient()
 

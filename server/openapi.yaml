@@ -578,6 +578,308 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /finance/counts:
+    get:
+      operationId: get_finance_counts
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceCounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/payouts:
+    get:
+      operationId: get_finance_payout_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - requested
+          - sent
+          type: string
+          x-spec-enum-id: 832531061c4f9d82
+          default: requested
+          minLength: 1
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinancePayoutPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/payouts/{payout_id}/failed:
+    post:
+      operationId: post_finance_payout_failed
+      parameters:
+      - in: path
+        name: payout_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutFailureRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/payouts/{payout_id}/sent:
+    post:
+      operationId: post_finance_payout_sent
+      parameters:
+      - in: path
+        name: payout_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/receipts:
+    get:
+      operationId: get_finance_receipt_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReceiptPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/receipts/{receipt_id}/return:
+    post:
+      operationId: post_finance_receipt_return
+      parameters:
+      - in: path
+        name: receipt_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReceipt'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/refunds:
+    get:
+      operationId: get_finance_refund_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RefundPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/refunds/{refund_id}/complete:
+    post:
+      operationId: post_finance_refund_complete
+      parameters:
+      - in: path
+        name: refund_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Refund'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/transfers:
+    get:
+      operationId: get_finance_transfer_list
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - finance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinancePaymentPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/transfers/{payment_id}/confirm:
+    post:
+      operationId: post_finance_transfer_confirm
+      parameters:
+      - in: path
+        name: payment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferConfirmationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentReceipt'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /guest/invitations/{token}:
     get:
       operationId: get_personal_invitation
@@ -624,6 +926,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LookupResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /guest/payments:
+    post:
+      operationId: post_guest_payment_list
+      description: Base for routes that need no account.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - guest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInputRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiverPayment'
           description: ''
         default:
           description: Error
@@ -1084,6 +1418,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UploadedMedia'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payments/{payment_id}:
+    get:
+      operationId: get_payment
+      description: Base for routes that need no account.
+      parameters:
+      - in: path
+        name: payment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: token
+        schema:
+          type: string
+          default: ''
+          maxLength: 64
+      tags:
+      - payments
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GiverPayment'
           description: ''
         default:
           description: Error
@@ -1623,6 +1991,125 @@ paths:
         required: true
       tags:
       - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/balance:
+    get:
+      operationId: get_balance
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Balance'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/bank-account:
+    get:
+      operationId: get_bank_account
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: put_bank_account
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankAccountInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/bank-account/code:
+    post:
+      operationId: post_bank_account_code
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankDetailsRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -2747,6 +3234,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/payment-methods:
+    get:
+      operationId: get_payment_method_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FeeRate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/payouts:
+    get:
+      operationId: get_payout_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_payout_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/photos/{photo_id}:
     patch:
       operationId: patch_photo
@@ -2917,6 +3503,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/received-gifts:
+    get:
+      operationId: get_received_gift_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedGiftPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/received-gifts/{payment_id}:
+    patch:
+      operationId: patch_received_gift
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: payment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedThankedMarkRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedGift'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/received-gifts/{payment_id}/refund:
+    post:
+      operationId: post_received_gift_refund
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: payment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedGift'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/received-gifts/export:
+    get:
+      operationId: get_received_gift_export
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: file_format
+        schema:
+          enum:
+          - csv
+          - xlsx
+          type: string
+          x-spec-enum-id: b48a7dc2cc239c88
+          default: xlsx
+          minLength: 1
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -3815,6 +4554,170 @@ components:
           description: The latest job, ended or not.
       required:
       - job
+    Balance:
+      type: object
+      description: The app caches it, so it holds no bank details.
+      properties:
+        balance_cents:
+          type: integer
+        gross_cents:
+          type: integer
+        fee_cents:
+          type: integer
+        payout_cents:
+          type: integer
+        refund_cents:
+          type: integer
+        gift_total_cents:
+          type: integer
+        min_payout_cents:
+          type: integer
+        currency_code:
+          type: string
+        has_bank_account:
+          type: boolean
+        hold_until:
+          type: string
+          format: date-time
+          nullable: true
+        payout_blocker:
+          enum:
+          - balance_negative
+          - bank_account_required
+          - payouts_on_hold
+          - balance_too_low
+          - null
+          type: string
+          x-spec-enum-id: dff6b617a113d802
+          nullable: true
+      required:
+      - balance_cents
+      - currency_code
+      - fee_cents
+      - gift_total_cents
+      - gross_cents
+      - has_bank_account
+      - hold_until
+      - min_payout_cents
+      - payout_blocker
+      - payout_cents
+      - refund_cents
+    BankAccount:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        holder:
+          type: string
+          readOnly: true
+        tax_id:
+          type: string
+        bank:
+          type: string
+          readOnly: true
+        branch:
+          type: string
+        account:
+          type: string
+        account_type:
+          enum:
+          - checking
+          - savings
+          type: string
+          x-spec-enum-id: b285c1667e052721
+          readOnly: true
+        hold_until:
+          type: string
+          format: date-time
+          readOnly: true
+          description: Payouts are refused until then.
+      required:
+      - account
+      - account_type
+      - bank
+      - branch
+      - hold_until
+      - holder
+      - tax_id
+    BankAccountInputRequest:
+      type: object
+      description: Validates in the formats of the `country_code` in its context.
+      properties:
+        holder:
+          type: string
+          minLength: 1
+          maxLength: 120
+        tax_id:
+          type: string
+          minLength: 1
+          maxLength: 30
+        bank:
+          type: string
+          minLength: 1
+          maxLength: 80
+        branch:
+          type: string
+          default: ''
+          description: Required in Brazil.
+          maxLength: 10
+        account:
+          type: string
+          minLength: 1
+          maxLength: 40
+        account_type:
+          enum:
+          - checking
+          - savings
+          type: string
+          x-spec-enum-id: b285c1667e052721
+          default: checking
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+      required:
+      - account
+      - bank
+      - code
+      - holder
+      - tax_id
+    BankDetailsRequest:
+      type: object
+      description: Validates in the formats of the `country_code` in its context.
+      properties:
+        holder:
+          type: string
+          minLength: 1
+          maxLength: 120
+        tax_id:
+          type: string
+          minLength: 1
+          maxLength: 30
+        bank:
+          type: string
+          minLength: 1
+          maxLength: 80
+        branch:
+          type: string
+          default: ''
+          description: Required in Brazil.
+          maxLength: 10
+        account:
+          type: string
+          minLength: 1
+          maxLength: 40
+        account_type:
+          enum:
+          - checking
+          - savings
+          type: string
+          x-spec-enum-id: b285c1667e052721
+          default: checking
+      required:
+      - account
+      - bank
+      - holder
+      - tax_id
     Banner:
       type: object
       properties:
@@ -4485,6 +5388,20 @@ components:
             $ref: '#/components/schemas/PublicEvent'
       required:
       - items
+    FeeRate:
+      type: object
+      properties:
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+        fee_rate_basis_points:
+          type: integer
+      required:
+      - fee_rate_basis_points
+      - payment_method
     FieldError:
       type: object
       properties:
@@ -4495,6 +5412,223 @@ components:
       required:
       - code
       - message
+    FinanceCounts:
+      type: object
+      properties:
+        transfer_count:
+          type: integer
+        payout_count:
+          type: integer
+        refund_count:
+          type: integer
+          description: Pending refunds, plus receipts to return.
+      required:
+      - payout_count
+      - refund_count
+      - transfer_count
+    FinancePayment:
+      type: object
+      description: It omits the note, which is private to the couple.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          description: Also the Pix txid.
+        status:
+          enum:
+          - created
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: 1f438e775eb4c09b
+          readOnly: true
+        checkout_state:
+          enum:
+          - waiting
+          - expired
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: a541c479e4f174e4
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        paid_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        couple_names:
+          type: string
+          readOnly: true
+        country_code:
+          type: string
+          readOnly: true
+        gift_title:
+          type: string
+          readOnly: true
+        amount_cents:
+          type: integer
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+          readOnly: true
+        giver_name:
+          type: string
+          readOnly: true
+        giver_email:
+          type: string
+          format: email
+          readOnly: true
+      required:
+      - amount_cents
+      - checkout_state
+      - country_code
+      - couple_names
+      - created_at
+      - currency_code
+      - gift_title
+      - giver_email
+      - giver_name
+      - id
+      - paid_at
+      - payment_method
+      - reference
+      - status
+    FinancePaymentPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinancePayment'
+      required:
+      - count
+      - next
+      - results
+    FinancePayout:
+      type: object
+      description: 'The one response with unmasked bank details: finance staff need
+        them to make the transfer.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amount_cents:
+          type: integer
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: a790f4524313fbd0
+          readOnly: true
+        failure_reason:
+          enum:
+          - account_invalid
+          - holder_mismatch
+          - other
+          - ''
+          type: string
+          x-spec-enum-id: fac1e5a44ece930f
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        finished_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        couple_names:
+          type: string
+          readOnly: true
+        balance_cents:
+          type: integer
+          description: The site's balance after this payout; negative after a refund.
+        country_code:
+          type: string
+          readOnly: true
+        holder:
+          type: string
+          readOnly: true
+        tax_id:
+          type: string
+          readOnly: true
+        bank:
+          type: string
+          readOnly: true
+        branch:
+          type: string
+          readOnly: true
+        account:
+          type: string
+          readOnly: true
+        account_type:
+          enum:
+          - checking
+          - savings
+          type: string
+          x-spec-enum-id: b285c1667e052721
+          readOnly: true
+      required:
+      - account
+      - account_type
+      - amount_cents
+      - balance_cents
+      - bank
+      - branch
+      - country_code
+      - couple_names
+      - created_at
+      - currency_code
+      - failure_reason
+      - finished_at
+      - holder
+      - id
+      - status
+      - tax_id
+    FinancePayoutPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinancePayout'
+      required:
+      - count
+      - next
+      - results
     FontFile:
       type: object
       properties:
@@ -4658,6 +5792,214 @@ components:
       - count
       - next
       - results
+    GiftOffer:
+      type: object
+      description: What guests may see. Clients draw `picture` when `photo` is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        category:
+          enum:
+          - honeymoon
+          - experiences
+          - kitchen
+          - table
+          - bed_bath
+          - furniture
+          - decor
+          - appliances
+          - outdoors
+          - pets
+          - causes
+          - playful
+          - other
+          type: string
+          x-spec-enum-id: 44417706baecdb32
+          readOnly: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          readOnly: true
+          nullable: true
+        picture:
+          allOf:
+          - $ref: '#/components/schemas/Picture'
+          readOnly: true
+        unit_price_cents:
+          type: integer
+          readOnly: true
+        shares:
+          type: integer
+          readOnly: true
+        shares_taken:
+          type: integer
+          readOnly: true
+          description: Maintained by the payments app.
+        price_text:
+          type: string
+          readOnly: true
+        available_share_count:
+          type: integer
+          readOnly: true
+      required:
+      - available_share_count
+      - category
+      - id
+      - photo
+      - picture
+      - price_text
+      - shares
+      - shares_taken
+      - title
+      - unit_price_cents
+    GiftsSection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GiftOffer'
+          description: In the couple's order, with the given ones last.
+        is_checkout_open:
+          type: boolean
+        payment_methods:
+          type: array
+          items:
+            enum:
+            - bank_transfer
+            - card
+            type: string
+            x-spec-enum-id: 46cb191213b294cf
+        has_pix:
+          type: boolean
+          description: Whether bank_transfer is paid by Pix.
+      required:
+      - has_pix
+      - is_checkout_open
+      - items
+      - payment_methods
+    GiverPayment:
+      type: object
+      description: A payment as the holder of its token sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        token:
+          type: string
+          readOnly: true
+          description: Lets the giver read this payment.
+        reference:
+          type: string
+          readOnly: true
+          description: Also the Pix txid.
+        status:
+          enum:
+          - created
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: 1f438e775eb4c09b
+          readOnly: true
+        checkout_state:
+          enum:
+          - waiting
+          - expired
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: a541c479e4f174e4
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        paid_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        gift_item_id:
+          type: string
+          format: uuid
+          nullable: true
+        gift_title:
+          type: string
+          readOnly: true
+        unit_price_cents:
+          type: integer
+          readOnly: true
+        shares_bought:
+          type: integer
+          readOnly: true
+        amount_cents:
+          type: integer
+          readOnly: true
+        fee_cents:
+          type: integer
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+          readOnly: true
+        giver_name:
+          type: string
+          readOnly: true
+        giver_email:
+          type: string
+          format: email
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        payment_url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The page on which to pay; null when it takes no attempt.
+        has_checkout_page:
+          type: boolean
+          readOnly: true
+        transfer_instructions:
+          allOf:
+          - $ref: '#/components/schemas/TransferInstructions'
+          nullable: true
+          readOnly: true
+      required:
+      - amount_cents
+      - checkout_state
+      - currency_code
+      - expires_at
+      - fee_cents
+      - gift_item_id
+      - gift_title
+      - giver_email
+      - giver_name
+      - has_checkout_page
+      - id
+      - note
+      - paid_at
+      - payment_method
+      - payment_url
+      - reference
+      - shares_bought
+      - status
+      - token
+      - transfer_instructions
+      - unit_price_cents
     Guest:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -5692,6 +7034,210 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedThankedMarkRequest:
+      type: object
+      properties:
+        is_thanked:
+          type: boolean
+    PaymentInputRequest:
+      type: object
+      properties:
+        gift_item_id:
+          type: string
+          format: uuid
+        shares_bought:
+          type: integer
+          maximum: 100
+          minimum: 1
+        giver_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+        note:
+          type: string
+          maxLength: 500
+        giver_email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        expected_unit_price_cents:
+          type: integer
+          description: The price that the giver saw. Another current price answers
+            409 price_changed.
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - gift_item_id
+      - giver_name
+      - payment_method
+      - shares_bought
+      - slug
+    PaymentReceipt:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        outcome:
+          enum:
+          - credited
+          - amount_mismatch
+          - payment_failed
+          - already_paid
+          - unknown_reference
+          type: string
+          x-spec-enum-id: 53a0669eee54d59e
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        returned_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          description: As the gateway reported it.
+        transaction_id:
+          type: string
+          readOnly: true
+          default: ''
+          description: Blank when staff confirmed the transfer.
+        amount_cents:
+          type: integer
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/FinancePayment'
+          nullable: true
+      required:
+      - amount_cents
+      - created_at
+      - currency_code
+      - id
+      - outcome
+      - payment
+      - payment_method
+      - reference
+      - returned_at
+      - transaction_id
+    PaymentReceiptPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentReceipt'
+      required:
+      - count
+      - next
+      - results
+    Payout:
+      type: object
+      description: The app caches it, so it holds no bank details.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amount_cents:
+          type: integer
+          readOnly: true
+        currency_code:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: a790f4524313fbd0
+          readOnly: true
+        failure_reason:
+          enum:
+          - account_invalid
+          - holder_mismatch
+          - other
+          - ''
+          type: string
+          x-spec-enum-id: fac1e5a44ece930f
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        finished_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - amount_cents
+      - created_at
+      - currency_code
+      - failure_reason
+      - finished_at
+      - id
+      - status
+    PayoutFailureRequest:
+      type: object
+      properties:
+        failure_reason:
+          enum:
+          - account_invalid
+          - holder_mismatch
+          - other
+          type: string
+          x-spec-enum-id: fac1e5a44ece930f
+          default: other
+    PayoutPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+      required:
+      - count
+      - next
+      - results
     PersonalInvitation:
       type: object
       properties:
@@ -6083,6 +7629,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/RsvpSection'
           nullable: true
+        gifts:
+          allOf:
+          - $ref: '#/components/schemas/GiftsSection'
+          nullable: true
         tips:
           allOf:
           - $ref: '#/components/schemas/TipsSection'
@@ -6094,6 +7644,7 @@ components:
       required:
       - album
       - events
+      - gifts
       - rsvp
       - story
       - tips
@@ -6208,6 +7759,112 @@ components:
       required:
       - product_id
       - store_tx_id
+    ReceivedGift:
+      type: object
+      description: It omits giver_email, which the giver typed for a receipt only.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+          description: Also the Pix txid.
+        status:
+          enum:
+          - created
+          - paid
+          - failed
+          - refunded
+          type: string
+          x-spec-enum-id: 1f438e775eb4c09b
+          readOnly: true
+        refund_status:
+          enum:
+          - pending
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: a478092ffb466027
+          nullable: true
+        paid_at:
+          type: string
+          format: date-time
+        gift_item_id:
+          type: string
+          format: uuid
+          nullable: true
+        gift_title:
+          type: string
+          readOnly: true
+        shares_bought:
+          type: integer
+          readOnly: true
+        amount_cents:
+          type: integer
+          readOnly: true
+        fee_cents:
+          type: integer
+          readOnly: true
+        fee_rate_basis_points:
+          type: integer
+          readOnly: true
+        net_cents:
+          type: integer
+        currency_code:
+          type: string
+          readOnly: true
+        payment_method:
+          enum:
+          - bank_transfer
+          - card
+          type: string
+          x-spec-enum-id: 46cb191213b294cf
+          readOnly: true
+        giver_name:
+          type: string
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        is_thanked:
+          type: boolean
+          readOnly: true
+      required:
+      - amount_cents
+      - currency_code
+      - fee_cents
+      - fee_rate_basis_points
+      - gift_item_id
+      - gift_title
+      - giver_name
+      - id
+      - is_thanked
+      - net_cents
+      - note
+      - paid_at
+      - payment_method
+      - reference
+      - refund_status
+      - shares_bought
+      - status
+    ReceivedGiftPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedGift'
+      required:
+      - count
+      - next
+      - results
     ReceivedInvitation:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -6259,6 +7916,55 @@ components:
           maxLength: 1000
       required:
       - refresh
+    Refund:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - completed
+          type: string
+          x-spec-enum-id: a478092ffb466027
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        payment:
+          $ref: '#/components/schemas/FinancePayment'
+      required:
+      - completed_at
+      - created_at
+      - id
+      - payment
+      - status
+    RefundPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - count
+      - next
+      - results
     RegroupInputRequest:
       type: object
       properties:
@@ -7740,6 +9446,36 @@ components:
       required:
       - access
       - refresh
+    TransferConfirmationRequest:
+      type: object
+      properties:
+        amount_cents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: 1
+          format: int64
+          description: The amount on the bank statement.
+      required:
+      - amount_cents
+    TransferInstructions:
+      type: object
+      properties:
+        holder:
+          type: string
+        tax_id:
+          type: string
+        bank:
+          type: string
+        account:
+          type: string
+        pix_code:
+          type: string
+      required:
+      - account
+      - bank
+      - holder
+      - pix_code
+      - tax_id
     UploadInputRequest:
       type: object
       properties:

@@ -1,3 +1,5 @@
+from django.urls import include, path
+
 from config.urls import urlpatterns as product_patterns
 
-urlpatterns = [*product_patterns]
+urlpatterns = [path("dev/", include("dev.payments.urls")), *product_patterns]

@@ -2,7 +2,7 @@
 
 from django.urls import path, re_path
 
-from guest_site.views import album, calendar, home, rsvp
+from guest_site.views import album, calendar, gift_payments, gifts, home, rsvp
 
 urlpatterns = [
     path("", home.HomeView.as_view()),
@@ -13,6 +13,12 @@ urlpatterns = [
     path("rsvp/<str:token>/confirmed/<int:confirmed_count>", rsvp.ConfirmationView.as_view()),
     path("events.ics", calendar.CalendarFileView.as_view()),
     path("events/<uuid:event_id>.ics", calendar.CalendarFileView.as_view()),
+    path("gifts", gifts.GiftListView.as_view()),
+    path("gifts/<uuid:item_id>", gifts.CheckoutView.as_view()),
+    path("gifts/payments/<uuid:payment_id>", gift_payments.PaymentView.as_view()),
+    path("gifts/payments/<uuid:payment_id>/state", gift_payments.PaymentStateView.as_view()),
+    path("gifts/payments/<uuid:payment_id>/pay", gift_payments.PayView.as_view()),
+    path("gifts/payments/<uuid:payment_id>/retry", gift_payments.RetryView.as_view()),
     path("albums/<uuid:album_id>", album.AlbumPageView.as_view()),
     path("albums/<uuid:album_id>/slides", album.AlbumSlidesView.as_view()),
     re_path("", home.UnknownPageView.as_view()),

@@ -10,7 +10,7 @@ class AccountType(models.TextChoices):
     SAVINGS = "savings"
 
 
-class BankDetails(models.Model):
+class BankDetails(BaseModel):
     """Numbers are stored without separators."""
 
     country_code = models.CharField(max_length=2)
@@ -25,7 +25,7 @@ class BankDetails(models.Model):
         abstract = True
 
 
-class BankAccount(BaseModel, BankDetails):
+class BankAccount(BankDetails):
     site = models.OneToOneField(Site, on_delete=models.CASCADE, related_name="bank_account")
     hold_until = models.DateTimeField(help_text="Payouts are refused until then.")
 
@@ -42,7 +42,7 @@ class PayoutFailureReason(models.TextChoices):
     OTHER = "other"
 
 
-class Payout(BaseModel, BankDetails):
+class Payout(BankDetails):
     """It copies the bank details at the request, and names its site by id alone, so it outlives both."""
 
     site_id = models.UUIDField(db_index=True)

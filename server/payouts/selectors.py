@@ -6,7 +6,14 @@ from django.db.models import OuterRef, QuerySet, Subquery, Sum
 from django.utils import timezone
 
 from payments.models import LedgerEntry
-from payments.selectors import LedgerTotals, get_gift_total_cents, get_ledger_totals, list_pending_refunds, list_receipts_to_return, list_unconfirmed_transfers
+from payments.selectors import (
+    LedgerTotals,
+    get_gift_total_cents,
+    get_ledger_totals,
+    list_pending_refunds,
+    list_receipts_to_return,
+    list_unconfirmed_transfers,
+)
 from payouts.models import BankAccount, Payout, PayoutStatus
 from sites.models import Site
 

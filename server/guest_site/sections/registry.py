@@ -1,5 +1,6 @@
 from guest_site.sections.album import ALBUM_SECTION
 from guest_site.sections.events import EVENTS_SECTION
+from guest_site.sections.gifts import GIFTS_SECTION
 from guest_site.sections.rsvp import RSVP_SECTION
 from guest_site.sections.story import STORY_SECTION
 from guest_site.sections.tips import TIPS_SECTION
@@ -9,6 +10,7 @@ SECTIONS = [
     STORY_SECTION,
     EVENTS_SECTION,
     RSVP_SECTION,
+    GIFTS_SECTION,
     TIPS_SECTION,
     ALBUM_SECTION,
 ]

@@ -92,7 +92,9 @@ class CheckoutView(GiftPageView):
         serializer = CheckoutSerializer(data={**values, "gift_item_id": item_id})
         if not serializer.is_valid():
             errors = {name: key for name, key in FIELD_ERROR_KEYS.items() if name in serializer.errors}
-            return self.render_checkout(item_id, values, errors or {"form": "checkout.errors.price_changed"}, status=400)
+            return self.render_checkout(
+                item_id, values, errors or {"form": "checkout.errors.price_changed"}, status=400
+            )
         try:
             payment = create_payment(
                 site=self.get_site(), client_address=get_client_address(request), **serializer.validated_data

@@ -47,7 +47,9 @@ class GiverPaymentSerializer(ModelOutputSerializer):
 
     gift_item_id = serializers.UUIDField(allow_null=True)
     checkout_state = serializers.ChoiceField(CheckoutState.choices)
-    payment_url = serializers.SerializerMethodField(help_text="The page on which to pay; null when it takes no attempt.")
+    payment_url = serializers.SerializerMethodField(
+        help_text="The page on which to pay; null when it takes no attempt."
+    )
     has_checkout_page = serializers.SerializerMethodField()
     transfer_instructions = serializers.SerializerMethodField()
 

@@ -41,7 +41,9 @@ def test_a_fully_taken_item_is_given(item):
     assert post_checkout(item).json()["code"] == "gift_given"
 
 
-@pytest.mark.parametrize("fields", [{"shares_bought": 0}, {"giver_name": " "}, {"giver_email": "x"}, {"note": "a" * 501}])
+@pytest.mark.parametrize(
+    "fields", [{"shares_bought": 0}, {"giver_name": " "}, {"giver_email": "x"}, {"note": "a" * 501}]
+)
 def test_an_invalid_field_is_named(item, fields):
     assert post_checkout(item, **fields).json()["field_errors"].keys() == fields.keys()
 

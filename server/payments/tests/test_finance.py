@@ -30,7 +30,8 @@ def test_the_queues_need_the_finance_permission(staff_client, route):
 
 
 @pytest.mark.parametrize(
-    "route", ["transfers/{}/confirm", "refunds/{}/complete", "receipts/{}/return", "payouts/{}/sent", "payouts/{}/failed"]
+    "route",
+    ["transfers/{}/confirm", "refunds/{}/complete", "receipts/{}/return", "payouts/{}/sent", "payouts/{}/failed"],
 )
 def test_the_actions_need_the_finance_permission(staff_client, route):
     assert staff_client.post(f"/api/finance/{route.format(uuid4())}").status_code == 403

@@ -26,7 +26,12 @@ def test_the_list_holds_paid_gifts_with_gross_fee_and_net(item, site, owner_clie
 
     [gift] = list_gifts(owner_client, site)
 
-    assert (gift["note"], gift["amount_cents"], gift["fee_cents"], gift["net_cents"]) == ("Boa viagem!", 5000, 185, 4815)
+    assert (gift["note"], gift["amount_cents"], gift["fee_cents"], gift["net_cents"]) == (
+        "Boa viagem!",
+        5000,
+        185,
+        4815,
+    )
 
 
 def test_the_list_takes_a_fixed_number_of_queries(item, site, owner_client, django_assert_max_num_queries):

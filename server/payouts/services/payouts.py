@@ -12,13 +12,13 @@ from payments.models import LedgerEntryKind
 from payments.services.ledger import append_ledger_entries
 from payments.services.locking import lock_site_by_id
 from payments.services.notices import format_staff_money, mail_owners, open_purged_site_ticket
-from payouts.models import BankDetails, Payout, PayoutStatus
+from payouts.models import Payout, PayoutStatus
 from payouts.selectors import find_bank_account, find_payout_blocker, get_balance_cents
 from payouts.services.notices import build_payout_notice
 from sites.models import Site
 from sites.services.editing import lock_site, notify_owners
 
-BANK_DETAIL_NAMES = [field.name for field in BankDetails._meta.fields]
+BANK_DETAIL_NAMES = ["country_code", "holder", "tax_id", "bank", "branch", "account", "account_type"]
 
 
 @transaction.atomic

@@ -24,7 +24,9 @@ def save_account(client, site, code, details=DETAILS):
 
 def list_invalid_fields(country_code, **fields):
     site = SiteFactory(country_code=country_code, currency_code=COUNTRIES[country_code].currency_code)
-    response = create_user_client(get_owner(site)).post(f"/api/sites/{site.id}/bank-account/code", {**DETAILS, **fields})
+    response = create_user_client(get_owner(site)).post(
+        f"/api/sites/{site.id}/bank-account/code", {**DETAILS, **fields}
+    )
     return [] if response.status_code == 204 else list(response.json()["field_errors"])
 
 
@@ -98,7 +100,10 @@ def test_a_change_notifies_both_owners(site, owner, owner_client, mailoutbox):
 
     save_account(owner_client, site, request_code(owner_client, site, mailoutbox))
 
-    assert {message.to[0] for message in mailoutbox if "Nubank ••••5432" in message.body} == {owner.email, co_owner.email}
+    assert {message.to[0] for message in mailoutbox if "Nubank ••••5432" in message.body} == {
+        owner.email,
+        co_owner.email,
+    }
 
 
 @pytest.mark.parametrize(("hour_count", "expected_blocker"), [(47.9, "payouts_on_hold"), (48, None)])

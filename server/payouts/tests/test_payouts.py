@@ -96,7 +96,7 @@ def test_a_failed_payout_cannot_be_sent(payout, finance_client):
     ("status", "expected_subject"),
     [("sent", "O resgate de vocês foi enviado"), ("failed", "Não conseguimos concluir o resgate")],
 )
-def test_owners_get_an_email_for_each_step(mailoutbox, payout, finance_client, status, expected_subject):
+def test_owners_get_an_email_for_each_step(db, mailoutbox, payout, finance_client, status, expected_subject):
     finish_payout(finance_client, payout, status)
 
     assert [message.subject for message in mailoutbox[-2:]] == ["Recebemos o pedido de resgate", expected_subject]
@@ -124,7 +124,15 @@ def test_finance_staff_see_the_account_that_the_payout_was_requested_for(payout,
 def test_the_history_holds_no_bank_details(payout, site, owner_client):
     [row] = owner_client.get(f"/api/sites/{site.id}/payouts").json()["results"]
 
-    assert row.keys() == {"id", "amount_cents", "currency_code", "status", "failure_reason", "created_at", "finished_at"}
+    assert row.keys() == {
+        "id",
+        "amount_cents",
+        "currency_code",
+        "status",
+        "failure_reason",
+        "created_at",
+        "finished_at",
+    }
 
 
 def test_a_payout_can_be_sent_after_the_purge(payout, site, finance_client):

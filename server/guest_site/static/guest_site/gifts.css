@@ -219,7 +219,9 @@
 }
 
 .field .pix-code {
-  font: 0.8125rem/1.4 ui-monospace, monospace;
+  font:
+    0.8125rem/1.4 ui-monospace,
+    monospace;
   word-break: break-all;
   resize: none;
   user-select: all;
