@@ -25,7 +25,8 @@ from guests.models import MAX_GROUP_LENGTH, MAX_GUEST_COUNT, MAX_NAME_LENGTH, MA
 SEAT_NAME_SEPARATOR = "|"
 TOTALS_PATTERN = re.compile(
     r"(sub ?|grand )?(total|totais|totales|totals|soma|suma|sum)"
-    r"( (geral|general|de|of|convidados|convites|pessoas|lugares|invitados|personas|pases|guests|people|seats))*[\W\d]*",
+    r"( (geral|general|de|of|convidados|convites|pessoas|lugares|invitados|personas|pases|guests|people|seats))*"
+    r"[\W\d]*",
     re.IGNORECASE,
 )
 LIST_MARKER = re.compile(r"^(\d+ ?[-.)º°]|[-–•*·]) ?")
@@ -89,7 +90,7 @@ class EntryReader:
             invitation_name = self.get_value(row, ColumnField.INVITATION_NAME)
             party = fold_text(self.get_value(row, ColumnField.PARTY))
             person_name = self.get_person_name(row)
-            if not (person_name or invitation_name or has_letter(party)):
+            if not has_letter(person_name + invitation_name + party):
                 self.add_warning(row, WarningCode.NAME_MISSING, " · ".join(filter(None, row.cells)))
             elif invitation_row and person_name and self.is_same_invitation(invitation_name, invitation_row):
                 groups[invitation_row.number].append(row)

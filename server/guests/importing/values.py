@@ -42,7 +42,7 @@ def parse_count(text: str) -> int | None:
 def parse_email(text: str) -> str | None:
     """Return the first valid address of a cell such as "a@example.com ::: b@example.com" or "Ana <a@example.com>"."""
     for word in EMAIL_PATTERN.findall(text.lower()):
-        address = word.strip(".'")
+        address: str = word.strip(".'")
         if "@" in address and is_valid_email(address):
             return address
     return None

@@ -1,0 +1,139 @@
+import re
+from urllib.parse import parse_qs, urlsplit
+
+import pytest
+
+from guests.selectors import get_personal_url
+from guests.tests.factories import GuestFactory
+from invitations.tests.helpers import send_mailing
+from notifications.tests.smtp_server import get_html_body, get_text_body
+from sites.models import Site
+from sites.selectors import get_effective_layout
+
+
+@pytest.fixture
+def guest(site):
+    return GuestFactory(site=site, email="conceicao@example.com", phone="+5581998761234", seats=3)
+
+
+@pytest.fixture
+def message(site, guest, owner_client, smtp_server):
+    send_mailing(owner_client, site)
+    return smtp_server.messages[0]
+
+
+def get_unsubscribe_path(message):
+    return urlsplit(message["List-Unsubscribe"].strip(" <>")).path
+
+
+def test_both_parts_hold_the_personal_link_and_the_unsubscribe_link(guest, message):
+    for body in [get_text_body(message), get_html_body(message)]:
+        assert get_personal_url(guest) in body
+        assert get_unsubscribe_path(message) in body
+
+
+def test_the_card_is_a_public_image(message, browser):
+    card_url = re.search(r'<img src="([^"]+)"', get_html_body(message))[1]
+
+    assert browser.get(card_url)["Content-Type"].startswith("image/")
+
+
+def test_the_email_has_the_layouts_colors(site, message):
+    assert f"background:{get_effective_layout(site).palette.button}" in get_html_body(message)
+
+
+def test_the_event_time_is_in_the_sites_time_zone(message):
+    assert "17:00" in get_text_body(message)
+
+
+def test_a_reply_goes_to_the_sender(owner, message):
+    assert message["Reply-To"] == owner.email
+
+
+@pytest.mark.parametrize(
+    ("locale", "kind", "expected_subject"),
+    [
+        ("pt-BR", "invitation", "Seu convite para o casamento de Ana & Leo"),
+        ("es", "save_the_date", "Reserva la fecha: boda de Ana & Leo"),
+        ("en", "reminder", "Are you coming to the wedding of Ana & Leo?"),
+    ],
+)
+def test_the_email_is_in_the_sites_language(site, guest, owner_client, smtp_server, locale, kind, expected_subject):
+    Site.objects.filter(id=site.id).update(locale=locale)
+
+    send_mailing(owner_client, site, kind, guest_ids=[guest.id])
+
+    assert smtp_server.messages[0]["Subject"] == expected_subject
+
+
+@pytest.mark.parametrize("partner_name", ['Zoë, "<b>" <x@example.com>', 'Zoe, "<b>" <x@example.com>'])
+def test_typed_text_stays_text(site, owner_client, smtp_server, partner_name):
+    Site.objects.filter(id=site.id).update(partner_a=partner_name)
+    GuestFactory(site=site, name="<b>{{ city }}</b> D'Ávila", email="ana@example.com")
+
+    send_mailing(owner_client, site, note="<b>Venha</b>")
+
+    message = smtp_server.messages[0]
+    assert [address.display_name for address in message["From"].addresses] == [f"{partner_name} & Leo"]
+    assert "<b>" not in get_html_body(message)
+    assert "Olá, <b>{{ city }}</b> D'Ávila!" in get_text_body(message)
+
+
+def test_opening_the_unsubscribe_link_changes_nothing(site, message, browser):
+    response = browser.get(get_unsubscribe_path(message))
+
+    assert (response.status_code, site.guests.get().is_unsubscribed) == (200, False)
+
+
+def test_an_unsubscribed_guest_is_skipped(site, guest, message, browser, owner_client):
+    browser.post(get_unsubscribe_path(message), {"List-Unsubscribe": "One-Click"})
+
+    response = send_mailing(owner_client, site, "reminder")
+
+    assert response.json()["unsent"][0]["skip_reason"] == "unsubscribed"
+
+
+def test_a_guest_can_subscribe_again(site, message, browser):
+    browser.post(get_unsubscribe_path(message))
+
+    browser.post(get_unsubscribe_path(message), {"resubscribe": "1"})
+
+    assert not site.guests.get().is_unsubscribed
+
+
+def get_whatsapp_path(guest):
+    return f"/api/sites/{guest.site_id}/guests/{guest.id}/whatsapp-message"
+
+
+def test_the_whatsapp_link_opens_the_guests_chat_with_the_personal_link(guest, owner_client):
+    url = urlsplit(owner_client.get(get_whatsapp_path(guest), {"kind": "invitation"}).json()["url"])
+
+    text = parse_qs(url.query)["text"][0]
+    assert (url.netloc, url.path) == ("wa.me", "/5581998761234")
+    assert text.startswith("Olá, Conceição Araújo!")
+    assert text.endswith(f"{get_personal_url(guest)}\n\nAna & Leo")
+
+
+def test_a_whatsapp_message_marks_the_guest_invited(site, guest, owner_client):
+    owner_client.post(get_whatsapp_path(guest), {"kind": "invitation"})
+
+    assert site.guests.get().invited_at is not None
+
+
+def test_undoing_a_whatsapp_message_marks_the_guest_uninvited(site, guest, owner_client):
+    delivery = owner_client.post(get_whatsapp_path(guest), {"kind": "invitation"}).json()
+
+    owner_client.delete(f"/api/sites/{site.id}/whatsapp-deliveries/{delivery['id']}")
+
+    assert site.guests.get().invited_at is None
+
+
+def test_a_guests_page_lists_what_was_sent(site, guest, message, owner_client):
+    owner_client.post(get_whatsapp_path(guest), {"kind": "reminder"})
+
+    deliveries = owner_client.get(f"/api/sites/{site.id}/guests/{guest.id}/deliveries").json()["results"]
+
+    assert [(row["kind"], row["channel"], row["status"]) for row in deliveries] == [
+        ("reminder", "whatsapp", "sent"),
+        ("invitation", "email", "sent"),
+    ]
