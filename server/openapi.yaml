@@ -2960,6 +2960,137 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/{guest_id}/deliveries:
+    get:
+      operationId: get_guest_delivery_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/guests/{guest_id}/whatsapp-message:
+    get:
+      operationId: get_whatsapp_message
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+          minLength: 1
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WhatsappMessage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_whatsapp_message
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageKindRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Delivery'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/guests/counts:
     get:
       operationId: get_rsvp_counts
@@ -3200,6 +3331,183 @@ paths:
               schema:
                 $ref: '#/components/schemas/LayoutPreview'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/mailings:
+    get:
+      operationId: get_mailing_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MailingSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_mailing_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailingInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mailing'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/mailings/{mailing_id}:
+    get:
+      operationId: get_mailing
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: mailing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mailing'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/mailings/preview:
+    get:
+      operationId: get_mailing_preview
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+          minLength: 1
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MailingPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/mailings/test:
+    post:
+      operationId: post_test_email
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TestEmailInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -3750,6 +4058,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/Site'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/whatsapp-deliveries/{delivery_id}:
+    delete:
+      operationId: delete_whatsapp_delivery
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: delivery_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -5145,6 +5483,106 @@ components:
       - expires_at
       - id
       - size_bytes
+    Delivery:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+          readOnly: true
+        channel:
+          enum:
+          - email
+          - whatsapp
+          type: string
+          x-spec-enum-id: 3a7267aeccf056a2
+          readOnly: true
+        status:
+          enum:
+          - queued
+          - sending
+          - sent
+          - failed
+          - skipped
+          type: string
+          x-spec-enum-id: d313a5d59fd8cf4c
+          readOnly: true
+        skip_reason:
+          enum:
+          - no_email
+          - unsubscribed
+          - already_answered
+          - already_queued
+          - guest_deleted
+          - rsvp_closed
+          - null
+          type: string
+          x-spec-enum-id: b249cc82875e2759
+          readOnly: true
+          nullable: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - channel
+      - created_at
+      - id
+      - kind
+      - sent_at
+      - skip_reason
+      - status
+    DeliveryCounts:
+      type: object
+      properties:
+        sent:
+          type: integer
+        sending:
+          type: integer
+        queued:
+          type: integer
+          description: Over the daily limit; they leave on the following days.
+        skipped:
+          type: integer
+        failed:
+          type: integer
+      required:
+      - failed
+      - queued
+      - sending
+      - sent
+      - skipped
+    DeliveryPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Delivery'
+      required:
+      - count
+      - next
+      - results
     Design:
       type: object
       properties:
@@ -6691,6 +7129,163 @@ components:
       - seats
       - slug
       - token
+    Mailing:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        counts:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryCounts'
+          readOnly: true
+        unsent:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsentDelivery'
+          readOnly: true
+          description: The skipped and failed guests.
+      required:
+      - counts
+      - created_at
+      - id
+      - kind
+      - unsent
+    MailingInputRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+        note:
+          type: string
+          maxLength: 500
+        guest_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: By default, the guests who have not had this kind of message.
+          maxItems: 5000
+      required:
+      - kind
+    MailingPreview:
+      type: object
+      properties:
+        subject:
+          type: string
+        greeting:
+          type: string
+        body:
+          type: string
+        button_label:
+          type: string
+        card_url:
+          type: string
+        colors:
+          $ref: '#/components/schemas/MessageColors'
+        remaining_email_count:
+          type: integer
+          description: What the daily limit still allows today.
+      required:
+      - body
+      - button_label
+      - card_url
+      - colors
+      - greeting
+      - remaining_email_count
+      - subject
+    MailingSummary:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - kind
+    MailingSummaryPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MailingSummary'
+      required:
+      - count
+      - next
+      - results
+    MessageColors:
+      type: object
+      properties:
+        surface:
+          type: string
+        ink:
+          type: string
+        heading:
+          type: string
+        button:
+          type: string
+        on_button:
+          type: string
+      required:
+      - button
+      - heading
+      - ink
+      - on_button
+      - surface
+    MessageKindRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+      required:
+      - kind
     OrderRequest:
       type: object
       properties:
@@ -9212,6 +9807,21 @@ components:
       - contacts
       - is_open
       - opens_at
+    TestEmailInputRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - save_the_date
+          - invitation
+          - reminder
+          type: string
+          x-spec-enum-id: 15c06a19183229e4
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - kind
     ThemeColors:
       type: object
       properties:
@@ -9476,6 +10086,47 @@ components:
       - holder
       - pix_code
       - tax_id
+    UnsentDelivery:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        status:
+          enum:
+          - queued
+          - sending
+          - sent
+          - failed
+          - skipped
+          type: string
+          x-spec-enum-id: d313a5d59fd8cf4c
+          readOnly: true
+        skip_reason:
+          enum:
+          - no_email
+          - unsubscribed
+          - already_answered
+          - already_queued
+          - guest_deleted
+          - rsvp_closed
+          - null
+          type: string
+          x-spec-enum-id: b249cc82875e2759
+          readOnly: true
+          nullable: true
+        guest_id:
+          type: string
+          format: uuid
+        guest_name:
+          type: string
+        guest_phone:
+          type: string
+      required:
+      - guest_id
+      - guest_name
+      - guest_phone
+      - skip_reason
+      - status
     UploadInputRequest:
       type: object
       properties:
@@ -9636,6 +10287,16 @@ components:
       required:
       - kind
       - variants
+    WhatsappMessage:
+      type: object
+      properties:
+        text:
+          type: string
+        url:
+          type: string
+      required:
+      - text
+      - url
   securitySchemes:
     jwtAuth:
       type: http

@@ -202,6 +202,7 @@ CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat-schedule")
 SWEEP_INTERVALS = {
     "core.tasks.delete_expired_records": 3600,
     "notifications.tasks.deliver_emails": 15,
+    "invitations.tasks.advance_deliveries": 15,
     "accounts.tasks.delete_expired_credentials": 3600,
     "co_owners.tasks.delete_expired_invitations": 3600,
     "privacy.tasks.sweep_accounts": 3600,

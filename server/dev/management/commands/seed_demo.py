@@ -7,12 +7,14 @@ from django.db import transaction
 from accounts.models import User
 from dev.demo.albums import seed_albums
 from dev.demo.gifts import seed_gifts
+from dev.demo.guests import seed_guests
 from dev.demo.payments import seed_payments
 from dev.demo.support import seed_support
 from dev.demo.wedding import DEMO_EMAIL, create_demo_wedding
 from sites.models import Site
 
 SEEDERS: list[Callable[[Site, User], None]] = [
+    seed_guests,
     seed_albums,
     seed_gifts,
     seed_support,
