@@ -1,6 +1,6 @@
 """The JSON form of `layouts.presentation`, `layouts.nodes` and the list of designs."""
 
-from typing import get_args
+from typing import Any, get_args
 
 from rest_framework import serializers
 
@@ -10,7 +10,7 @@ from layouts.nodes import NodeKind, NodeRole, TextAlignment
 
 
 class RoundedField(serializers.FloatField):
-    def to_representation(self, value: float) -> float:
+    def to_representation(self, value: float) -> Any:
         return round(value, 3)
 
 

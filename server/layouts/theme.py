@@ -2,13 +2,13 @@
 
 from dataclasses import dataclass
 
-from layouts.colors import get_luminance, mix_colors
+from layouts.artwork.colors import is_dark_color
+from layouts.colors import mix_colors
 from layouts.definitions import ButtonShape, Layout
 from layouts.typefaces import TYPEFACES
 from layouts.typesetting import BUTTON_RADII
 
 CARD_RADII: dict[ButtonShape, int] = {"pill": 20, "rounded": 12, "square": 2}
-DARK_LUMINANCE = 0.2
 
 
 @dataclass(frozen=True)
@@ -54,7 +54,7 @@ def build_theme(layout: Layout) -> Theme:
     )
     return Theme(
         colors=colors,
-        is_dark=get_luminance(palette.background) < DARK_LUMINANCE,
+        is_dark=is_dark_color(palette.background),
         is_heading_uppercase=typography.is_uppercase,
         heading_spacing=typography.letter_spacing,
         heading_scale=round(TYPEFACES[typography.display].size_factor * (0.85 if typography.is_uppercase else 1), 2),

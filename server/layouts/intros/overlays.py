@@ -7,6 +7,7 @@ from random import Random
 
 from layouts.definitions import Orientation, Palette
 from layouts.geometry import CANVAS, Box, Length, create_box, create_canvas_part
+from layouts.intros.props import get_cover_color
 from layouts.nodes import Animation, Keyframe, Node
 
 LEFT_HALF = Box(Length(), Length(), Length(0.5, 0.5), Length(1))
@@ -79,7 +80,7 @@ def build_tiles(palette: Palette, orientation: Orientation) -> list[Node]:
 def build_sunrise(palette: Palette, orientation: Orientation) -> list[Node]:
     rise = (Keyframe(0, y=0.7), Keyframe(0.6), Keyframe(1, opacity=0, y=-0.05, scale_x=1.8, scale_y=1.8))
     return [
-        create_fill(palette.button, CANVAS, Animation(450, 1200, FADE_OUT)),
+        create_fill(get_cover_color(palette), CANVAS, Animation(450, 1200, FADE_OUT)),
         create_overlay("sun", create_box(520, 520), Animation(0, 1900, rise)),
     ]
 

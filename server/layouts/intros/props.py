@@ -2,12 +2,18 @@
 
 import math
 
+from layouts.artwork.colors import is_dark_color
 from layouts.colors import mix_colors
 from layouts.definitions import Artwork, Palette
 
 
 def get_paper_color(palette: Palette, shade: float = 0) -> str:
     return mix_colors(palette.background, palette.button, 0.2 + shade)
+
+
+def get_cover_color(palette: Palette) -> str:
+    """A deep colour for large overlays. The button of a dark palette is too bright to fill the screen."""
+    return mix_colors(palette.background, palette.foliage, 0.6) if is_dark_color(palette.background) else palette.button
 
 
 def draw_envelope_pocket(palette: Palette) -> str:
@@ -55,15 +61,16 @@ def draw_gate(palette: Palette) -> str:
     bars = "".join(f"M{x} 470V{200 - math.sqrt(170**2 - (200 - x) ** 2):.0f}" for x in range(50, 200, 24))
     rings = "".join(f'<circle cx="{x}" cy="{y}" r="12"/>' for x in range(62, 190, 24) for y in (230, 400))
     return (
-        f'<rect width="200" height="600" fill="{palette.button}"/>'
-        f'<g fill="none" stroke="{mix_colors(palette.button, palette.on_button, 0.5)}" stroke-width="1.5">'
+        f'<rect width="200" height="600" fill="{get_cover_color(palette)}"/>'
+        f'<g fill="none" stroke="{palette.line}" stroke-width="1.5">'
         f'<path d="M199 0V600M200 30A170 170 0 0 0 30 200V570H200M30 470H200M46 486H184V554H46Z{bars}"/>{rings}</g>'
         f'<circle cx="184" cy="315" r="7" fill="{palette.line}"/>'
     )
 
 
 def draw_curtain(palette: Palette) -> str:
-    shadow, sheen = mix_colors(palette.button, "#000000", 0.3), mix_colors(palette.button, "#ffffff", 0.14)
+    color = get_cover_color(palette)
+    shadow, sheen = mix_colors(color, "#000000", 0.3), mix_colors(color, "#ffffff", 0.14)
     return (
         '<linearGradient id="fold" x2=".2" spreadMethod="repeat">'
         f'<stop stop-color="{shadow}"/><stop offset=".55" stop-color="{sheen}"/>'
@@ -115,6 +122,6 @@ PROPS = {
     "tile": Artwork(100, 100, draw_tile),
     "star": Artwork(40, 40, draw_star),
     "sun": Artwork(400, 400, draw_sun),
-    "wave-far": Artwork(400, 600, lambda palette: draw_wave(get_paper_color(palette, 0.25), palette)),
-    "wave-near": Artwork(400, 600, lambda palette: draw_wave(palette.button, palette)),
+    "wave-far": Artwork(400, 600, lambda palette: draw_wave(palette.foliage_light, palette)),
+    "wave-near": Artwork(400, 600, lambda palette: draw_wave(get_cover_color(palette), palette)),
 }

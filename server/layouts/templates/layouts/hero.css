@@ -42,6 +42,9 @@
   object-fit: cover;
   white-space: pre;
 }
+.hero-node:has(> a) {
+  z-index: 1;
+}
 .hero-node > a {
   min-height: 44px;
   pointer-events: auto;
