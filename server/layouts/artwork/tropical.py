@@ -32,7 +32,9 @@ def draw_monstera(drawing: Drawing, color: str) -> str:
 
 def draw_banana_leaf(drawing: Drawing, color: str) -> str:
     """The leaf runs from the origin to x = 100, and is torn along a few veins."""
-    half = "M0 0C6-14 18-18 30-19L29-7 32-19C42-20 50-20 58-18L53-5 60.500-18C68-17 74-15 79-13L75-5 81-12C90-9 96-5 100 0Z"
+    half = (
+        "M0 0C6-14 18-18 30-19L29-7 32-19C42-20 50-20 58-18L53-5 60.5-18C68-17 74-15 79-13L75-5 81-12C90-9 96-5 100 0Z"
+    )
     veins = "".join(f"M{x} 0q3-8 9-20" for x in range(2, 98, 3))
     halves = [
         draw_path(half, drawing.define_linear_fill(shade_color(tone, 0.75), shade_color(tone, 1.25), is_vertical=True))

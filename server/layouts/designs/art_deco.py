@@ -26,8 +26,8 @@ def draw_fan(drawing: Drawing) -> str:
     """Draw a fan of radius 80 that opens upwards from the origin."""
     palette = drawing.palette
     foil = drawing.define_linear_fill(shade_color(palette.line, 1.6), shade_color(palette.line, 0.5), palette.line)
-    blade = draw_path("M20 0 60-8.500Q73-7 80 0 73 7 60 8.500Z", palette.background, palette.line)
-    blade += draw_path("M30 0 59-4.500Q68-4 73 0 68 4 59 4.500Z", foil)
+    blade = draw_path("M20 0 60-8.5Q73-7 80 0 73 7 60 8.5Z", palette.background, palette.line)
+    blade += draw_path("M30 0 59-4.5Q68-4 73 0 68 4 59 4.5Z", foil)
     blades = [
         move_shape(blade, 0, -90 + 19.5 * step, 1 - abs(step) * 0.035) for step in (-4, 4, -3, 3, -2, 2, -1, 1, 0)
     ]

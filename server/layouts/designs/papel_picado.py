@@ -12,7 +12,7 @@ from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line,
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
-FLAG = "M-36 0H36V54" + "a4.500 5 0 0 1-9 0" * 8 + "Z"
+FLAG = "M-36 0H36V54" + "a4.5 5 0 0 1-9 0" * 8 + "Z"
 
 
 def draw_cut_motifs(drawing: Drawing) -> list[str]:
