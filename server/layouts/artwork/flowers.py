@@ -27,7 +27,7 @@ def draw_petal(
         shade_color(color, 1.9), shade_color(color, 1.05), shade_color(color, 0.52), start=start
     )
     veins = "".join(
-        f"M{format_points(get_polar_point(20, angle))} {format_points(get_polar_point(drawing.random.uniform(62, 86), angle))}"
+        f"M{format_points(get_polar_point(20, angle), get_polar_point(drawing.random.uniform(62, 86), angle))}"
         for angle in (span * step * 0.13 for step in range(-2, 3))
     )
     return drawing.define_shape(

@@ -64,10 +64,8 @@ def draw_leaves(drawing: Drawing, shape: LeafShape, *colors: str) -> list[str]:
 
 
 def draw_flat_leaf(color: str, half_width: float = 24) -> str:
-    return draw_path(
-        f"M0 0C20 {-half_width * 1.4:g} 65 {-half_width * 1.3:g} 100 0C65 {half_width * 1.3:g} 20 {half_width * 1.4:g} 0 0",
-        color,
-    )
+    control = round(half_width * 1.35, 1)
+    return draw_path(f"M0 0C20-{control} 65-{control} 100 0 65 {control} 20 {control} 0 0", color)
 
 
 def draw_branch(

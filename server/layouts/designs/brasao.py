@@ -43,7 +43,10 @@ def draw_crown(drawing: Drawing) -> str:
 
 def draw_crest(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    shield = "M0-76C14-62 40-62 54-68Q56-54 70-50C62-20 74 10 62 40 52 64 18 68 0 86-18 68-52 64-62 40-74 10-62-20-70-50Q-56-54-54-68C-40-62-14-62 0-76Z"
+    shield = (
+        "M0-76C14-62 40-62 54-68Q56-54 70-50C62-20 74 10 62 40 52 64 18 68 0"
+        " 86-18 68-52 64-62 40-74 10-62-20-70-50Q-56-54-54-68C-40-62-14-62 0-76Z"
+    )
     yield drawing.mirror_shape(draw_laurel(drawing, Curve("-16,110 44,86 86,40 96,-14 84,-58"), 29))
     yield draw_path(shield, palette.surface, palette.line, 2)
     yield move_shape(draw_line(shield, palette.line, 0.7), scale=0.93)

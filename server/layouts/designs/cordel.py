@@ -28,7 +28,10 @@ def draw_smiling_sun(drawing: Drawing) -> str:
 
 def draw_carved_dove(drawing: Drawing) -> str:
     palette = drawing.palette
-    cuts = "M2-10Q-4-28-20-39M-3-8Q-10-20-22-28M-40 14-22 13M-34 25-20 17M-4 12q3 4 6 0 3 4 6 0 3 4 6 0M6 4q3 4 6 0 3 4 6 0 3 4 6 0"
+    cuts = (
+        "M2-10Q-4-28-20-39M-3-8Q-10-20-22-28M-40 14-22 13M-34 25-20"
+        " 17M-4 12q3 4 6 0 3 4 6 0 3 4 6 0M6 4q3 4 6 0 3 4 6 0 3 4 6 0"
+    )
     return (
         draw_path(DOVE, palette.heading)
         + draw_line(cuts, palette.background, 1.8)

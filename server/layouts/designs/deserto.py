@@ -33,7 +33,10 @@ def draw_desert(drawing: Drawing) -> Iterator[str]:
         drawing.define_linear_fill(palette.highlight, shade_color(palette.primary, 0.8), is_vertical=True),
     )
     yield draw_cloud(drawing, 110 + 160j, 120, 0.6) + draw_cloud(drawing, 392 + 136j, 140, 0.6)
-    mesas = "M0 290 36 272 50 232H104L112 254 122 256 134 284 200 306H300L344 286 354 248H368L372 270 384 268 392 218H446L460 266 500 288V400H0Z"
+    mesas = (
+        "M0 290 36 272 50 232H104L112 254 122 256 134 284 200 306H300L344"
+        " 286 354 248H368L372 270 384 268 392 218H446L460 266 500 288V400H0Z"
+    )
     yield draw_path(
         mesas,
         drawing.define_linear_fill(

@@ -114,10 +114,10 @@ def draw_vineyard(drawing: Drawing) -> Iterator[str]:
     for step in range(22):
         depth = 0.16 * 1.098**step
         for row in range(-8, 8):
-            x = 220 + (row + 0.5) * 104 * depth + 40 * depth * (1 - depth)
-            if -30 < x < 450:
+            center = 220 + (row + 0.5) * 104 * depth + 40 * depth * (1 - depth)
+            if -30 < center < 450:
                 yield move_shape(
-                    random.choice(bushes), complex(x, 200 + 186 * depth), scale=depth * random.uniform(2.1, 2.6)
+                    random.choice(bushes), complex(center, 200 + 186 * depth), scale=depth * random.uniform(2.1, 2.6)
                 )
 
 
