@@ -56,12 +56,12 @@ COMPOSITIONS: dict[CompositionId, dict[Orientation, Arrangement]] = {
     "wreath": {
         "portrait": create_arrangement(
             create_box(320, 320, dy=-76, radii=(160, 160)),
-            TextArea(create_box(214, 196, dy=-76), ("names",), max_name_size=60),
+            TextArea(create_box(196, 180, dy=-76), ("names",), max_name_size=60),
             TextArea(create_box(310, 176, dy=206), ("eyebrow", *LOWER_PARTS)),
         ),
         "landscape": create_arrangement(
             create_box(400, 400, dx=-170, radii=(200, 200)),
-            TextArea(create_box(270, 246, dx=-170), ("names",), max_name_size=84),
+            TextArea(create_box(240, 224, dx=-170), ("names",), max_name_size=84),
             TextArea(create_box(330, 300, dx=270), ("eyebrow", *LOWER_PARTS)),
         ),
     },
@@ -77,12 +77,12 @@ COMPOSITIONS: dict[CompositionId, dict[Orientation, Arrangement]] = {
         "portrait": create_arrangement(
             create_box(190, 190, dy=-140, radii=(95, 95)),
             TextArea(create_box(300, 270, dy=130), max_name_size=46),
-            TextArea(create_box(130, 100, dy=-140), ("monogram",)),
+            TextArea(create_box(112, 90, dy=-140), ("monogram",)),
         ),
         "landscape": create_arrangement(
             create_box(250, 250, dx=-235, radii=(125, 125)),
             TextArea(create_box(440, 380, dx=175), max_name_size=72),
-            TextArea(create_box(172, 132, dx=-235), ("monogram",)),
+            TextArea(create_box(150, 120, dx=-235), ("monogram",)),
         ),
     },
     "full_photo": {

@@ -8,6 +8,7 @@ from layouts.nodes import Node, Text
 from layouts.scene import list_artworks
 from layouts.typefaces import TYPEFACES
 
+BLEED_MARGIN = 8
 TEXT_ANCHORS = {"left": ("start", 0), "center": ("middle", 0.5), "right": ("end", 1)}
 
 
@@ -69,10 +70,13 @@ def draw_image(node: Node, element_id: str, size: tuple[float, float], outline: 
     width, height = size
     if node.tile_size:
         tile_width, tile_height = node.tile_size
-        tile_size = f'width="{tile_width}" height="{tile_height}"'
+        # A cell that is larger than the node keeps a band's opposite edge from bleeding into it.
+        cell_width = tile_width + (BLEED_MARGIN if width <= tile_width else 0)
+        cell_height = tile_height + (BLEED_MARGIN if height <= tile_height else 0)
         return (
             f'<pattern id="{element_id}" patternUnits="userSpaceOnUse" x="{(width - tile_width) / 2}" '
-            f'y="{(height - tile_height) / 2}" {tile_size}><image href="{source}" {tile_size}/></pattern>'
+            f'y="{(height - tile_height) / 2}" width="{cell_width}" height="{cell_height}">'
+            f'<image href="{source}" width="{tile_width}" height="{tile_height}"/></pattern>'
             f'<path d="{outline}" fill="url(#{element_id})"/>'
         )
     aspect_rule = "xMidYMid slice" if node.is_cropped else "none"

@@ -14,6 +14,7 @@ from layouts.typefaces import LINE_BOX_HEIGHT, TYPEFACES, measure_text
 BUTTON_HEIGHT = 50
 BUTTON_RADII: dict[ButtonShape, int] = {"pill": 25, "rounded": 10, "square": 0}
 PART_GAP = 15
+SCRIPT_DESCENDER_GAP = 8
 # Captions shrink until they leave the names this share of an area's height.
 MIN_NAMES_SHARE = 0.33
 # A line's box is this much wider than its area, so that no renderer wraps or clips a flourish.
@@ -43,7 +44,10 @@ def typeset_area(layout: Layout, area: TextArea, content: HeroContent) -> list[N
         scale *= name_fitting.SIZE_STEP
 
     if has_names:
-        parts["names"] = build_name_rows(layout, area, content, area_height - caption_height)
+        is_script = TYPEFACES[layout.design.typography.display].is_script
+        descender_gap = SCRIPT_DESCENDER_GAP if is_script and area.parts[-1] != "names" else 0
+        name_rows = build_name_rows(layout, area, content, area_height - caption_height - descender_gap)
+        parts["names"] = [*name_rows, Row(descender_gap)]
     rows = [row for part_rows in parts.values() if part_rows for row in [Row(PART_GAP * scale), *part_rows]][1:]
     return stack_rows(rows, area.box)
 
