@@ -10,7 +10,7 @@ from guest_site.selectors import PublicDocument, format_couple_names
 
 # Events have no end time, and calendars draw an entry without one as a line.
 EVENT_DURATION = timedelta(hours=2)
-TIME_ZONE_MARGIN = timedelta(days=366)
+TIME_ZONE_MARGIN = timedelta(days=2)
 
 
 def build_calendar_file(document: PublicDocument, events: Sequence[dict[str, Any]]) -> bytes:

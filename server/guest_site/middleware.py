@@ -11,7 +11,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.http.request import split_domain_port
 
 from guest_site.requests import SiteRequest
-from guest_site.site_state import SiteState, find_site_state
+from guest_site.site_state import SiteState, find_state_by_domain, find_state_by_slug
 from guest_site.status_pages import render_service_page, render_unavailable_page
 from sites.links import PREVIEW_LIFETIME, get_subdomain_url, is_preview_token_valid
 from sites.models import Site
@@ -44,7 +44,7 @@ class HostMiddleware:
         if match is None:
             return self.get_response(request)
 
-        state = find_site_state("slug_claims__slug", match["slug"].lower())
+        state = find_state_by_slug(match["slug"].lower())
         if state is None:
             return render_service_page(request, "siteNotFound")
         if state.slug != match["slug"]:
@@ -57,11 +57,7 @@ class HostMiddleware:
     def serve_site_host(self, request: HttpRequest, hostname: str) -> HttpResponse:
         subdomain, _, parent_domain = hostname.partition(".")
         is_subdomain = parent_domain == settings.PUBLIC_HOSTNAME
-        state = (
-            find_site_state("slug_claims__slug", subdomain)
-            if is_subdomain
-            else find_site_state("custom_domain", hostname)
-        )
+        state = find_state_by_slug(subdomain) if is_subdomain else find_state_by_domain(hostname)
         if state is None:
             return render_service_page(request, "siteNotFound")
         if is_subdomain and state.slug != subdomain:

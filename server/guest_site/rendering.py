@@ -11,7 +11,7 @@ from django.template.loader import render_to_string
 
 # Higher levels cost several times the CPU for a few percent of the size.
 COMPRESSORS = {
-    "br": lambda body: brotli.compress(body, quality=4),
+    "br": lambda body: brotli.compress(body, quality=3),
     "gzip": lambda body: gzip.compress(body, compresslevel=4),
 }
 

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import datetime, time
 from functools import lru_cache
 from typing import Any
@@ -12,6 +13,7 @@ from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS
 from guest_site.serializers import PublicSiteSerializer
 from guest_site.site_state import SiteState
+from guests.models import Guest
 from layouts.presentation import build_presentation
 from sites.links import get_site_url
 from sites.models import Site
@@ -58,6 +60,12 @@ def get_countdown_end(site: Site) -> datetime:
     day_end = datetime.combine(site.wedding_date, time.max, ZoneInfo(site.time_zone))
     first_event = site.events.filter(starts_at__range=(day_start, day_end)).first()
     return first_event.starts_at if first_event else day_start
+
+
+def find_invitation(state: SiteState, link_token: str) -> Mapping[str, Any] | None:
+    """Return the columns that a personal link shows. Loading the guest with its site takes twice as long."""
+    guests = Guest.objects.filter(site_id=state.site_id, link_token=link_token)
+    return next(iter(guests.values("name", "seats", "rsvp", "seats_confirmed")), None)
 
 
 def format_couple_names(document: PublicDocument) -> str:

@@ -12,7 +12,7 @@ from django.utils import timezone
 from sites.models import DomainStatus, Site, SiteStatus
 from sites.selectors import get_local_date
 
-LookupField = Literal["slug_claims__slug", "custom_domain"]
+LookupField = Literal["slug", "slug_claims__slug", "custom_domain"]
 STATE_COLUMNS = ("id", "slug", "status", "content_version", "domain_status", "purge_at", "premium_until", "time_zone")
 
 
@@ -30,8 +30,16 @@ class SiteState:
     local_date: date
 
 
-def find_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
-    """Return the state of the site with the current or former slug, or the active custom domain, `value`."""
+def find_state_by_slug(slug: str) -> SiteState | None:
+    """Find the site that has, or once had, `slug`. The common case needs no join."""
+    return query_site_state("slug", slug) or query_site_state("slug_claims__slug", slug)
+
+
+def find_state_by_domain(domain: str) -> SiteState | None:
+    return query_site_state("custom_domain", domain)
+
+
+def query_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
     sql, other_parameters = compile_state_query(lookup_field)
     with connection.cursor() as cursor:
         cursor.execute(sql, (value, *other_parameters))

@@ -1,12 +1,23 @@
 import socket
-from datetime import time
+from datetime import time, timedelta
 
 import pytest
+import time_machine
+from django.utils import timezone
 
 from guest_site.tests.helpers import open_page, submit_form, travel_to
 from guests.tests.factories import GuestFactory
+from layouts.registry import DEFAULT_LAYOUT_ID, LAYOUTS
+from sites.models import Site
 from sites.services.sites import unpublish_site
 from sites.tests.factories import SiteFactory
+
+
+@pytest.fixture
+def premium_layout_id(site):
+    layout_id = next(layout.id for layout in LAYOUTS.values() if layout.premium)
+    Site.objects.update(layout_id=layout_id, premium_until=timezone.now() + timedelta(seconds=30))
+    return layout_id
 
 
 @pytest.fixture
@@ -48,6 +59,16 @@ def test_unpublishing_hides_a_cached_page(browser, site, owner):
     unpublish_site(site=site, actor=owner)
 
     assert open_page(browser, site).status_code == 404
+
+
+def test_a_lapse_of_premium_replaces_the_cached_layout(browser, site, premium_layout_id):
+    assert premium_layout_id in open_page(browser, site).text
+
+    with time_machine.travel(timezone.now() + timedelta(minutes=1)):
+        page = open_page(browser, site).text
+
+    assert DEFAULT_LAYOUT_ID in page
+    assert premium_layout_id not in page
 
 
 def test_the_cutoff_closes_the_cached_rsvp_form(browser, site):

@@ -6,14 +6,14 @@ from core.errors import NotFoundError
 from core.views import PublicView
 from guest_site.selectors import get_public_document
 from guest_site.serializers import PublicSiteSerializer
-from guest_site.site_state import find_site_state
+from guest_site.site_state import find_state_by_domain, find_state_by_slug
 
 
 class PublicSiteView(PublicView):
     @extend_schema(responses=PublicSiteSerializer)
     def get(self, request: Request, slug: str) -> Response:
         """Read a published site by its current or former slug, or by its active custom domain."""
-        state = find_site_state("custom_domain" if "." in slug else "slug_claims__slug", slug.lower())
+        state = find_state_by_domain(slug.lower()) if "." in slug else find_state_by_slug(slug.lower())
         if state is None:
             raise NotFoundError("site_not_found", "slug matches no site.")
         if not state.is_published:

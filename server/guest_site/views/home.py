@@ -3,16 +3,13 @@ from functools import lru_cache
 from django.http import HttpResponse
 from django.template.loader import render_to_string
 
-from core.errors import NotFoundError
 from guest_site.hero import build_hero_content
 from guest_site.pages import SitePageView, build_site_context
 from guest_site.rendering import RenderedPage, build_html_response, render_page
 from guest_site.requests import SiteRequest
-from guest_site.selectors import CACHED_SITE_COUNT, get_public_document
+from guest_site.selectors import CACHED_SITE_COUNT, find_invitation, get_public_document
 from guest_site.site_state import SiteState
 from guest_site.views.rsvp import RsvpPageView
-from guests.models import Guest
-from guests.selectors import get_guest_by_token
 from layouts.registry import LAYOUTS
 from layouts.web import render_hero
 from sites.models import Site
@@ -34,20 +31,17 @@ class PersonalHomeView(RsvpPageView):
     """The home page behind a personal link. Only the parts that every guest shares are cached."""
 
     def get(self, request: SiteRequest, token: str) -> HttpResponse:
-        try:
-            guest = get_guest_by_token(token=token, slug=request.site_state.slug)
-        except NotFoundError as error:
-            return self.render_token_error(error)
+        guest = find_invitation(request.site_state, token)
+        if guest is None:
+            return self.render_lookup(404, alert_key="rsvp.errors.link_invalid")
 
+        context = build_site_context(request.site_state, request.base_path)
+        context |= {"guest": guest, "form_path": self.get_form_path(token)}
         page = get_home_page(request.site_state, request.base_path, is_personal=True)
-        return build_html_response(request, RenderedPage(self.fill_slots(page.body, guest), page.security_policy))
-
-    def fill_slots(self, body: bytes, guest: Guest) -> bytes:
-        context = build_site_context(self.request.site_state, self.request.base_path)
-        context |= {"guest": guest, "form_path": self.get_form_path(guest.link_token)}
+        body = page.body
         for marker, template_name in PERSONAL_SLOTS.items():
             body = body.replace(marker, render_to_string(template_name, context).encode())
-        return body
+        return build_html_response(request, RenderedPage(body, page.security_policy))
 
 
 class UnknownPageView(SitePageView):

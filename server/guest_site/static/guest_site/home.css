@@ -66,7 +66,13 @@ main > .section:nth-of-type(even) {
     0 -1px var(--color-border);
 }
 
+/* The band inverts the palette, so it redefines the text colours for its content. */
 .countdown {
+  --color-heading: var(--color-on-button);
+  --color-muted: var(--color-on-button);
+  --color-line: color-mix(in srgb, var(--color-on-button) 35%, transparent);
+  padding-block: clamp(2.5rem, 7vw, 4rem);
+  background: var(--color-button);
   text-align: center;
 }
 
