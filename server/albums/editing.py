@@ -7,7 +7,7 @@ from typing import TypedDict
 from PIL import Image
 
 # Each filter is three rows, for red, green and blue: [from red, from green, from blue, offset], on sRGB values from
-# 0 to 1. The app previews with the same file.
+# 0 to 1.
 FILTER_MATRICES: dict[str, list[list[float]]] = json.loads(Path(__file__).with_name("filters.json").read_text())
 
 

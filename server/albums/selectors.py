@@ -1,10 +1,14 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce
+from PIL import Image
 
+from albums.editing import apply_filter
 from albums.models import Album, Photo
 from sites.models import Site
+from uploads.images import encode_data_uri
 
 
 @dataclass(frozen=True)
@@ -12,6 +16,12 @@ class AlbumSummary:
     album: Album
     photo_count: int
     cover: Photo | None
+
+
+@dataclass(frozen=True)
+class FilterPreview:
+    filter_id: str
+    data_uri: str
 
 
 def count_photos(*, site: Site) -> int:
@@ -40,3 +50,14 @@ def summarize_albums(*, albums: QuerySet[Album]) -> list[AlbumSummary]:
 
 def summarize_album(*, album: Album) -> AlbumSummary:
     return summarize_albums(albums=Album.objects.filter(id=album.id))[0]
+
+
+def render_filter_previews(*, photo: Photo, filter_ids: Iterable[str], max_edge: int) -> list[FilterPreview]:
+    """Apply each filter to a small copy of the original, with the code that saves an edit."""
+    with photo.original.file.open() as original_file:
+        image = Image.open(original_file)
+        image.thumbnail((max_edge, max_edge), reducing_gap=1)
+        return [
+            FilterPreview(filter_id, encode_data_uri(apply_filter(image, filter_id), quality=80))
+            for filter_id in filter_ids
+        ]

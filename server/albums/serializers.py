@@ -73,6 +73,14 @@ class PhotoEditSerializer(serializers.Serializer):
     filter_id = serializers.ChoiceField(list(FILTER_MATRICES))
 
 
+class FilterChoiceSerializer(serializers.Serializer):
+    filter_id = serializers.ChoiceField(list(FILTER_MATRICES))
+
+
+class FilterPreviewSerializer(FilterChoiceSerializer):
+    data_uri = serializers.CharField()
+
+
 class PublicPhotoSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     url = serializers.CharField(source="image.url")

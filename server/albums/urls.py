@@ -11,4 +11,6 @@ urlpatterns = [
     path("sites/<uuid:site_id>/albums/<uuid:album_id>/photos/delete", photos.PhotoDeletionView.as_view()),
     path("sites/<uuid:site_id>/photos/<uuid:photo_id>", photos.PhotoView.as_view()),
     path("sites/<uuid:site_id>/photos/<uuid:photo_id>/edit", photos.PhotoEditView.as_view()),
+    path("sites/<uuid:site_id>/photos/<uuid:photo_id>/filter-thumbnails", photos.FilterThumbnailListView.as_view()),
+    path("sites/<uuid:site_id>/photos/<uuid:photo_id>/filter-preview", photos.FilterPreviewView.as_view()),
 ]

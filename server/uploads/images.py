@@ -105,8 +105,12 @@ def encode_image(image: Image.Image) -> EncodedImage:
 def build_placeholder(image: Image.Image) -> str:
     scale = PLACEHOLDER_EDGE / max(image.size)
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    return encode_data_uri(image.resize(size, Image.Resampling.BOX, reducing_gap=2), quality=50)
+
+
+def encode_data_uri(image: Image.Image, *, quality: int) -> str:
     output = BytesIO()
-    image.resize(size, Image.Resampling.BOX, reducing_gap=2).save(output, "WEBP", quality=50)
+    image.save(output, "WEBP", quality=quality, method=1)
     return f"data:image/webp;base64,{base64.b64encode(output.getvalue()).decode()}"
 
 

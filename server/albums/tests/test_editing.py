@@ -1,3 +1,6 @@
+from base64 import b64decode
+from io import BytesIO
+
 import pytest
 from PIL import Image
 
@@ -83,3 +86,18 @@ def test_the_smallest_crop_of_a_tiny_image_keeps_one_pixel():
     crop = {"x": 0.99, "y": 0.99, "width": 0.01, "height": 0.01}
 
     assert apply_edit(Image.new("RGB", (2, 2), RED), {**NEUTRAL_EDIT, "crop": crop}).getcolors() == [(1, RED)]
+
+
+def test_the_preview_has_the_colors_of_the_saved_edit(owner_client, edit_path):
+    preview = owner_client.get(edit_path.replace("/edit", "/filter-preview"), {"filter_id": "golden"}).json()
+
+    edited = owner_client.put(edit_path, {**NEUTRAL_EDIT, "filter_id": "golden"}).json()
+
+    previewed_color = Image.open(BytesIO(b64decode(preview["data_uri"].split(",")[1]))).getpixel((50, 50))
+    assert get_color_distance(previewed_color, download_image(owner_client, edited["url"]).getpixel((50, 50))) <= 3
+
+
+def test_each_filter_has_its_own_thumbnail(owner_client, edit_path):
+    thumbnails = owner_client.get(edit_path.replace("/edit", "/filter-thumbnails")).json()
+
+    assert len({thumbnail["data_uri"] for thumbnail in thumbnails}) == len(FILTER_MATRICES)

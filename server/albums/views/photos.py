@@ -6,10 +6,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from albums.editing import NEUTRAL_EDIT, PhotoEdit
-from albums.selectors import list_photos, list_site_photos
+from albums.editing import FILTER_MATRICES, NEUTRAL_EDIT, PhotoEdit
+from albums.selectors import list_photos, list_site_photos, render_filter_previews
 from albums.serializers import (
     CaptionSerializer,
+    FilterChoiceSerializer,
+    FilterPreviewSerializer,
     PhotoEditSerializer,
     PhotoInputSerializer,
     PhotoSelectionSerializer,
@@ -19,6 +21,9 @@ from albums.services.photos import add_photo, delete_photos, edit_photo, reorder
 from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
 from core.serializers import OrderSerializer, validate_input
 from sites.access import SiteEditorView
+
+THUMBNAIL_EDGE = 200
+PREVIEW_EDGE = 1000
 
 
 class PhotoListView(SiteEditorView):
@@ -71,3 +76,20 @@ class PhotoEditView(SiteEditorView):
         """Restore the original."""
         photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
         return Response(PhotoSerializer(edit_photo(photo=photo, actor=self.user, edit=NEUTRAL_EDIT)).data)
+
+
+class FilterThumbnailListView(SiteEditorView):
+    @extend_schema(responses=FilterPreviewSerializer(many=True))
+    def get(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
+        photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
+        thumbnails = render_filter_previews(photo=photo, filter_ids=FILTER_MATRICES, max_edge=THUMBNAIL_EDGE)
+        return Response(FilterPreviewSerializer(thumbnails, many=True).data)
+
+
+class FilterPreviewView(SiteEditorView):
+    @extend_schema(parameters=[FilterChoiceSerializer], responses=FilterPreviewSerializer)
+    def get(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
+        photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
+        filter_id = validate_input(FilterChoiceSerializer, request.query_params)["filter_id"]
+        [preview] = render_filter_previews(photo=photo, filter_ids=[filter_id], max_edge=PREVIEW_EDGE)
+        return Response(FilterPreviewSerializer(preview).data)
