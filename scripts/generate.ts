@@ -49,7 +49,6 @@ async function generateFiles(): Promise<void> {
   writeJson('limits.json', collectLimits(parse(openApiText).components.schemas))
   LOCALES.forEach((locale) => writeJson(`guestTexts.${locale}.json`, collectGuestTexts(locale)))
   copyFileSync(path.join(SERVER_DIRECTORY, 'sites/countries.json'), path.join(OUTPUT_DIRECTORY, 'countries.json'))
-  copyFileSync(path.join(SERVER_DIRECTORY, 'albums/filters.json'), path.join(OUTPUT_DIRECTORY, 'photoFilters.json'))
   copyFileSync(path.join(SERVER_DIRECTORY, 'support/hours.json'), path.join(OUTPUT_DIRECTORY, 'supportHours.json'))
 }
 

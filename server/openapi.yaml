@@ -3755,6 +3755,97 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/photos/{photo_id}/filter-preview:
+    get:
+      operationId: get_filter_preview
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: filter_id
+        schema:
+          enum:
+          - none
+          - vivid
+          - golden
+          - blush
+          - airy
+          - breeze
+          - film
+          - dramatic
+          - sepia
+          - mono
+          - noir
+          type: string
+          x-spec-enum-id: d9029be2678e696a
+          minLength: 1
+        required: true
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FilterPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/photos/{photo_id}/filter-thumbnails:
+    get:
+      operationId: get_filter_thumbnail_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FilterPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/publish:
     post:
       operationId: post_site_publish
@@ -5850,6 +5941,29 @@ components:
       required:
       - code
       - message
+    FilterPreview:
+      type: object
+      properties:
+        filter_id:
+          enum:
+          - none
+          - vivid
+          - golden
+          - blush
+          - airy
+          - breeze
+          - film
+          - dramatic
+          - sepia
+          - mono
+          - noir
+          type: string
+          x-spec-enum-id: d9029be2678e696a
+        data_uri:
+          type: string
+      required:
+      - data_uri
+      - filter_id
     FinanceCounts:
       type: object
       properties:
