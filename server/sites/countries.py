@@ -14,6 +14,7 @@ class Country:
     phone_region: str
     tax_id_format: str
     bank_account_format: str
+    map_center: dict[str, float]
 
 
 COUNTRIES = {

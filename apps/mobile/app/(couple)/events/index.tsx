@@ -1,0 +1,37 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import EventCard from '@/components/events/EventCard'
+import EmptyState from '@/components/screen/EmptyState'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import IconButton from '@/components/ui/IconButton'
+import Notice from '@/components/ui/Notice'
+import { useEvents } from '@/hooks/useEvents'
+import { MAX_EVENT_COUNT } from '@/lib/api/events'
+
+export default function EventsRoute() {
+  const { t } = useTranslation()
+  const eventsQuery = useEvents()
+  const isFull = (eventsQuery.data?.length ?? 0) >= MAX_EVENT_COUNT
+  const addAction = { label: t('events.add'), needsConnection: true, onPress: () => router.push('/events/new') }
+
+  return (
+    <Screen
+      title={t('events.title')}
+      actions={<IconButton icon="add" variant="primary" isDisabled={isFull} {...addAction} />}
+      query={eventsQuery}
+      skeleton={[0, 1].map((index) => <Skeleton key={index} height={220} />)}
+    >
+      {(events) => (
+        <>
+          {isFull && <Notice message={t('events.errors.event_limit_reached')} />}
+          {events.map((event) => (
+            <EventCard key={event.id} event={event} />
+          ))}
+          {events.length === 0 && <EmptyState icon="calendar-outline" title={t('events.empty.title')} message={t('events.empty.message')} action={{ ...addAction, label: t('events.empty.action') }} />}
+        </>
+      )}
+    </Screen>
+  )
+}

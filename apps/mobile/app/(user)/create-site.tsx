@@ -1,0 +1,42 @@
+import { router } from 'expo-router'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import FormScreen from '@/components/screen/FormScreen'
+import SiteFields from '@/components/site/SiteFields'
+import Button from '@/components/ui/Button'
+import IconButton from '@/components/ui/IconButton'
+import { useCreateSiteForm } from '@/hooks/useSiteForms'
+import { useUser } from '@/hooks/useUser'
+import { signOut } from '@/lib/api/auth'
+import { suggestSlug } from '@/lib/slugs'
+
+export default function CreateSiteRoute() {
+  const { t } = useTranslation()
+  const user = useUser()
+  const form = useCreateSiteForm(() => router.replace('/layouts?onboarding=1'))
+  const suggestedSlug = useRef('')
+
+  /** The slug follows the names until the couple edits it. */
+  function updateSuggestedSlug(): void {
+    const { partner_a: partnerA, partner_b: partnerB, slug, locale } = form.getValues()
+    if (slug !== suggestedSlug.current) return
+    suggestedSlug.current = suggestSlug(partnerA, partnerB, t('site.form.conjunction', { lng: locale }))
+    form.setValue('slug', suggestedSlug.current, { shouldValidate: form.formState.isSubmitted })
+  }
+
+  return (
+    <FormScreen
+      kind="root"
+      title={t('site.create.title')}
+      subtitle={t('site.create.subtitle')}
+      actions={<IconButton icon="help-buoy-outline" label={t('site.sections.support')} onPress={() => router.push('/support')} />}
+      form={form}
+      submitLabel={t('site.create.submit')}
+      confirmsDiscard={false}
+    >
+      <SiteFields form={form} onNameChange={updateSuggestedSlug} />
+      <Button variant="text" isCompact label={t('site.create.signOut', { email: user.email })} onPress={signOut} />
+    </FormScreen>
+  )
+}

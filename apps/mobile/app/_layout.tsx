@@ -1,0 +1,39 @@
+import { CormorantGaramond_500Medium } from '@expo-google-fonts/cormorant-garamond/500Medium'
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular'
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium'
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold'
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold'
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { useFonts } from 'expo-font'
+import { StatusBar } from 'expo-status-bar'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+
+import RootStack from '@/components/navigation/RootStack'
+import ToastHost from '@/components/ui/ToastHost'
+import { persistOptions, queryClient } from '@/lib/queryClient'
+
+export { default as ErrorBoundary } from '@/components/navigation/CrashScreen'
+
+export default function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts({
+    CormorantGaramond_500Medium,
+    PlusJakartaSans_400Regular,
+    PlusJakartaSans_500Medium,
+    PlusJakartaSans_700Bold,
+    PlusJakartaSans_800ExtraBold,
+  })
+  if (!areFontsLoaded && !fontError) return null
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <StatusBar style="dark" />
+          <RootStack />
+          <ToastHost />
+        </PersistQueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,1 @@
+module.exports = { name: 'Convidalia', slug: 'convidalia-preview', scheme: 'convidalia', platforms: ['web'] }

@@ -1,0 +1,34 @@
+/** Replaces native modules that have no implementation in Node. */
+import 'react-native-gesture-handler/jestSetup'
+
+import { configure } from '@testing-library/react-native'
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
+jest.mock('react-native-reanimated', () => ({ ...jest.requireActual('react-native-reanimated/mock'), useReducedMotion: () => true }))
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }))
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto')
+  return { getRandomBytes: randomBytes, randomUUID }
+})
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'BR' }],
+  getCalendars: () => [{ timeZone: 'America/Recife' }],
+}))
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }))
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screenLayout = { x: 0, y: 0, width: 390, height: 844 }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => screenLayout,
+    measureFirstChildLayout: () => screenLayout,
+    measureItemLayout: () => ({ ...screenLayout, height: 70 }),
+  }
+})
+jest.mock('react-native-sortables', () => {
+  const { View } = jest.requireActual('react-native')
+  const Grid = ({ data, renderItem }) => data.map((item, index) => <View key={item.id}>{renderItem({ item, index })}</View>)
+  return { __esModule: true, default: { Grid, Handle: View, Touchable: View } }
+})
+
+configure({ asyncUtilTimeout: 20_000 })

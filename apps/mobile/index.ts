@@ -1,0 +1,4 @@
+import { createNativeServices } from '@/lib/native/nativeServices'
+import { registerApp } from '@/registerApp'
+
+registerApp(createNativeServices())

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next'
+
+import DateTimeField from '@/components/form/DateTimeField'
+import DeleteButton from '@/components/form/DeleteButton'
+import TextField from '@/components/form/TextField'
+import FormScreen from '@/components/screen/FormScreen'
+import ChipRow from '@/components/ui/ChipRow'
+import FilterChip from '@/components/ui/FilterChip'
+import { useDeleteEvent, useEventForm } from '@/hooks/useEvents'
+import { useSite } from '@/hooks/useSite'
+import type { WeddingEvent } from '@/lib/api/events'
+import { formatTimeZone } from '@/lib/format'
+import { goBack } from '@/lib/navigation'
+
+import PinField from './PinField'
+
+const SUGGESTED_NAMES = ['ceremony', 'party', 'civil', 'dinner'] as const
+
+export default function EventEditor({ event }: { event?: WeddingEvent }) {
+  const { t } = useTranslation()
+  const site = useSite()
+  const form = useEventForm(event, goBack)
+  const deletion = useDeleteEvent()
+  const { control } = form
+
+  return (
+    <FormScreen title={t(event ? 'events.edit' : 'events.new')} form={form}>
+      <TextField control={control} name="name" label={t('events.form.name')} />
+      {!event && (
+        <ChipRow>
+          {SUGGESTED_NAMES.map((key) => {
+            const name = t(`events.suggestions.${key}`, { lng: site.locale })
+            return <FilterChip key={key} label={name} onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })} />
+          })}
+        </ChipRow>
+      )}
+      <DateTimeField control={control} name="date" mode="date" label={t('events.form.date')} initialValue={site.wedding_date} />
+      <DateTimeField
+        control={control}
+        name="time"
+        mode="time"
+        label={t('events.form.time')}
+        hint={t('events.form.timeHint', { timeZone: formatTimeZone(site.time_zone) })}
+        initialValue="17:00"
+      />
+      <TextField control={control} name="venue" label={t('events.form.venue')} autoCapitalize="words" />
+      <TextField control={control} name="address" label={t('events.form.address')} autoComplete="street-address" />
+      <PinField control={control} />
+      {event && (
+        <DeleteButton
+          label={t('events.delete.label')}
+          confirmTitle={t('events.delete.title', { name: event.name })}
+          confirmMessage={t('events.delete.message')}
+          onDelete={() => deletion.mutateAsync(event.id)}
+        />
+      )}
+    </FormScreen>
+  )
+}

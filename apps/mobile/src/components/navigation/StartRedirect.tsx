@@ -1,0 +1,16 @@
+import { Redirect } from 'expo-router'
+
+import { useSiteQuery } from '@/hooks/useSite'
+import { useUser } from '@/hooks/useUser'
+
+import StartupScreen from './StartupScreen'
+
+/** Sends a signed-in user to the first screen of their role. */
+export default function StartRedirect() {
+  const user = useUser()
+  const siteQuery = useSiteQuery()
+
+  if (user.role === 'staff') return <Redirect href="/staff" />
+  if (siteQuery.data === undefined) return <StartupScreen query={siteQuery} />
+  return <Redirect href={siteQuery.data ? '/site' : '/create-site'} />
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+
+import ListSkeleton from '@/components/screen/ListSkeleton'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import type { ScreenQuery } from '@/hooks/useScreenQuery'
+
+/** Shown while the account or the site is neither cached nor loaded yet. */
+export default function StartupScreen({ query }: { query: ScreenQuery<unknown> }) {
+  const { t } = useTranslation()
+  const skeleton = (
+    <>
+      <Skeleton height={220} />
+      <Skeleton height={110} />
+      <ListSkeleton />
+    </>
+  )
+  return (
+    <Screen kind="root" title={t('common.appName')} query={query} skeleton={skeleton}>
+      {() => null}
+    </Screen>
+  )
+}

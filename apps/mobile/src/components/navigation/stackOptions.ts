@@ -1,0 +1,3 @@
+import { colors } from '@/theme'
+
+export const stackOptions = { headerShown: false, contentStyle: { backgroundColor: colors.background } }

@@ -1,0 +1,81 @@
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+
+import { useIsOnline } from '@/hooks/useConnection'
+import { playTapHaptic } from '@/lib/haptics'
+import { type ColorName, colors, radii, sizes, spacing } from '@/theme'
+
+import Icon, { type IconName } from './Icon'
+import Touchable from './Touchable'
+import Typography from './Typography'
+
+const VARIANTS = {
+  primary: { text: 'textOnPrimary', surface: { backgroundColor: colors.primary } },
+  secondary: { text: 'textPrimary', surface: { borderWidth: 1.5, borderColor: colors.gold } },
+  gold: { text: 'textPrimary', surface: { backgroundColor: colors.gold } },
+  muted: { text: 'textPrimary', surface: { backgroundColor: colors.muted } },
+  danger: { text: 'danger', surface: { backgroundColor: colors.dangerTint } },
+  text: { text: 'goldText', surface: {} },
+} satisfies Record<string, { text: ColorName; surface: ViewStyle }>
+
+export interface ButtonProps {
+  label: string
+  onPress(): void
+  variant?: keyof typeof VARIANTS
+  icon?: IconName
+  isCompact?: boolean
+  isLoading?: boolean
+  isDisabled?: boolean
+  /** Disables the button while offline. Set it on every button that starts a write. */
+  needsConnection?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+export default function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isLoading = false,
+  isDisabled,
+  needsConnection,
+  style,
+}: ButtonProps) {
+  const isOnline = useIsOnline()
+  const isUnavailable = Boolean(isDisabled || (needsConnection && !isOnline))
+  const { text, surface } = VARIANTS[variant]
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isUnavailable || isLoading}
+      onPress={() => {
+        playTapHaptic()
+        onPress()
+      }}
+      style={[styles.button, surface, isCompact && styles.compact, isUnavailable && styles.unavailable, style]}
+    >
+      {isLoading ? <ActivityIndicator color={colors[text]} /> : icon && <Icon name={icon} color={text} />}
+      <Typography variant={isCompact ? 'label' : 'bodyStrong'} color={text} align="center" style={styles.label}>
+        {label}
+      </Typography>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.section,
+    paddingVertical: spacing.small,
+    borderRadius: radii.pill,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.cardPadding },
+  unavailable: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+})

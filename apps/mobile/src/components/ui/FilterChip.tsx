@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native'
+
+import { playTapHaptic } from '@/lib/haptics'
+import { colors, radii, sizes, spacing } from '@/theme'
+
+import Icon, { type IconName } from './Icon'
+import Touchable from './Touchable'
+import Typography from './Typography'
+
+interface FilterChipProps {
+  label: string
+  isSelected?: boolean
+  icon?: IconName
+  onPress(): void
+}
+
+export default function FilterChip({ label, isSelected = false, icon, onPress }: FilterChipProps) {
+  const color = isSelected ? 'textOnPrimary' : 'textPrimary'
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => {
+        playTapHaptic()
+        onPress()
+      }}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Typography variant="label" color={color} style={styles.label}>
+        {label}
+      </Typography>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.cardPadding,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+})

@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radii, spacing, type Tone, tones } from '@/theme'
+
+import Column from './Column'
+import Icon, { type IconName } from './Icon'
+import Typography from './Typography'
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  gold: 'sparkles-outline',
+  success: 'checkmark-circle-outline',
+  danger: 'alert-circle-outline',
+  warning: 'time-outline',
+}
+
+interface NoticeProps {
+  message: string
+  title?: string
+  tone?: Tone
+  icon?: IconName
+}
+
+export default function Notice({ message, title, tone = 'neutral', icon, children }: PropsWithChildren<NoticeProps>) {
+  const color = tones[tone].text
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[tones[tone].fill] }]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />
+      <Column isFlexible gap="tiny">
+        {title && (
+          <Typography variant="label" color={color}>
+            {title}
+          </Typography>
+        )}
+        <Typography variant="caption" color={color} role={tone === 'danger' ? 'alert' : undefined}>
+          {message}
+        </Typography>
+        {children}
+      </Column>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: spacing.gap, borderRadius: radii.small },
+})

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native'
+
+import { sizes, spacing } from '@/theme'
+
+import Column from './Column'
+import Icon from './Icon'
+import ListGroup from './ListGroup'
+import Touchable from './Touchable'
+import Typography from './Typography'
+
+export interface Option<Value extends string> {
+  value: Value
+  label: string
+  description?: string
+}
+
+interface OptionListProps<Value extends string> {
+  options: Option<Value>[]
+  value: Value | null
+  onChange(value: Value): void
+}
+
+export default function OptionList<Value extends string>({ options, value, onChange }: OptionListProps<Value>) {
+  return (
+    <ListGroup>
+      {options.map((option) => {
+        const isChecked = option.value === value
+        return (
+          <Touchable key={option.value} role="radio" aria-checked={isChecked} onPress={() => onChange(option.value)} style={styles.option}>
+            <Column isFlexible gap="none">
+              <Typography variant={isChecked ? 'bodyStrong' : 'body'}>{option.label}</Typography>
+              {option.description && (
+                <Typography variant="caption" color="textSecondary">
+                  {option.description}
+                </Typography>
+              )}
+            </Column>
+            <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isChecked ? 'primary' : 'inputBorder'} />
+          </Touchable>
+        )
+      })}
+    </ListGroup>
+  )
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.cardPadding,
+    paddingVertical: spacing.gap,
+  },
+})

@@ -1,0 +1,52 @@
+import { useSelector } from '@legendapp/state/react'
+import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
+import Animated, { FadeInUp } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { toast$ } from '@/lib/feedback'
+import { colors, radii, spacing } from '@/theme'
+
+import Icon from './Icon'
+import Typography from './Typography'
+
+const SUCCESS_DURATION_MS = 2500
+const ERROR_DURATION_MS = 6000
+
+export default function ToastHost() {
+  const toast = useSelector(toast$.current)
+  const insets = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!toast) return
+    const timer = setTimeout(() => toast$.current.set(null), toast.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  if (!toast) return null
+  return (
+    <Animated.View entering={FadeInUp} style={[styles.toast, toast.isError && styles.error, { top: insets.top + spacing.small }]}>
+      <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color={toast.isError ? 'textOnPrimary' : 'gold'} />
+      <Typography variant="label" color="textOnPrimary" style={styles.text}>
+        {toast.text}
+      </Typography>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.screenPadding,
+    right: spacing.screenPadding,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    padding: spacing.cardPadding,
+    borderRadius: radii.input,
+    backgroundColor: colors.primary,
+    pointerEvents: 'none',
+  },
+  error: { backgroundColor: colors.danger },
+  text: { flex: 1 },
+})

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { type DefaultValues, type FieldValues, get, type Path, useForm } from 'react-hook-form'
+import type { ZodType } from 'zod'
+
+import { ApiError, getErrorCode } from '@/lib/apiError'
+import { playSuccessHaptic } from '@/lib/haptics'
+
+interface ApiFormOptions<Input extends FieldValues, Output, Result> {
+  schema: ZodType<Output, Input>
+  defaultValues: Input
+  /** `changes` holds only the edited fields. Send it in a PATCH, so that a stale form undoes nobody's edit. */
+  save(values: Output, changes: Partial<Output>): Promise<Result>
+  /** Runs after the form stops guarding against leaving, so it may navigate. */
+  onSaved?(result: Result): void
+}
+
+/** What FormScreen needs of a form. */
+export interface FormController {
+  submit(): Promise<void>
+  isSaving: boolean
+  hasUnsavedChanges: boolean
+  /** The code of a failure that belongs to no field. */
+  errorCode: string | undefined
+}
+
+export function useApiForm<Input extends FieldValues, Output extends FieldValues, Result>({
+  schema,
+  defaultValues,
+  save,
+  onSaved,
+}: ApiFormOptions<Input, Output, Result>) {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Input>,
+  })
+  const { dirtyFields, errors, isDirty, isSubmitting } = form.formState
+  const [saved, setSaved] = useState<{ result: Result }>()
+
+  const handleSaved = useEffectEvent((result: Result) => onSaved?.(result))
+  useEffect(() => {
+    if (saved) handleSaved(saved.result)
+  }, [saved])
+
+  function showError(error: unknown): void {
+    const fieldCodes = error instanceof ApiError ? Object.entries(error.fieldCodes) : []
+    const knownFieldCodes = fieldCodes.filter(([name]) => get(form.getValues(), name) !== undefined)
+    knownFieldCodes.forEach(([name, code]) => form.setError(name as Path<Input>, { message: code }, { shouldFocus: true }))
+    if (knownFieldCodes.length === 0) form.setError('root.server', { message: getErrorCode(error) })
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => get(dirtyFields, name)))
+    try {
+      const result = await save(values, changes as Partial<Output>)
+      form.reset(form.getValues())
+      playSuccessHaptic()
+      setSaved({ result })
+    } catch (error) {
+      showError(error)
+    }
+  })
+
+  const controller: FormController = {
+    submit: () => submit(),
+    isSaving: isSubmitting,
+    hasUnsavedChanges: isDirty,
+    errorCode: errors.root?.server?.message,
+  }
+  return { ...form, ...controller }
+}

@@ -1,0 +1,29 @@
+import { useSelector } from '@legendapp/state/react'
+import { useEffect } from 'react'
+
+import { httpClient } from '@/lib/api/httpClient'
+import { connectLiveUpdates } from '@/lib/api/liveUpdates'
+import { isOnline$, isServerReachable$ } from '@/lib/connectivity'
+
+import { useIsSignedIn } from './useUser'
+
+const PROBE_INTERVAL_MS = 3000
+
+export function useIsOnline(): boolean {
+  return useSelector(isOnline$)
+}
+
+/** Holds the live connection while signed in, and probes an unreachable server until it answers. */
+export function useServerConnection(): void {
+  const isSignedIn = useIsSignedIn()
+  const isOnline = useIsOnline()
+  const isServerReachable = useSelector(isServerReachable$)
+
+  useEffect(() => (isSignedIn && isOnline ? connectLiveUpdates() : undefined), [isSignedIn, isOnline])
+
+  useEffect(() => {
+    if (isServerReachable) return
+    const timer = setInterval(() => void Promise.allSettled([httpClient.get('/support/status')]), PROBE_INTERVAL_MS)
+    return () => clearInterval(timer)
+  }, [isServerReachable])
+}

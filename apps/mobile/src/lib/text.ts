@@ -1,0 +1,12 @@
+/** Returns `text` without case or accents, for searching and matching. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+}
+
+export function getInitials(name: string): string {
+  const initials = name.trim().split(/\s+/).map((word) => [...word][0] ?? '')
+  return (initials.length > 1 ? initials[0] + initials[initials.length - 1] : initials[0]).toUpperCase()
+}

@@ -1,0 +1,91 @@
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+
+import { type Page, type Route, test as baseTest } from '@playwright/test'
+
+import { InMemoryApi } from '../../apps/mobile/dev/inMemoryApi/InMemoryApi'
+import { SERVER_URL, type TestAccount } from '../../apps/mobile/dev/testServer/api'
+import { LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
+
+const SOURCE_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src')
+const SETTLE_DELAY_MS = 600
+
+/** Returns the app's text for a key such as `events.add`, so that a spec runs in every language. */
+export function getText(key: string): string {
+  const [namespace, ...keyPath] = key.split('.')
+  const fileName = namespace === 'guest' ? `generated/guestTexts.${LANGUAGE}.json` : `i18n/locales/${LANGUAGE}/${namespace}.json`
+  return keyPath.reduce((node, name) => node[name], JSON.parse(readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8')))
+}
+
+/** Saves the page as `<name>.png`. `height` enlarges the viewport to show a whole scrolling screen. */
+export async function captureScreen(page: Page, name: string, height?: number): Promise<void> {
+  const viewport = page.viewportSize()!
+  if (height) await page.setViewportSize({ ...viewport, height })
+  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await page.evaluate(() => Promise.allSettled([document.fonts.ready, ...[...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode())]))
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) })
+  await page.setViewportSize(viewport)
+}
+
+/** The browser preview of the app, on the Django test server. Routes that `api` holds are answered from memory. */
+class Preview {
+  readonly api = new InMemoryApi()
+
+  constructor(readonly page: Page) {}
+
+  async open(url: string, account?: TestAccount): Promise<void> {
+    await account?.api.patch('/me', { locale: LANGUAGE })
+    const storage = {
+      'preview.apiOrigin': SERVER_URL,
+      'preview.fontScale': process.env.FONT_SCALE ?? '1',
+      'device.preferences': JSON.stringify({ language: LANGUAGE }),
+      ...(account && { 'secure.tokens': JSON.stringify(account.tokens) }),
+    }
+    await this.page.addInitScript((values) => Object.assign(localStorage, values), storage)
+    await this.page.goto(`http://localhost:${PREVIEW_PORT}${url}`, { timeout: 170_000 })
+  }
+
+  async pressButton(key: string): Promise<void> {
+    await this.page.getByRole('button', { name: getText(key) }).last().click()
+  }
+
+  async fillField(key: string, text: string): Promise<void> {
+    await this.page.getByLabel(getText(key), { exact: true }).last().fill(text)
+  }
+
+  /** Waits for the text of `key`, up to its first placeholder. */
+  async waitForText(key: string): Promise<void> {
+    await this.page.getByText(getText(key).split('{{')[0]).filter({ visible: true }).first().waitFor()
+  }
+
+  async goOffline(): Promise<void> {
+    await this.page.evaluate(() => dispatchEvent(new Event('offline')))
+  }
+
+  capture(name: string, height?: number): Promise<void> {
+    return captureScreen(this.page, name, height)
+  }
+
+  async answerRequest(route: Route): Promise<void> {
+    const request = route.request()
+    const url = new URL(request.url())
+    const response = await this.api.handleRequest({
+      method: request.method().toLowerCase(),
+      path: url.pathname.replace('/api', ''),
+      query: Object.fromEntries(url.searchParams),
+      body: request.headers()['content-type']?.includes('json') ? request.postDataJSON() : undefined,
+      headers: request.headers(),
+    })
+    await (response ? route.fulfill({ status: response.status, json: response.body }) : route.continue())
+  }
+}
+
+export const test = baseTest.extend<{ preview: Preview }>({
+  preview: async ({ page }, provide) => {
+    const preview = new Preview(page)
+    page.on('pageerror', (error) => console.error(error))
+    page.on('dialog', (dialog) => dialog.accept())
+    await page.route(`${SERVER_URL}/api/**`, (route) => preview.answerRequest(route))
+    await provide(preview)
+  },
+})
