@@ -26,7 +26,10 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       ['expo-router', { root: resolvePath('app'), sitemap: false }],
-      ['expo-splash-screen', { image: resolvePath('assets/splash.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR }],
+      [
+        'expo-splash-screen',
+        { image: resolvePath('assets/splash.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+      ],
       ['expo-localization', { supportedLocales: ['pt-BR', 'es', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],

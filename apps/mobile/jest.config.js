@@ -1,14 +1,30 @@
-const TRANSFORMED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@gorhom', '@shopify']
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+]
 
 function describeProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.tsx'],
     testPathIgnorePatterns: ['/node_modules/', '/acceptance/'],
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
     // The React Native builds of axios and ws need a phone's network stack.
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^axios$': require.resolve('axios'),
+      '^ws$': require.resolve('ws'),
+    },
   }
 }
 

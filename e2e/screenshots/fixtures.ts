@@ -13,8 +13,12 @@ const SETTLE_DELAY_MS = 600
 /** Returns the app's text for a key such as `events.add`, so that a spec runs in every language. */
 export function getText(key: string): string {
   const [namespace, ...keyPath] = key.split('.')
-  const fileName = namespace === 'guest' ? `generated/guestTexts.${LANGUAGE}.json` : `i18n/locales/${LANGUAGE}/${namespace}.json`
-  return keyPath.reduce((node, name) => node[name], JSON.parse(readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8')))
+  const fileName =
+    namespace === 'guest' ? `generated/guestTexts.${LANGUAGE}.json` : `i18n/locales/${LANGUAGE}/${namespace}.json`
+  return keyPath.reduce(
+    (node, name) => node[name],
+    JSON.parse(readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8')),
+  )
 }
 
 /** Saves the page as `<name>.png`. `height` enlarges the viewport to show a whole scrolling screen. */
@@ -22,7 +26,12 @@ export async function captureScreen(page: Page, name: string, height?: number): 
   const viewport = page.viewportSize()!
   if (height) await page.setViewportSize({ ...viewport, height })
   await page.waitForTimeout(SETTLE_DELAY_MS)
-  await page.evaluate(() => Promise.allSettled([document.fonts.ready, ...[...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode())]))
+  await page.evaluate(() =>
+    Promise.allSettled([
+      document.fonts.ready,
+      ...[...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode()),
+    ]),
+  )
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) })
   await page.setViewportSize(viewport)
 }
@@ -46,7 +55,10 @@ class Preview {
   }
 
   async pressButton(key: string): Promise<void> {
-    await this.page.getByRole('button', { name: getText(key) }).last().click()
+    await this.page
+      .getByRole('button', { name: getText(key) })
+      .last()
+      .click()
   }
 
   async fillField(key: string, text: string): Promise<void> {

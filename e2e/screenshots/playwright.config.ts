@@ -11,7 +11,12 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   workers: Number(process.env.SCREENSHOT_WORKERS ?? 1),
   reporter: 'list',
-  use: { ...browserOptions, viewport: { ...PHONE_VIEWPORT, width: SCREEN_WIDTH }, deviceScaleFactor: 1.5, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    ...browserOptions,
+    viewport: { ...PHONE_VIEWPORT, width: SCREEN_WIDTH },
+    deviceScaleFactor: 1.5,
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   webServer: {
     command: `expo start --web --port ${PREVIEW_PORT} --max-workers 2`,
     cwd: path.resolve(__dirname, '../../apps/mobile/dev/preview'),

@@ -16,7 +16,13 @@ export default function PasswordSignInRoute() {
   return (
     <FormScreen title={t('auth.password.title')} form={form} submitLabel={t('auth.signIn')} confirmsDiscard={false}>
       <EmailField control={form.control} name="email" label={t('auth.email.label')} autoComplete="username" />
-      <PasswordField control={form.control} name="password" label={t('auth.password.label')} returnKeyType="go" onSubmitEditing={form.submit} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password.label')}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
       <Button variant="text" label={t('auth.password.forgot')} onPress={goBack} />
     </FormScreen>
   )

@@ -11,8 +11,21 @@ export default function SignInRoute() {
   const form = useCodeRequestForm((email) => router.push({ pathname: '/verify-code', params: { email } }))
 
   return (
-    <FormScreen title={t('auth.email.title')} subtitle={t('auth.email.subtitle')} form={form} submitLabel={t('auth.email.submit')} confirmsDiscard={false}>
-      <EmailField control={form.control} name="email" label={t('auth.email.label')} autoFocus returnKeyType="send" onSubmitEditing={form.submit} />
+    <FormScreen
+      title={t('auth.email.title')}
+      subtitle={t('auth.email.subtitle')}
+      form={form}
+      submitLabel={t('auth.email.submit')}
+      confirmsDiscard={false}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        label={t('auth.email.label')}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+      />
       <Button
         variant="text"
         icon="key-outline"

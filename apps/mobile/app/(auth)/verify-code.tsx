@@ -19,9 +19,27 @@ export default function VerifyCodeRoute() {
   })
 
   return (
-    <FormScreen title={t('auth.code.title')} subtitle={t('auth.code.subtitle', { email })} form={form} submitLabel={t('auth.signIn')} confirmsDiscard={false}>
-      <CodeField control={form.control} name="code" label={t('auth.code.label')} hint={t('auth.code.hint')} onComplete={form.submit} />
-      <Button variant="text" label={t('auth.code.resend')} isLoading={resend.isPending} needsConnection onPress={resend.mutate} />
+    <FormScreen
+      title={t('auth.code.title')}
+      subtitle={t('auth.code.subtitle', { email })}
+      form={form}
+      submitLabel={t('auth.signIn')}
+      confirmsDiscard={false}
+    >
+      <CodeField
+        control={form.control}
+        name="code"
+        label={t('auth.code.label')}
+        hint={t('auth.code.hint')}
+        onComplete={form.submit}
+      />
+      <Button
+        variant="text"
+        label={t('auth.code.resend')}
+        isLoading={resend.isPending}
+        needsConnection
+        onPress={resend.mutate}
+      />
     </FormScreen>
   )
 }

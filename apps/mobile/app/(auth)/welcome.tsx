@@ -13,7 +13,11 @@ export default function WelcomeRoute() {
   const insets = useSafeAreaInsets()
 
   return (
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={[styles.content, { paddingTop: insets.top }]}>
+    <ScrollView
+      bounces={false}
+      style={styles.screen}
+      contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+    >
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.gap }]}>
         <Typography variant="wordmark" role="heading" align="center">
           {t('common.appName')}

@@ -30,7 +30,13 @@ export default function CreateSiteRoute() {
       kind="root"
       title={t('site.create.title')}
       subtitle={t('site.create.subtitle')}
-      actions={<IconButton icon="help-buoy-outline" label={t('site.sections.support')} onPress={() => router.push('/support')} />}
+      actions={
+        <IconButton
+          icon="help-buoy-outline"
+          label={t('site.sections.support')}
+          onPress={() => router.push('/support')}
+        />
+      }
       form={form}
       submitLabel={t('site.create.submit')}
       confirmsDiscard={false}

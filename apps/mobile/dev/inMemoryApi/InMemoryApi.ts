@@ -55,16 +55,35 @@ export class InMemoryApi {
       rows.push(row)
       return { status: 201, body: row }
     })
-    this.addRoute('get', `${path}/{id}`, handleRow((row) => ({ status: 200, body: row })))
-    this.addRoute('patch', `${path}/{id}`, handleRow((row, { body }) => ({ status: 200, body: Object.assign(row, body) })))
-    this.addRoute('delete', `${path}/{id}`, handleRow((row) => {
-      rows = rows.filter((otherRow) => otherRow !== row)
-      return { status: 204 }
-    }))
+    this.addRoute(
+      'get',
+      `${path}/{id}`,
+      handleRow((row) => ({ status: 200, body: row })),
+    )
+    this.addRoute(
+      'patch',
+      `${path}/{id}`,
+      handleRow((row, { body }) => ({ status: 200, body: Object.assign(row, body) })),
+    )
+    this.addRoute(
+      'delete',
+      `${path}/{id}`,
+      handleRow((row) => {
+        rows = rows.filter((otherRow) => otherRow !== row)
+        return { status: 204 }
+      }),
+    )
   }
 
-  respond<M extends Method, P extends PathWith<M>>(method: M, path: P, buildBody: (request: ApiRequest<RequestBody<M, P>>) => ResponseBody<M, P>): void {
-    this.addRoute(method, path, (request) => ({ status: 200, body: buildBody(request as ApiRequest<RequestBody<M, P>>) }))
+  respond<M extends Method, P extends PathWith<M>>(
+    method: M,
+    path: P,
+    buildBody: (request: ApiRequest<RequestBody<M, P>>) => ResponseBody<M, P>,
+  ): void {
+    this.addRoute(method, path, (request) => ({
+      status: 200,
+      body: buildBody(request as ApiRequest<RequestBody<M, P>>),
+    }))
   }
 
   fail<M extends Method>(method: M, path: PathWith<M>, status: number, code: string, field?: string): void {
@@ -87,7 +106,9 @@ export class InMemoryApi {
   /** Resolves to undefined for a route that it does not hold. */
   async handleRequest(request: ApiRequest): Promise<ApiResponse | undefined> {
     this.requests.push(request)
-    return this.routes.find(({ method, pattern }) => method === request.method && pattern.test(request.path))?.handle(request)
+    return this.routes
+      .find(({ method, pattern }) => method === request.method && pattern.test(request.path))
+      ?.handle(request)
   }
 }
 

@@ -65,14 +65,19 @@ export function buildEvent(fields: Partial<Schema<'Event'>> = {}): Schema<'Event
 }
 
 /** An API with sign-in, one user and, unless `site` is null, their site. */
-export function createInMemoryApi({ user = buildUser(), site = buildSite() as Schema<'Site'> | null } = {}): InMemoryApi {
+export function createInMemoryApi({
+  user = buildUser(),
+  site = buildSite() as Schema<'Site'> | null,
+} = {}): InMemoryApi {
   const api = new InMemoryApi()
   const codesByEmail = new Map<string, string>()
 
   api.respond('post', '/auth/code/request', ({ body }) => void codesByEmail.set(body.email, FIXED_CODE))
   api.addRoute('post', '/auth/code/verify', ({ body }) => {
     const { email, code } = body as Schema<'CodeSignInRequest'>
-    return codesByEmail.get(email) === code ? { status: 200, body: TOKENS } : buildErrorResponse(400, 'code_invalid', 'code')
+    return codesByEmail.get(email) === code
+      ? { status: 200, body: TOKENS }
+      : buildErrorResponse(400, 'code_invalid', 'code')
   })
   api.respond('post', '/auth/password', () => TOKENS)
   api.respond('post', '/auth/sign-out', () => undefined)

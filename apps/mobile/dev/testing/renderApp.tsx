@@ -1,8 +1,8 @@
+import { readdirSync } from 'node:fs'
 import path from 'node:path'
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
-import { getMockContext } from 'expo-router/testing-library'
 import WebSocket from 'ws'
 
 import { queryClient } from '@/lib/queryClient'
@@ -13,7 +13,15 @@ import { createInMemoryApi, TOKENS } from '../inMemoryApi/records'
 import { SERVER_URL } from '../testServer/api'
 import { createTestDevice } from './testServices'
 
-const routeContext = getMockContext(path.relative(process.cwd(), path.join(__dirname, '../../app')))
+const ROUTE_DIRECTORY = path.join(__dirname, '../../app')
+
+// Stands in for Metro's require.context. expo-router's testing library would also replace Reanimated's mock.
+const routeContext = Object.assign((key) => jest.requireActual(path.join(ROUTE_DIRECTORY, key)), {
+  keys: () =>
+    readdirSync(ROUTE_DIRECTORY, { recursive: true })
+      .filter((name) => name.endsWith('.tsx'))
+      .map((name) => `./${name}`),
+})
 
 async function launchApp(device, url) {
   queryClient.clear()

@@ -1,10 +1,14 @@
 /** Replaces native modules that have no implementation in Node. */
 import 'react-native-gesture-handler/jestSetup'
 
-import { configure } from '@testing-library/react-native'
+import { notifyManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
-jest.mock('react-native-reanimated', () => ({ ...jest.requireActual('react-native-reanimated/mock'), useReducedMotion: () => true }))
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}))
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }))
 jest.mock('expo-crypto', () => {
@@ -14,6 +18,11 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'BR' }],
   getCalendars: () => [{ timeZone: 'America/Recife' }],
+}))
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (url) => `convidalia://${url}`,
+  addEventListener: () => ({ remove: () => {} }),
 }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }))
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -27,8 +36,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 })
 jest.mock('react-native-sortables', () => {
   const { View } = jest.requireActual('react-native')
-  const Grid = ({ data, renderItem }) => data.map((item, index) => <View key={item.id}>{renderItem({ item, index })}</View>)
+  const Grid = ({ data, renderItem }) =>
+    data.map((item, index) => <View key={item.id}>{renderItem({ item, index })}</View>)
   return { __esModule: true, default: { Grid, Handle: View, Touchable: View } }
 })
 
-configure({ asyncUtilTimeout: 20_000 })
+configure({ asyncUtilTimeout: Number(process.env.ASYNC_TIMEOUT_MS ?? 20_000) })
+notifyManager.setNotifyFunction((notify) => act(notify))

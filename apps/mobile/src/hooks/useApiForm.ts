@@ -45,7 +45,9 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   function showError(error: unknown): void {
     const fieldCodes = error instanceof ApiError ? Object.entries(error.fieldCodes) : []
     const knownFieldCodes = fieldCodes.filter(([name]) => get(form.getValues(), name) !== undefined)
-    knownFieldCodes.forEach(([name, code]) => form.setError(name as Path<Input>, { message: code }, { shouldFocus: true }))
+    knownFieldCodes.forEach(([name, code]) =>
+      form.setError(name as Path<Input>, { message: code }, { shouldFocus: true }),
+    )
     if (knownFieldCodes.length === 0) form.setError('root.server', { message: getErrorCode(error) })
   }
 

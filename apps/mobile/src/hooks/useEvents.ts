@@ -1,6 +1,13 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { buildEventsQuery, createEvent, deleteEvent, type EventInput, updateEvent, type WeddingEvent } from '@/lib/api/events'
+import {
+  buildEventsQuery,
+  createEvent,
+  deleteEvent,
+  type EventInput,
+  updateEvent,
+  type WeddingEvent,
+} from '@/lib/api/events'
 import { eventFormSchema, toEventChanges, toEventFormValues, toEventInput } from '@/lib/eventForm'
 
 import { useApiForm } from './useApiForm'
@@ -22,7 +29,9 @@ export function useEventForm(event: WeddingEvent | undefined, onSaved: () => voi
   const site = useSite()
   // The site's publish blockers depend on its events.
   const creation = useApiMutation(['events', 'site'], (input: EventInput, key) => createEvent(site.id, input, key))
-  const update = useApiMutation(['events'], ({ id, ...changes }: Partial<EventInput> & { id: string }) => updateEvent(site.id, id, changes))
+  const update = useApiMutation(['events'], ({ id, ...changes }: Partial<EventInput> & { id: string }) =>
+    updateEvent(site.id, id, changes),
+  )
 
   return useApiForm({
     schema: eventFormSchema,
@@ -30,7 +39,9 @@ export function useEventForm(event: WeddingEvent | undefined, onSaved: () => voi
       ? toEventFormValues(event, site.time_zone)
       : { name: '', date: site.wedding_date, time: '17:00', venue: '', address: '', pin: null },
     save: (values, changes) =>
-      event ? update.mutateAsync({ id: event.id, ...toEventChanges(values, changes) }) : creation.mutateAsync(toEventInput(values)),
+      event
+        ? update.mutateAsync({ id: event.id, ...toEventChanges(values, changes) })
+        : creation.mutateAsync(toEventInput(values)),
     onSaved,
   })
 }

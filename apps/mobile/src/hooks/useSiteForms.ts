@@ -47,7 +47,10 @@ export type SiteForm = ReturnType<typeof useCreateSiteForm>
 export function useSlugAvailability(slug: string) {
   const debouncedSlug = useDebouncedValue(slug)
   const isCheckable = slug.length >= SLUG_LIMITS.minLength
-  const query = useQuery({ ...buildSlugAvailabilityQuery(debouncedSlug), enabled: isCheckable && debouncedSlug === slug })
+  const query = useQuery({
+    ...buildSlugAvailabilityQuery(debouncedSlug),
+    enabled: isCheckable && debouncedSlug === slug,
+  })
   const isSettled = debouncedSlug === slug && !query.isFetching
   return { isChecking: isCheckable && !isSettled, result: isCheckable && isSettled ? query.data : undefined }
 }

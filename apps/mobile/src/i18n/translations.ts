@@ -26,10 +26,14 @@ export const resources = {
   en: { translation: englishTexts },
 }
 
-const preferences$ = createPersistentState<{ language: Language | null }>('deviceStorage', 'preferences', { language: null })
+const preferences$ = createPersistentState<{ language: Language | null }>('deviceStorage', 'preferences', {
+  language: null,
+})
 
 function getDeviceLanguage(): Language {
-  const matches = getLocales().map(({ languageCode }) => LANGUAGES.find((language) => language.split('-')[0] === languageCode))
+  const matches = getLocales().map(({ languageCode }) =>
+    LANGUAGES.find((language) => language.split('-')[0] === languageCode),
+  )
   return matches.find(Boolean) ?? 'en'
 }
 

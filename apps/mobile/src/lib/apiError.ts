@@ -13,7 +13,9 @@ export class ApiError extends Error {
     super(body.detail)
     this.code = body.code
     this.status = status
-    this.fieldCodes = Object.fromEntries(Object.entries(body.field_errors).map(([field, [error]]) => [field, error.code]))
+    this.fieldCodes = Object.fromEntries(
+      Object.entries(body.field_errors).map(([field, [error]]) => [field, error.code]),
+    )
   }
 }
 

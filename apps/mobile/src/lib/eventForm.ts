@@ -28,7 +28,14 @@ export function getEventPin({ lat, lng }: Schemas['Event']): EventFormValues['pi
 export function toEventFormValues(event: Schemas['Event'], timeZone: string): EventFormValues {
   const { name, venue, address } = event
   const start = DateTime.fromISO(event.starts_at, { zone: timeZone })
-  return { name, venue, address, pin: getEventPin(event), date: start.toFormat('yyyy-MM-dd'), time: start.toFormat('HH:mm') }
+  return {
+    name,
+    venue,
+    address,
+    pin: getEventPin(event),
+    date: start.toFormat('yyyy-MM-dd'),
+    time: start.toFormat('HH:mm'),
+  }
 }
 
 /** `starts_at` has no offset, so the server reads it in the site's time zone. */
@@ -36,7 +43,10 @@ export function toEventInput({ date, time, pin, ...texts }: EventFormValues): Sc
   return { ...texts, starts_at: `${date}T${time}:00`, lat: pin?.lat ?? null, lng: pin?.lng ?? null }
 }
 
-export function toEventChanges(values: EventFormValues, changes: Partial<EventFormValues>): Schemas['PatchedEventInputRequest'] {
+export function toEventChanges(
+  values: EventFormValues,
+  changes: Partial<EventFormValues>,
+): Schemas['PatchedEventInputRequest'] {
   const { date, time, pin, ...changedTexts } = changes
   const { starts_at, lat, lng } = toEventInput(values)
   return { ...changedTexts, ...((date || time) && { starts_at }), ...(pin !== undefined && { lat, lng }) }

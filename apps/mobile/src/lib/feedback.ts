@@ -30,7 +30,9 @@ export function showErrorToast(error: unknown): void {
   publishToast({ text: translateError(error), isError: true })
 }
 
-export function confirmAction(options: Pick<Confirmation, 'title' | 'message' | 'confirmLabel'> & Partial<Confirmation>): Promise<boolean> {
+export function confirmAction(
+  options: Pick<Confirmation, 'title' | 'message' | 'confirmLabel'> & Partial<Confirmation>,
+): Promise<boolean> {
   return getServices().confirmAction({ cancelLabel: t('common.cancel'), isDestructive: true, ...options })
 }
 

@@ -8,7 +8,11 @@ const restoreCallbacks: (() => void)[] = []
 let hasStarted = false
 
 /** Returns app state that survives a restart. Data from the server belongs in the query cache instead. */
-export function createPersistentState<Value>(storageName: StorageName, key: string, initialValue: Value): Observable<Value> {
+export function createPersistentState<Value>(
+  storageName: StorageName,
+  key: string,
+  initialValue: Value,
+): Observable<Value> {
   const initialJson = JSON.stringify(initialValue)
   const state$ = observable<unknown>(JSON.parse(initialJson)) as Observable<object>
   const restoreState = () => state$.set(JSON.parse(getServices()[storageName].getItem(key) ?? initialJson))

@@ -27,7 +27,11 @@ interface DeviceRegion {
 }
 
 /** The time zone decides first: many phones in the region are set to the United States. */
-export function guessRegion({ regionCode, timeZone, language }: DeviceRegion): Pick<SiteFormValues, 'country_code' | 'time_zone' | 'locale'> {
+export function guessRegion({
+  regionCode,
+  timeZone,
+  language,
+}: DeviceRegion): Pick<SiteFormValues, 'country_code' | 'time_zone' | 'locale'> {
   const countryCode: CountryCode =
     COUNTRY_CODES.find((code) => getCountry(code).time_zones.includes(timeZone ?? '')) ??
     COUNTRY_CODES.find((code) => code === regionCode) ??

@@ -7,6 +7,9 @@ export function foldText(text: string): string {
 }
 
 export function getInitials(name: string): string {
-  const initials = name.trim().split(/\s+/).map((word) => [...word][0] ?? '')
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0] ?? '')
   return (initials.length > 1 ? initials[0] + initials[initials.length - 1] : initials[0]).toUpperCase()
 }

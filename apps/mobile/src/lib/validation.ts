@@ -8,7 +8,12 @@ interface TextLimits {
 
 /** `limits` is a field of `@/generated/limits.json`. A field without `minLength` may be blank. */
 export function buildTextSchema({ minLength = 0, maxLength = Infinity }: TextLimits) {
-  return z.string().trim().min(Math.min(minLength, 1), 'required').min(minLength, 'min_length').max(maxLength, 'max_length')
+  return z
+    .string()
+    .trim()
+    .min(Math.min(minLength, 1), 'required')
+    .min(minLength, 'min_length')
+    .max(maxLength, 'max_length')
 }
 
 export const requiredValueSchema = z.string().min(1, 'required')

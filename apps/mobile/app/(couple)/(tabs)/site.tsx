@@ -11,7 +11,11 @@ export default function MySiteRoute() {
     <Screen kind="tab" title={t('common.tabs.site')}>
       <ListGroup>
         <ListItem icon="calendar-outline" title={t('events.title')} onPress={() => router.push('/events')} />
-        <ListItem icon="create-outline" title={t('site.sections.details')} onPress={() => router.push('/site-details')} />
+        <ListItem
+          icon="create-outline"
+          title={t('site.sections.details')}
+          onPress={() => router.push('/site-details')}
+        />
       </ListGroup>
     </Screen>
   )

@@ -21,7 +21,9 @@ export default function EventsRoute() {
       title={t('events.title')}
       actions={<IconButton icon="add" variant="primary" isDisabled={isFull} {...addAction} />}
       query={eventsQuery}
-      skeleton={[0, 1].map((index) => <Skeleton key={index} height={220} />)}
+      skeleton={[0, 1].map((index) => (
+        <Skeleton key={index} height={220} />
+      ))}
     >
       {(events) => (
         <>
@@ -29,7 +31,14 @@ export default function EventsRoute() {
           {events.map((event) => (
             <EventCard key={event.id} event={event} />
           ))}
-          {events.length === 0 && <EmptyState icon="calendar-outline" title={t('events.empty.title')} message={t('events.empty.message')} action={{ ...addAction, label: t('events.empty.action') }} />}
+          {events.length === 0 && (
+            <EmptyState
+              icon="calendar-outline"
+              title={t('events.empty.title')}
+              message={t('events.empty.message')}
+              action={{ ...addAction, label: t('events.empty.action') }}
+            />
+          )}
         </>
       )}
     </Screen>

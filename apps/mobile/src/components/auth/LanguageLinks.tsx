@@ -14,7 +14,13 @@ export default function LanguageLinks() {
       {LANGUAGES.map((language) => {
         const isChecked = language === i18n.language
         return (
-          <Touchable key={language} role="radio" aria-checked={isChecked} onPress={() => setLanguage(language)} style={styles.link}>
+          <Touchable
+            key={language}
+            role="radio"
+            aria-checked={isChecked}
+            onPress={() => setLanguage(language)}
+            style={styles.link}
+          >
             <Typography variant={isChecked ? 'label' : 'caption'} color={isChecked ? 'textPrimary' : 'textSecondary'}>
               {LANGUAGE_NAMES[language]}
             </Typography>

@@ -30,11 +30,23 @@ export default function EventEditor({ event }: { event?: WeddingEvent }) {
         <ChipRow>
           {SUGGESTED_NAMES.map((key) => {
             const name = t(`events.suggestions.${key}`, { lng: site.locale })
-            return <FilterChip key={key} label={name} onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })} />
+            return (
+              <FilterChip
+                key={key}
+                label={name}
+                onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+              />
+            )
           })}
         </ChipRow>
       )}
-      <DateTimeField control={control} name="date" mode="date" label={t('events.form.date')} initialValue={site.wedding_date} />
+      <DateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t('events.form.date')}
+        initialValue={site.wedding_date}
+      />
       <DateTimeField
         control={control}
         name="time"

@@ -21,11 +21,27 @@ export default function PinField({ control }: { control: Control<EventFormValues
 
   if (!PinMap) return <Notice icon="map-outline" message={t('events.form.noMap')} />
   return (
-    <FieldFrame label={t('events.form.pin')} isOptional hint={t(field.value ? 'events.form.pinMoveHint' : 'events.form.pinHint')}>
+    <FieldFrame
+      label={t('events.form.pin')}
+      isOptional
+      hint={t(field.value ? 'events.form.pinMoveHint' : 'events.form.pinHint')}
+    >
       <View style={styles.map}>
-        <PinMap pin={field.value} center={otherPin ?? getCountry(site.country_code).map_center} onPinChange={field.onChange} />
+        <PinMap
+          pin={field.value}
+          center={otherPin ?? getCountry(site.country_code).map_center}
+          onPinChange={field.onChange}
+        />
       </View>
-      {field.value && <Button variant="muted" isCompact icon="close" label={t('events.form.removePin')} onPress={() => field.onChange(null)} />}
+      {field.value && (
+        <Button
+          variant="muted"
+          isCompact
+          icon="close"
+          label={t('events.form.removePin')}
+          onPress={() => field.onChange(null)}
+        />
+      )}
     </FieldFrame>
   )
 }

@@ -8,7 +8,10 @@ import TextField, { type TextFieldProps } from './TextField'
 const CODE_LENGTH = 6
 
 /** A six-digit e-mail code. `onComplete` runs when the last digit is typed, pasted or filled in. */
-export default function CodeField<Values extends FieldValues>({ onComplete, ...props }: TextFieldProps<Values> & { onComplete(): void }) {
+export default function CodeField<Values extends FieldValues>({
+  onComplete,
+  ...props
+}: TextFieldProps<Values> & { onComplete(): void }) {
   return (
     <TextField
       autoFocus

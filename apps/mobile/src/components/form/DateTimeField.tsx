@@ -16,7 +16,14 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
   minimum?: string
 }
 
-export default function DateTimeField<Values extends FieldValues>({ control, name, mode, initialValue, minimum, ...frame }: DateTimeFieldProps<Values>) {
+export default function DateTimeField<Values extends FieldValues>({
+  control,
+  name,
+  mode,
+  initialValue,
+  minimum,
+  ...frame
+}: DateTimeFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name })
   const { formatDate, locale } = useFormatters()
   const [isOpen, setIsOpen] = useState(false)

@@ -18,11 +18,21 @@ export default function DeleteButton({ label, confirmTitle, confirmMessage, onDe
   const [isDeleting, setIsDeleting] = useState(false)
 
   async function handlePress(): Promise<void> {
-    if (!(await confirmAction({ title: confirmTitle, message: confirmMessage, confirmLabel: t('common.delete') }))) return
+    if (!(await confirmAction({ title: confirmTitle, message: confirmMessage, confirmLabel: t('common.delete') })))
+      return
     setIsDeleting(true)
     await onDelete().then(goBack, showErrorToast)
     setIsDeleting(false)
   }
 
-  return <Button variant="danger" icon="trash-outline" label={label} isLoading={isDeleting} needsConnection onPress={handlePress} />
+  return (
+    <Button
+      variant="danger"
+      icon="trash-outline"
+      label={label}
+      isLoading={isDeleting}
+      needsConnection
+      onPress={handlePress}
+    />
+  )
 }

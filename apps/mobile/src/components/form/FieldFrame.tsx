@@ -12,7 +12,13 @@ export interface FieldLabelProps {
 }
 
 /** The label above a control, and its hint or error below. */
-export default function FieldFrame({ label, hint, isOptional, errorCode, children }: PropsWithChildren<FieldLabelProps & { errorCode?: string }>) {
+export default function FieldFrame({
+  label,
+  hint,
+  isOptional,
+  errorCode,
+  children,
+}: PropsWithChildren<FieldLabelProps & { errorCode?: string }>) {
   const { t } = useTranslation()
   const note = errorCode ? translateErrorCode(errorCode) : hint
 
@@ -24,7 +30,12 @@ export default function FieldFrame({ label, hint, isOptional, errorCode, childre
       </Typography>
       {children}
       {Boolean(note) && (
-        <Typography variant="caption" color={errorCode ? 'danger' : 'textSecondary'} role={errorCode ? 'alert' : undefined} aria-live="polite">
+        <Typography
+          variant="caption"
+          color={errorCode ? 'danger' : 'textSecondary'}
+          role={errorCode ? 'alert' : undefined}
+          aria-live="polite"
+        >
           {note}
         </Typography>
       )}

@@ -14,7 +14,14 @@ interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values
   onValueChange?(value: string): void
 }
 
-export default function SelectField<Values extends FieldValues>({ control, name, options, isDisabled, onValueChange, ...frame }: SelectFieldProps<Values>) {
+export default function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  options,
+  isDisabled,
+  onValueChange,
+  ...frame
+}: SelectFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name })
   const [isOpen, setIsOpen] = useState(false)
 

@@ -10,7 +10,8 @@ import FieldFrame from './FieldFrame'
 import { fieldStyles } from './fieldStyles'
 import type { FieldProps } from './types'
 
-export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, Omit<MaskInputProps, 'value' | 'onChangeText'> {
+export interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Omit<MaskInputProps, 'value' | 'onChangeText'> {
   leading?: ReactNode
   trailing?: ReactNode
   /** Rewrites the text as it is typed. */

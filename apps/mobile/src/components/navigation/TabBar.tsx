@@ -34,7 +34,13 @@ export default function TabBar({ tabs, state, navigation, insets }: BottomTabBar
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : (`${icon}-outline` as IconName)} size={23} color={color} />
-            <Typography variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={[styles.label, !isSelected && styles.unselected]}>
+            <Typography
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={[styles.label, !isSelected && styles.unselected]}
+            >
               {label}
             </Typography>
             {badgeCount > 0 && <View style={styles.dot} />}

@@ -17,7 +17,14 @@ interface EmptyStateProps {
 }
 
 /** A screen's only content: nothing here yet, or an outcome. `children` are further buttons. */
-export default function EmptyState({ icon, title, message, tone, action, children }: PropsWithChildren<EmptyStateProps>) {
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: PropsWithChildren<EmptyStateProps>) {
   return (
     <View style={styles.card}>
       <View style={styles.outerRing}>

@@ -26,7 +26,14 @@ interface FormScreenProps extends ScreenFrameProps {
 }
 
 /** A form with its submit button above the keyboard, its failure message, and a guard against losing typed text. */
-export default function FormScreen({ form, submitLabel, confirmsDiscard = true, footer, children, ...frame }: PropsWithChildren<FormScreenProps>) {
+export default function FormScreen({
+  form,
+  submitLabel,
+  confirmsDiscard = true,
+  footer,
+  children,
+  ...frame
+}: PropsWithChildren<FormScreenProps>) {
   const { t } = useTranslation()
   const [footerHeight, setFooterHeight] = useState(0)
   const isSlow = useDebouncedValue(form.isSaving, form.isSaving ? SLOW_REQUEST_MS : 0) && form.isSaving

@@ -20,7 +20,14 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
 }
 
 /** A screen whose content is a virtualized list. */
-export default function ListScreen<Item>({ query, list, header, skeleton, emptyState, ...frame }: ListScreenProps<Item>) {
+export default function ListScreen<Item>({
+  query,
+  list,
+  header,
+  skeleton,
+  emptyState,
+  ...frame
+}: ListScreenProps<Item>) {
   return (
     <ScreenFrame {...frame}>
       <FlashList

@@ -28,7 +28,13 @@ export default function QueryContent<Data>({ query, skeleton = <ListSkeleton />,
         </Column>
       )
     case 'offline':
-      return <EmptyState icon="cloud-offline-outline" title={t('common.offline.title')} message={t('common.offline.message')} />
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('common.offline.title')}
+          message={t('common.offline.message')}
+        />
+      )
     case 'error':
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />
   }

@@ -19,7 +19,13 @@ export interface ScreenFrameProps {
 }
 
 /** The safe areas, banners, title bar and footer that Screen, ListScreen and FormScreen share. */
-export default function ScreenFrame({ title, kind = 'pushed', actions, footer, children }: PropsWithChildren<ScreenFrameProps>) {
+export default function ScreenFrame({
+  title,
+  kind = 'pushed',
+  actions,
+  footer,
+  children,
+}: PropsWithChildren<ScreenFrameProps>) {
   const insets = useSafeAreaInsets()
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }]}>

@@ -36,9 +36,28 @@ export default function SiteFields({ form, isCountryLocked, onNameChange }: Site
 
   return (
     <>
-      <TextField control={control} name="partner_a" label={t('site.form.partnerA')} autoCapitalize="words" onValueChange={onNameChange} />
-      <TextField control={control} name="partner_b" label={t('site.form.partnerB')} autoCapitalize="words" onValueChange={onNameChange} />
-      <DateTimeField control={control} name="wedding_date" label={t('site.form.date')} mode="date" initialValue={today} minimum={today} />
+      <TextField
+        control={control}
+        name="partner_a"
+        label={t('site.form.partnerA')}
+        autoCapitalize="words"
+        onValueChange={onNameChange}
+      />
+      <TextField
+        control={control}
+        name="partner_b"
+        label={t('site.form.partnerB')}
+        autoCapitalize="words"
+        onValueChange={onNameChange}
+      />
+      <DateTimeField
+        control={control}
+        name="wedding_date"
+        label={t('site.form.date')}
+        mode="date"
+        initialValue={today}
+        minimum={today}
+      />
       <TextField control={control} name="city" label={t('site.form.city')} autoCapitalize="words" />
       <SlugField form={form} />
 
@@ -47,7 +66,9 @@ export default function SiteFields({ form, isCountryLocked, onNameChange }: Site
         control={control}
         name="country_code"
         label={t('site.form.country')}
-        hint={t(isCountryLocked ? 'site.form.currencyLocked' : 'site.form.currency', { currency: country.currency_code })}
+        hint={t(isCountryLocked ? 'site.form.currencyLocked' : 'site.form.currency', {
+          currency: country.currency_code,
+        })}
         options={COUNTRY_CODES.map((code) => ({ value: code, label: t(`site.countries.${code}`) }))}
         isDisabled={isCountryLocked}
         onValueChange={applyCountryDefaults}

@@ -28,7 +28,13 @@ export default function SlugField({ form }: { form: SiteForm }) {
       autoCorrect={false}
       keyboardType="url"
       leading={<Icon name="link-outline" color="textSecondary" />}
-      trailing={isChecking ? <ActivityIndicator color={colors.goldText} /> : result?.available && <Icon name="checkmark-circle" color="success" />}
+      trailing={
+        isChecking ? (
+          <ActivityIndicator color={colors.goldText} />
+        ) : (
+          result?.available && <Icon name="checkmark-circle" color="success" />
+        )
+      }
     />
   )
 }

@@ -18,7 +18,14 @@ interface IconButtonProps {
   needsConnection?: boolean
 }
 
-export default function IconButton({ icon, label, onPress, variant = 'muted', isDisabled, needsConnection }: IconButtonProps) {
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'muted',
+  isDisabled,
+  needsConnection,
+}: IconButtonProps) {
   const isOnline = useIsOnline()
   const isUnavailable = Boolean(isDisabled || (needsConnection && !isOnline))
 

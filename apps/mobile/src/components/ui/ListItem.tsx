@@ -20,7 +20,16 @@ interface ListItemProps {
   onLongPress?(): void
 }
 
-export default function ListItem({ title, subtitle, icon, leading, trailing, isDestructive, onPress, onLongPress }: ListItemProps) {
+export default function ListItem({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  onPress,
+  onLongPress,
+}: ListItemProps) {
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'gold'} /> : leading}

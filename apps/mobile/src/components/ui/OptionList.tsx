@@ -26,7 +26,13 @@ export default function OptionList<Value extends string>({ options, value, onCha
       {options.map((option) => {
         const isChecked = option.value === value
         return (
-          <Touchable key={option.value} role="radio" aria-checked={isChecked} onPress={() => onChange(option.value)} style={styles.option}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChecked}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          >
             <Column isFlexible gap="none">
               <Typography variant={isChecked ? 'bodyStrong' : 'body'}>{option.label}</Typography>
               {option.description && (
@@ -35,7 +41,11 @@ export default function OptionList<Value extends string>({ options, value, onCha
                 </Typography>
               )}
             </Column>
-            <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isChecked ? 'primary' : 'inputBorder'} />
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              color={isChecked ? 'primary' : 'inputBorder'}
+            />
           </Touchable>
         )
       })}

@@ -19,5 +19,11 @@ export default function ProgressBar({ segments }: ProgressBarProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    height: 8,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
 })

@@ -10,7 +10,12 @@ interface RowProps extends ViewProps {
 }
 
 export default function Row({ gap = 'gap', canWrap, isSpread, style, ...props }: RowProps) {
-  return <View style={[styles.row, { gap: spacing[gap] }, canWrap && styles.wrap, isSpread && styles.spread, style]} {...props} />
+  return (
+    <View
+      style={[styles.row, { gap: spacing[gap] }, canWrap && styles.wrap, isSpread && styles.spread, style]}
+      {...props}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

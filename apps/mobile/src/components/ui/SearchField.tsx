@@ -31,7 +31,9 @@ export default function SearchField({ value, placeholder, onChangeText }: Search
         maxFontSizeMultiplier={2}
         style={styles.input}
       />
-      {value !== '' && <IconButton icon="close" variant="plain" label={t('common.clearSearch')} onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton icon="close" variant="plain" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+      )}
     </View>
   )
 }

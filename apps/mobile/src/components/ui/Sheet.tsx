@@ -1,4 +1,8 @@
-import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, StyleSheet } from 'react-native'
@@ -28,7 +32,14 @@ export default function Sheet({ title, isOpen, onClose, children }: PropsWithChi
   const insets = useSafeAreaInsets()
 
   return (
-    <Modal visible={isOpen} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           accessible={false}

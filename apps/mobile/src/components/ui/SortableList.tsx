@@ -17,7 +17,12 @@ interface SortableListProps<Item extends { id: string }> {
 }
 
 /** Cards inside a Screen that are dragged by their handle, or moved with a screen reader's actions. */
-export default function SortableList<Item extends { id: string }>({ items, getLabel, renderItem, onReorder }: SortableListProps<Item>) {
+export default function SortableList<Item extends { id: string }>({
+  items,
+  getLabel,
+  renderItem,
+  onReorder,
+}: SortableListProps<Item>) {
   const { t } = useTranslation()
   const canSort = useIsOnline() && items.length > 1
 
@@ -51,7 +56,9 @@ export default function SortableList<Item extends { id: string }>({ items, getLa
                   { name: 'moveUp', label: t('common.moveUp') },
                   { name: 'moveDown', label: t('common.moveDown') },
                 ]}
-                onAccessibilityAction={({ nativeEvent }) => moveItem(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+                onAccessibilityAction={({ nativeEvent }) =>
+                  moveItem(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+                }
                 style={styles.handle}
               >
                 <Icon name="reorder-two-outline" size={24} color="textSecondary" />

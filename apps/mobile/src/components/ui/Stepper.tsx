@@ -17,11 +17,21 @@ export default function Stepper({ label, value, minimum, maximum, onChange }: St
   const { t } = useTranslation()
   return (
     <Row gap="tiny">
-      <IconButton icon="remove" label={`${t('common.decrease')}: ${label}`} isDisabled={value <= minimum} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon="remove"
+        label={`${t('common.decrease')}: ${label}`}
+        isDisabled={value <= minimum}
+        onPress={() => onChange(value - 1)}
+      />
       <Typography variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
         {value}
       </Typography>
-      <IconButton icon="add" label={`${t('common.increase')}: ${label}`} isDisabled={value >= maximum} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon="add"
+        label={`${t('common.increase')}: ${label}`}
+        isDisabled={value >= maximum}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   )
 }

@@ -25,8 +25,14 @@ export default function ToastHost() {
 
   if (!toast) return null
   return (
-    <Animated.View entering={FadeInUp} style={[styles.toast, toast.isError && styles.error, { top: insets.top + spacing.small }]}>
-      <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color={toast.isError ? 'textOnPrimary' : 'gold'} />
+    <Animated.View
+      entering={FadeInUp}
+      style={[styles.toast, toast.isError && styles.error, { top: insets.top + spacing.small }]}
+    >
+      <Icon
+        name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+        color={toast.isError ? 'textOnPrimary' : 'gold'}
+      />
       <Typography variant="label" color="textOnPrimary" style={styles.text}>
         {toast.text}
       </Typography>

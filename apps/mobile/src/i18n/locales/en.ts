@@ -23,4 +23,28 @@ import staff from './en/staff.json'
 import support from './en/support.json'
 import uploads from './en/uploads.json'
 
-export const texts = { account,address,albums,auth,cards,common,content,events,finance,gifts,guest,guestSite,guests,invitations,layouts,messages,music,payouts,premium,site,staff,support,uploads, }
+export const texts = {
+  account,
+  address,
+  albums,
+  auth,
+  cards,
+  common,
+  content,
+  events,
+  finance,
+  gifts,
+  guest,
+  guestSite,
+  guests,
+  invitations,
+  layouts,
+  messages,
+  music,
+  payouts,
+  premium,
+  site,
+  staff,
+  support,
+  uploads,
+}

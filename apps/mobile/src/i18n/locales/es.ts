@@ -23,4 +23,28 @@ import staff from './es/staff.json'
 import support from './es/support.json'
 import uploads from './es/uploads.json'
 
-export const texts = { account,address,albums,auth,cards,common,content,events,finance,gifts,guest,guestSite,guests,invitations,layouts,messages,music,payouts,premium,site,staff,support,uploads, }
+export const texts = {
+  account,
+  address,
+  albums,
+  auth,
+  cards,
+  common,
+  content,
+  events,
+  finance,
+  gifts,
+  guest,
+  guestSite,
+  guests,
+  invitations,
+  layouts,
+  messages,
+  music,
+  payouts,
+  premium,
+  site,
+  staff,
+  support,
+  uploads,
+}

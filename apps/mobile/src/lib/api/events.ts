@@ -20,7 +20,10 @@ export function createEvent(siteId: string, body: EventInput, idempotencyKey: st
 }
 
 export function updateEvent(siteId: string, eventId: string, body: Partial<EventInput>): Promise<WeddingEvent> {
-  return sendRequest('patch', '/sites/{site_id}/events/{event_id}', { params: { site_id: siteId, event_id: eventId }, body })
+  return sendRequest('patch', '/sites/{site_id}/events/{event_id}', {
+    params: { site_id: siteId, event_id: eventId },
+    body,
+  })
 }
 
 export function deleteEvent(siteId: string, eventId: string): Promise<void> {

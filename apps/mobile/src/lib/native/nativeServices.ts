@@ -10,7 +10,13 @@ import NativeDateTimePicker from './NativeDateTimePicker'
 import NativePinMap from './NativePinMap'
 import { openEncryptedStorage, secureStorage } from './nativeStorage'
 
-function showConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }: Confirmation): Promise<boolean> {
+function showConfirmation({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+}: Confirmation): Promise<boolean> {
   return new Promise((resolve) => {
     Alert.alert(
       title,
