@@ -124,7 +124,10 @@ def detect_fields(headers: list[str], content_fields: list[ColumnField]) -> tupl
     # Without a known name, the names are the first column that holds more than row numbers.
     used_indexes = [index for index, content_field in enumerate(content_fields) if content_field != ColumnField.SEATS]
     name_index = next(iter(used_indexes), None)
-    if name_index is not None and content_fields[name_index] == ColumnField.NAME:
+    if name_index is not None and (content_fields[name_index], fields[name_index]) == (
+        ColumnField.NAME,
+        ColumnField.IGNORED,
+    ):
         fields[name_index] = ColumnField.NAME
         if not any(headers) and ColumnField.SEATS in content_fields[name_index:]:
             fields[content_fields.index(ColumnField.SEATS, name_index)] = ColumnField.SEATS

@@ -20,18 +20,21 @@ MAX_FILE_SIZE = 5 * 1024 * 1024
 MAX_UNZIPPED_SIZE = 16 * 1024 * 1024
 MAX_ROW_COUNT = 15_000
 MAX_COLUMN_COUNT = 150
+MAX_CELL_COUNT = 150_000
+MAX_XML_TAG_COUNT = 600_000
 MAX_CELL_LENGTH = 1300
 MAX_ROW_NUMBER = 2**20
 SAMPLE_ROW_COUNT = 20
 SAMPLE_LENGTH = 50_000
 MAX_SHEET_COUNT = 20
+EMPTY_XLSX_ROW = (None,) * MAX_COLUMN_COUNT
 DELIMITERS = "\t;,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 SEPARATOR_LINE = re.compile(r'"?sep=(.)"?[^\r\n]*', re.IGNORECASE)
 # PDF, HTML, XML, JSON, RTF and vCard files decode as text.
 OTHER_TEXT_FORMAT = re.compile(r"\s*(%PDF|<|\{|\[\s*\{|BEGIN:VCARD)", re.IGNORECASE)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
-TEXT_FORMULA = re.compile(r'^="(.*)"$')
+TEXT_FORMULA = re.compile(r'="(.*)"')
 
 
 @dataclass(frozen=True)
@@ -102,14 +105,12 @@ def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
 def read_xlsx(content: bytes, sheet_index: int | None) -> Table:
     """Read the sheet at `sheet_index`, or the first visible sheet that has rows."""
     try:
-        # zipfile stops at each member's declared size, so the sum bounds what is decompressed.
-        members = zipfile.ZipFile(io.BytesIO(content)).infolist()
-        require_size_within_limit(sum(member.file_size for member in members), MAX_UNZIPPED_SIZE)
+        require_small_workbook(zipfile.ZipFile(io.BytesIO(content)))
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"][:MAX_SHEET_COUNT]
         for index, sheet in enumerate(sheets):
             if sheet_index in (None, index):
-                values = sheet.iter_rows(max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True)
+                values = sheet.iter_rows(max_row=MAX_ROW_NUMBER + 1, max_col=MAX_COLUMN_COUNT, values_only=True)
                 rows = collect_rows(map(format_values, values))
                 if rows or sheet_index == index:
                     return Table(rows, [sheet.title for sheet in sheets], index)
@@ -121,25 +122,46 @@ def read_xlsx(content: bytes, sheet_index: int | None) -> Table:
     return Table([])
 
 
+def require_small_workbook(archive: zipfile.ZipFile) -> None:
+    """Bound the work before parsing. zipfile stops at a member's declared size, so the sum bounds the memory."""
+    members = archive.infolist()
+    require_size_within_limit(sum(member.file_size for member in members), MAX_UNZIPPED_SIZE)
+    if sum(archive.read(member).count(b"<") for member in members) > MAX_XML_TAG_COUNT:
+        raise build_table_size_error()
+
+
 def format_values(values: Sequence[object]) -> list[str]:
-    if values.count(None) == len(values):
+    if values == EMPTY_XLSX_ROW:
         return []
     return ["" if value is None else str(value) for value in values]
 
 
 def collect_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
-    rows: list[Row] = []
-    for number, raw_cells in enumerate(cell_rows, start=1):
-        cells = [cell and clean_cell(cell) for cell in raw_cells[:MAX_COLUMN_COUNT]]
-        while cells and not cells[-1]:
-            cells.pop()
-        if cells:
-            rows.append(Row(number, cells))
-        if len(rows) > MAX_ROW_COUNT or number > MAX_ROW_NUMBER:
-            raise InvalidInputError("too_many_rows", f"file holds more than {MAX_ROW_COUNT} rows.", field="file")
-    return rows
+    raw_rows: list[Row] = []
+    cell_count = 0
+    for number, cells in enumerate(cell_rows, start=1):
+        if any(cells):
+            raw_rows.append(Row(number, cells[:MAX_COLUMN_COUNT]))
+            cell_count += len(cells) - cells.count("")
+        if len(raw_rows) > MAX_ROW_COUNT or cell_count > MAX_CELL_COUNT or number > MAX_ROW_NUMBER:
+            raise build_table_size_error()
+    rows = (Row(row.number, clean_cells(row.cells)) for row in raw_rows)
+    return [row for row in rows if row.cells]
+
+
+def build_table_size_error() -> DomainError:
+    detail = f"file holds more than {MAX_ROW_COUNT} rows or {MAX_CELL_COUNT} cells."
+    return InvalidInputError("table_too_large", detail, field="file")
+
+
+def clean_cells(raw_cells: list[str]) -> list[str]:
+    cells = [cell and clean_cell(cell) for cell in raw_cells]
+    while cells and not cells[-1]:
+        cells.pop()
+    return cells
 
 
 def clean_cell(cell: str) -> str:
     text = unicodedata.normalize("NFC", CONTROL_CHARACTERS.sub("", cell[:MAX_CELL_LENGTH]))
-    return unescape_formula(TEXT_FORMULA.sub(r"\1", " ".join(text.split())))
+    text = " ".join(text.split())
+    return unescape_formula(match[1] if (match := TEXT_FORMULA.fullmatch(text)) else text)

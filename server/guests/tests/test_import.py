@@ -142,6 +142,7 @@ def test_stored_guests_count_towards_the_limit(site, owner_client):
         pytest.param(b";;\r\n;;\r\n", "file_empty", id="separators"),
         pytest.param(b"Nome;Celular\r\n", "no_guests_found", id="header_only"),
         pytest.param(b"E-mail;Lugares\nana@example.com;2", "name_column_missing", id="no_names"),
+        pytest.param(b"Grupo;Lugares\nPrimos;2", "name_column_missing", id="groups_only"),
         pytest.param(b"Data;Item;Valor\n01/02/2027;Bolo;900", "name_column_missing", id="budget"),
         pytest.param(b'Nome;Lugares\n"Ana;2\nRui;1\n', "csv_malformed", id="open_quote"),
         pytest.param(b"%PDF-1.7\n1 0 obj", "file_format_unsupported", id="pdf"),
@@ -151,7 +152,9 @@ def test_stored_guests_count_towards_the_limit(site, owner_client):
         pytest.param(b"a" * (MAX_FILE_SIZE + 1), "file_too_large", id="large_file"),
         pytest.param(build_zip({"a.xml": bytes(MAX_UNZIPPED_SIZE + 1)}), "file_too_large", id="zip_bomb"),
         pytest.param(build_long_list(MAX_GUEST_COUNT + 1), "guest_limit_reached", id="many_guests"),
-        pytest.param(build_long_list(MAX_ROW_COUNT + 1), "too_many_rows", id="many_rows"),
+        pytest.param(build_long_list(MAX_ROW_COUNT + 1), "table_too_large", id="many_rows"),
+        pytest.param(("a;" * 100 + "\n") * 2000, "table_too_large", id="many_cells"),
+        pytest.param(build_zip({"a.xml": "<c/>" * 1_000_000}), "table_too_large", id="many_xml_elements"),
     ],
 )
 def test_an_unusable_file_names_its_cause_and_changes_nothing(site, owner_client, content, expected_code):
