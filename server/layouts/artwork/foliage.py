@@ -78,7 +78,7 @@ def draw_branch(
     spread: float = 44,
     stem: str | None = None,
     start: float = 0.1,
-    opacity: float | None = 0.92,
+    opacity: float | None = None,
 ) -> str:
     """Alternate `leaves` along `curve`, `spacing` leaf lengths apart. They shrink from `size` towards the tip."""
     random = drawing.random

@@ -25,7 +25,7 @@ def format_element(tag: str, content: str = "", **attributes: str | float | None
 def draw_path(data: str, fill: str, stroke: str | None = None, width: float = 1, opacity: float | None = None) -> str:
     """Subpaths that overlap cut holes in each other."""
     return format_element(
-        "path", d=data, fill=fill, fill_rule="evenodd", opacity=opacity, stroke=stroke,
+        "path", d=data, fill=fill, fill_rule="evenodd", fill_opacity=opacity, stroke=stroke,
         stroke_width=width if stroke else None, stroke_linejoin="round" if stroke else None,
     )  # fmt: skip
 
@@ -33,24 +33,24 @@ def draw_path(data: str, fill: str, stroke: str | None = None, width: float = 1,
 def draw_line(data: str, color: str, width: float = 1, opacity: float | None = None, dashes: str | None = None) -> str:
     return format_element(
         "path", d=data, fill="none", stroke=color, stroke_width=width, stroke_linecap="round",
-        stroke_linejoin="round", stroke_dasharray=dashes, opacity=opacity,
+        stroke_linejoin="round", stroke_dasharray=dashes, stroke_opacity=opacity,
     )  # fmt: skip
 
 
 def draw_circle(center: complex, radius: float, fill: str, opacity: float | None = None) -> str:
     x, y = format_number(center.real), format_number(center.imag)
-    return format_element("circle", cx=x, cy=y, r=radius, fill=fill, opacity=opacity)
+    return format_element("circle", cx=x, cy=y, r=radius, fill=fill, fill_opacity=opacity)
 
 
 def draw_ring(center: complex, radius: float, color: str, width: float = 1, opacity: float | None = None) -> str:
     x, y = format_number(center.real), format_number(center.imag)
     return format_element(
-        "circle", cx=x, cy=y, r=radius, fill="none", stroke=color, stroke_width=width, opacity=opacity
+        "circle", cx=x, cy=y, r=radius, fill="none", stroke=color, stroke_width=width, stroke_opacity=opacity
     )
 
 
 def draw_rectangle(x: float, y: float, width: float, height: float, fill: str, opacity: float | None = None) -> str:
-    return format_element("rect", x=x, y=y, width=width, height=height, fill=fill, opacity=opacity)
+    return format_element("rect", x=x, y=y, width=width, height=height, fill=fill, fill_opacity=opacity)
 
 
 def draw_stroke(curve: Curve, color: str, widths: Sequence[float], opacity: float | None = None) -> str:
@@ -59,7 +59,7 @@ def draw_stroke(curve: Curve, color: str, widths: Sequence[float], opacity: floa
     right = [curve.get_offset_point(position, distance) for position, distance in steps]
     left = [curve.get_offset_point(position, -distance) for position, distance in reversed(steps)]
     data = build_spline(right) + build_spline(left, command="L") + "Z"
-    return format_element("path", d=data, fill=color, opacity=opacity)
+    return format_element("path", d=data, fill=color, fill_opacity=opacity)
 
 
 def move_shape(
@@ -84,6 +84,11 @@ def move_shape(
 def flip_shape(shape: str) -> str:
     """Return `shape` reflected in the y axis."""
     return move_shape(shape, angle=180, aspect=-1)
+
+
+def transpose_shape(shape: str) -> str:
+    """Return `shape` with its x and y coordinates swapped."""
+    return move_shape(shape, angle=90, aspect=-1)
 
 
 class Drawing:

@@ -7,7 +7,7 @@ from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import Curve, build_spline, get_polar_point
 from layouts.artwork.layers import add_landscape_layer, create_footer, create_ruled_divider
 from layouts.artwork.ornaments import draw_dots
-from layouts.artwork.svg import Drawing, create_artwork, draw_path, move_shape
+from layouts.artwork.svg import Drawing, create_artwork, draw_line, draw_path, move_shape
 from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
@@ -33,6 +33,8 @@ def draw_slice(drawing: Drawing, radius: float) -> Iterator[str]:
         )
         is_vein = index in (0, 7, 13)
         yield draw_path(outline, fill, foil if is_vein else shade_color(color, 0.4), radius / 70 if is_vein else 0.5)
+        hairline = drawing.define_shape(draw_line(outline, shade_color(color, 0.3), 0.5, 0.55))
+        yield move_shape(hairline, scale=0.985) + move_shape(hairline, angle=0.6, scale=0.972)
         if is_vein:
             edge = Curve(points)
             flecks = [edge.get_offset_point(random.random(), random.gauss(0, radius / 36)) for _ in range(int(radius))]

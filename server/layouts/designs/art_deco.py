@@ -5,7 +5,16 @@ from collections.abc import Iterator
 from layouts.artwork.colors import shade_color
 from layouts.artwork.layers import add_opposite_layers, create_corner_layers, create_divider, create_footer
 from layouts.artwork.ornaments import DIAMOND, build_rays
-from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_ring, move_shape
+from layouts.artwork.svg import (
+    Drawing,
+    create_artwork,
+    draw_circle,
+    draw_line,
+    draw_path,
+    draw_ring,
+    move_shape,
+    transpose_shape,
+)
 from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
 from layouts.palettes import select_palettes
@@ -54,7 +63,7 @@ def draw_corner(drawing: Drawing) -> Iterator[str]:
     half = draw_line("M18 18H34V7M26 26H42V13H96M50 13V19H72", palette.line, 0.9) + move_shape(
         draw_path(DIAMOND, palette.line), 101 + 13j, scale=0.26
     )
-    yield half + move_shape(half, angle=90, aspect=-1)
+    yield half + transpose_shape(half)
     yield draw_path("M0 0H18V18H0Z", palette.background, palette.line)
     yield move_shape(draw_path(DIAMOND, palette.line), 9 + 9j, scale=0.55)
 

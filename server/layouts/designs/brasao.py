@@ -5,9 +5,24 @@ from collections.abc import Iterator
 from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import Curve, parse_points
 from layouts.artwork.foliage import LeafShape, draw_branch, draw_leaves
-from layouts.artwork.layers import add_landscape_layer, create_corner_layers, create_divider, create_footer
+from layouts.artwork.layers import (
+    add_landscape_layer,
+    add_opposite_layers,
+    create_corner_layers,
+    create_divider,
+    create_footer,
+)
 from layouts.artwork.ornaments import DIAMOND, OGEE_PETAL, TEARDROP, draw_dots, draw_scroll
-from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_stroke, move_shape
+from layouts.artwork.svg import (
+    Drawing,
+    create_artwork,
+    draw_circle,
+    draw_line,
+    draw_path,
+    draw_stroke,
+    move_shape,
+    transpose_shape,
+)
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -15,7 +30,7 @@ from layouts.palettes import select_palettes
 def draw_laurel(drawing: Drawing, curve: Curve, size: float) -> str:
     color = drawing.palette.line
     leaves = draw_leaves(drawing, LeafShape(17), shade_color(color, 1.4), shade_color(color, 0.8))
-    return draw_branch(drawing, curve, leaves, size, spacing=0.25, spread=32, stem=color, start=0.06, opacity=None)
+    return draw_branch(drawing, curve, leaves, size, spacing=0.25, spread=32, stem=color, start=0.06)
 
 
 def draw_flourish(drawing: Drawing) -> str:
@@ -57,16 +72,24 @@ def draw_crest(drawing: Drawing) -> Iterator[str]:
 def draw_corner(drawing: Drawing) -> Iterator[str]:
     color = drawing.palette.line
     half = move_shape(draw_flourish(drawing), 18 + 14j, aspect=-1)
-    yield half + move_shape(half, angle=90, aspect=-1)
+    yield half + transpose_shape(half)
     yield "".join(
         move_shape(draw_path(OGEE_PETAL, color), 17 + 17j, angle, scale, aspect=0.7)
         for angle, scale in ((45, 0.26), (225, 0.15))
     )
 
 
+def draw_rule(drawing: Drawing) -> Iterator[str]:
+    yield draw_line("M-1 2H21", drawing.palette.line, 2.4) + draw_line("M-1 6.5H21", drawing.palette.line, 0.7)
+
+
+def draw_side_rule(drawing: Drawing) -> Iterator[str]:
+    yield transpose_shape("".join(draw_rule(drawing)))
+
+
 def draw_divider(drawing: Drawing) -> Iterator[str]:
-    yield drawing.mirror_shape(move_shape(draw_flourish(drawing), 8 + 2j, scale=0.82))
-    yield move_shape(draw_path(DIAMOND, drawing.palette.line), 2j, scale=0.45)
+    yield drawing.mirror_shape(move_shape(draw_flourish(drawing), 8, scale=0.76))
+    yield move_shape(draw_path(DIAMOND, drawing.palette.line), scale=0.45)
 
 
 def draw_footer(drawing: Drawing) -> Iterator[str]:
@@ -80,11 +103,17 @@ DESIGN = Design(
     styles=("classic",),
     composition="monogram",
     intro="envelope",
-    typography=Typography(display="cormorant", accent="pinyon", body="lora", is_uppercase=True, letter_spacing=0.08),
+    typography=Typography(
+        display="cormorant", accent="cormorant-italic", body="lora", is_uppercase=True, letter_spacing=0.08
+    ),
     palettes=select_palettes("champagne porcelain jade marsala cobalt midnight emerald onyx"),
     layers=(
         *add_landscape_layer(Layer(create_artwork(260, 250, draw_crest, is_centered=True), target="panel"), 1.34),
-        *create_corner_layers(Layer(create_artwork(110, 110, draw_corner), "top-left", dx=8, dy=8)),
+        *add_opposite_layers(
+            Layer(create_artwork(20, 8, draw_rule), "top", repeat="x", dy=5),
+            Layer(create_artwork(8, 20, draw_side_rule), "left", repeat="y", dx=5),
+        ),
+        *create_corner_layers(Layer(create_artwork(110, 110, draw_corner), "top-left", dx=15, dy=15, scale=0.86)),
     ),
     divider=create_divider(draw_divider),
     footer=create_footer(draw_footer),

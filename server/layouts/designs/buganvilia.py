@@ -57,11 +57,11 @@ def draw_vines(drawing: Drawing, *vines: tuple[str, float]) -> Iterator[str]:
 def draw_climber(drawing: Drawing) -> Iterator[str]:
     yield from draw_vines(
         drawing,
-        ("70,62 130,34 200,32 274,62", 24),
-        ("80,54 46,104 40,170 48,250", 26),
-        ("70,70 40,44 8,40", 14),
-        ("100,46 104,22 130,8", 10),
-        ("56,96 22,130 12,176", 11),
+        ("94,86 154,58 224,56 298,86", 24),
+        ("104,78 70,128 64,194 72,274", 26),
+        ("94,94 66,70 38,66", 14),
+        ("124,70 130,46 156,32", 10),
+        ("80,120 46,154 36,200", 11),
     )
 
 
@@ -72,14 +72,14 @@ def draw_shrub(drawing: Drawing) -> Iterator[str]:
 def draw_door(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     paint = mix_colors(palette.foliage, "#2f7f9b", 0.7)
-    dark, light, stone = shade_color(paint, 1.6), shade_color(paint, 0.7), shade_color(palette.highlight, 0.45)
+    dark, light, stone = shade_color(paint, 1.6), shade_color(paint, 0.7), shade_color(palette.line, 0.6)
     panels = "".join(f"M12 {y}h66v{height}h-66Z" for y, height in ((196, 74), (282, 34), (328, 52)))
-    yield draw_rectangle(0, 0, 340, 420, shade_color(palette.highlight, 0.16))
+    yield draw_rectangle(0, 0, 340, 420, shade_color(palette.line, 0.22))
     yield draw_path("M56 400V176a114 114 0 0 1 228 0V400Z", stone)
     yield move_shape(draw_line(build_rays(11, 92, 114, 180, 180), shade_color(stone, 1.7)), 170 + 176j)
     yield draw_path("M78 394V176a92 92 0 0 1 184 0V394Z", paint)
     yield draw_path("M88 172a82 79 0 0 1 164 0Z", dark)
-    petal = draw_path(TEARDROP, mix_colors(dark, palette.highlight, 0.3), light, 2)
+    petal = draw_path(TEARDROP, shade_color(palette.highlight, 0.6), light, 2)
     yield "".join(move_shape(petal, 170 + 171j, -168 + 26 * index, 0.74, aspect=0.8) for index in range(7))
     yield draw_path("M152 173a18 18 0 0 1 36 0Z", light)
     yield move_shape(
@@ -106,7 +106,16 @@ DESIGN = Design(
     palettes=select_palettes("fuchsia coral rose lavender tangerine marsala peach sorbet"),
     layers=(
         *add_landscape_layer(
-            Layer(create_artwork(300, 280, draw_climber), "top-left", "photo", dx=-46, dy=-38, is_in_front=True), 1.36
+            Layer(
+                create_artwork(330, 310, draw_climber),
+                "top-left",
+                "photo",
+                dx=-70,
+                dy=-60,
+                scale=0.98,
+                is_in_front=True,
+            ),
+            1.36,
         ),
         *add_landscape_layer(
             Layer(create_artwork(170, 185, draw_shrub), "bottom-right", "photo", dx=52, dy=26, is_in_front=True), 1.2

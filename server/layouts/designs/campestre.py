@@ -6,7 +6,15 @@ from collections.abc import Iterator
 from layouts.artwork.colors import WHITE, shade_color
 from layouts.artwork.curves import Curve, create_bent_curve
 from layouts.artwork.flowers import draw_anemone, draw_blossom
-from layouts.artwork.foliage import LANCEOLATE, LeafShape, draw_branch, draw_flat_leaf, draw_leaves, draw_sprig
+from layouts.artwork.foliage import (
+    LANCEOLATE,
+    LeafShape,
+    draw_branch,
+    draw_branches,
+    draw_flat_leaf,
+    draw_leaves,
+    draw_sprig,
+)
 from layouts.artwork.layers import add_landscape_layer, create_ruled_divider
 from layouts.artwork.ornaments import draw_dots, draw_dotted_ring
 from layouts.artwork.svg import Drawing, create_artwork, draw_line, draw_path, move_shape
@@ -100,6 +108,22 @@ def draw_butterflies(drawing: Drawing) -> Iterator[str]:
     yield move_shape(draw_butterfly(drawing, palette.highlight), 112 + 14j, 30, 0.6)
 
 
+def draw_hanging_posy(drawing: Drawing) -> Iterator[str]:
+    palette = drawing.palette
+    lavender = Curve("-10,6 50,24 112,22")
+    yield draw_line(lavender.data, palette.foliage_light) + draw_spike(drawing, lavender, palette.tertiary)
+    yield draw_branches(
+        drawing, draw_leaves(drawing, LANCEOLATE), 22, "-6,-6 60,2 136,4", "-4,0 12,60 10,124", "-6,-6 36,40 62,62"
+    )
+    yield draw_sprig(drawing, Curve("0,0 26,50 34,100"), draw_dotted_ring(5, 2, palette.highlight, 2.2), 18)
+    yield drawing.scatter_shape(draw_blossom(drawing, palette.secondary, 8), "58,16,14 12,84,10")
+    yield drawing.scatter_shape(
+        draw_blossom(drawing, palette.highlight, 15, shade_color(palette.highlight, 3.5)), "14,54,15"
+    )
+    yield drawing.scatter_shape(draw_anemone(drawing, palette.primary, shade_color(palette.foliage, 2)), "24,20,22")
+
+
+POSY = create_artwork(160, 150, draw_hanging_posy)
 MEADOW = create_artwork(390, 180, draw_meadow)
 
 DESIGN = Design(
@@ -111,8 +135,10 @@ DESIGN = Design(
     typography=Typography(display="sacramento", accent="cormorant-italic", body="lora", uses_ampersand=True),
     palettes=select_palettes("meadow lavender honey sorbet sky terracotta blush emerald"),
     layers=(
-        *add_landscape_layer(Layer(MEADOW, "bottom", repeat="x"), 0.8),
-        Layer(create_artwork(280, 80, draw_butterflies, is_centered=True), "top", "text", "bottom"),
+        *add_landscape_layer(Layer(MEADOW, "bottom", repeat="x", scale=0.94), 0.8),
+        Layer(create_artwork(280, 80, draw_butterflies, is_centered=True), "top", "text", "bottom", dx=-24, scale=0.85),
+        *add_landscape_layer(Layer(POSY, "top-left"), 1.4),
+        *add_landscape_layer(Layer(POSY, "top-right", flip_x=True), 1.4),
     ),
     divider=create_ruled_divider(
         lambda drawing: move_shape(draw_butterfly(drawing, drawing.palette.primary), scale=0.9)

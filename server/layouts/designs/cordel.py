@@ -8,7 +8,16 @@ from layouts.artwork.foliage import draw_flat_leaf
 from layouts.artwork.layers import add_landscape_layer, add_opposite_layers, create_divider
 from layouts.artwork.ornaments import DOVE, HEART, draw_dots
 from layouts.artwork.scenery import draw_columnar_cactus, draw_prickly_pear, draw_ridge
-from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, flip_shape, move_shape
+from layouts.artwork.svg import (
+    Drawing,
+    create_artwork,
+    draw_circle,
+    draw_line,
+    draw_path,
+    flip_shape,
+    move_shape,
+    transpose_shape,
+)
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -78,9 +87,11 @@ def draw_village(drawing: Drawing) -> Iterator[str]:
     yield move_shape(cactus, 54 + 96j, scale=0.84) + move_shape(flip_shape(cactus), 338 + 96j, scale=0.84)
     yield move_shape(draw_house(drawing), 128 + 90j) + move_shape(draw_house(drawing), 270 + 92j, scale=0.9)
     yield move_shape(draw_chapel(drawing), 190 + 86j)
-    yield drawing.wrap_shape(
-        move_shape(draw_prickly_pear(drawing, palette.heading, palette.background, palette.tertiary), 96j, scale=0.42),
-        390,
+    yield drawing.repeat_linearly(
+        move_shape(draw_prickly_pear(drawing, palette.heading, palette.background, palette.tertiary), scale=0.3),
+        2,
+        214,
+        88 + 95j,
     )
     yield draw_ridge("-10,94 0,94 60,94 130,89 195,85 260,89 330,94 390,94 400,94", palette.heading, 121)
     for row in range(3):
@@ -104,7 +115,7 @@ def draw_edge(drawing: Drawing) -> Iterator[str]:
 
 
 def draw_top_edge(drawing: Drawing) -> Iterator[str]:
-    yield move_shape("".join(draw_edge(drawing)), angle=90, aspect=-1)
+    yield transpose_shape("".join(draw_edge(drawing)))
 
 
 def draw_divider(drawing: Drawing) -> Iterator[str]:
@@ -127,7 +138,7 @@ DESIGN = Design(
     layers=(
         *add_opposite_layers(Layer(create_artwork(24, 80, draw_edge), "left", repeat="y")),
         Layer(create_artwork(80, 24, draw_top_edge), "top", repeat="x"),
-        *add_landscape_layer(Layer(HEAVENS, "top", "text", "bottom"), 0.74),
+        *add_landscape_layer(Layer(HEAVENS, "top", "text", "bottom", scale=0.95), 0.74),
         *add_landscape_layer(Layer(VILLAGE, "bottom", repeat="x"), 0.88),
     ),
     divider=create_divider(draw_divider),

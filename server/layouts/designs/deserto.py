@@ -89,7 +89,7 @@ def draw_footer(drawing: Drawing) -> Iterator[str]:
     yield move_shape("".join(draw_garden(drawing)), 58 + 1j, scale=0.7)
 
 
-GARDEN = create_artwork(410, 170, lambda drawing: [move_shape("".join(draw_garden(drawing)), 12)])
+GARDEN = create_artwork(470, 170, lambda drawing: [move_shape("".join(draw_garden(drawing)), 40)])
 
 DESIGN = Design(
     id="deserto",

@@ -12,7 +12,8 @@ from layouts.palettes import select_palettes
 
 def draw_ink_branch(drawing: Drawing, points: str, size: float) -> str:
     color = drawing.palette.heading
-    leaf = draw_line("M0 0C22-26 64-24 100-4 70 22 26 22 0 0Q44-6 80-4", color, 90 / size)
+    leaf = draw_path("M0 0C22-26 64-24 100-4 70 22 26 22 0 0", drawing.palette.surface, color, 90 / size)
+    leaf += draw_line("M0 0Q44-6 80-4", color, 70 / size)
     curve = Curve(points)
     return draw_branch(
         drawing, curve, [drawing.define_shape(leaf)], size, spacing=0.52, spread=40, stem=color, start=0.22
@@ -23,7 +24,7 @@ def draw_corner(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     yield move_shape(draw_path(build_blob(drawing.random, 92, 0.12, 6), palette.secondary, opacity=0.6), 196 + 24j)
     yield draw_circle(112 + 66j, 30, palette.primary, 0.45)
-    yield draw_ink_branch(drawing, "236,6 160,40 76,48", 38) + draw_ink_branch(drawing, "232,8 198,66 192,128", 30)
+    yield draw_ink_branch(drawing, "236,6 160,40 76,48", 38) + draw_ink_branch(drawing, "236,30 206,80 200,132", 30)
 
 
 def draw_footer(drawing: Drawing) -> Iterator[str]:

@@ -6,7 +6,7 @@ from layouts.artwork.colors import WHITE, shade_color
 from layouts.artwork.curves import Curve, create_arc, create_bent_curve
 from layouts.artwork.flowers import draw_anemone, draw_rose
 from layouts.artwork.foliage import LANCEOLATE, ORBICULAR, draw_berry, draw_branch, draw_leaves, draw_sprig
-from layouts.artwork.layers import add_landscape_layer, add_opposite_layers, create_divider, create_footer
+from layouts.artwork.layers import add_landscape_layer, create_divider, create_footer
 from layouts.artwork.svg import Drawing, create_artwork, draw_ring, move_shape
 from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
@@ -23,10 +23,10 @@ def draw_greenery(drawing: Drawing, *curves: Curve, size: float = 27) -> Iterato
         count = round(curve.length / size)
         for index in range(count):
             position = 0.85 * index / count
-            side = -1 if index % 4 < 3 else 0.35
+            side = -random.uniform(0.6, 1.1)
             shoot = create_bent_curve(
                 curve.get_point(position),
-                size * random.uniform(1.7, 2.3),
+                size * random.uniform(1.4, 1.9),
                 curve.get_angle(position) + side * 40,
                 -side * 26,
             )
@@ -39,13 +39,13 @@ def draw_greenery(drawing: Drawing, *curves: Curve, size: float = 27) -> Iterato
 
 def draw_wreath(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    yield draw_ring(-2 + 1j, 134, palette.line, 1.2) + draw_ring(4 - 3j, 138, palette.line, 0.6)
-    yield from draw_greenery(
-        drawing, *(create_arc(146, start, start + 96) for start in (100, 185, 275)), create_arc(146, 5, 96)
-    )
+    yield draw_ring(-2 + 1j, 138, palette.line, 1.2) + draw_ring(3 - 2j, 141, palette.line, 0.6)
+    yield from draw_greenery(drawing, *(create_arc(157, start, start + 92) for start in (5, 100, 185, 275)))
     white = mix_colors(palette.secondary, WHITE, 0.35)
-    yield drawing.scatter_shape(draw_anemone(drawing, white, shade_color(palette.foliage, 2)), "-98,108,27 112,-96,21")
-    yield drawing.scatter_shape(draw_rose(drawing, palette.secondary), "-62,134,19 -126,78,15 86,-120,14")
+    yield drawing.scatter_shape(
+        draw_anemone(drawing, white, shade_color(palette.foliage, 2)), "-104,120,27 120,-106,22"
+    )
+    yield drawing.scatter_shape(draw_rose(drawing, palette.secondary), "-66,144,19 -134,90,15 92,-130,15")
 
 
 def draw_corner(drawing: Drawing) -> Iterator[str]:
@@ -67,6 +67,8 @@ def draw_footer(drawing: Drawing) -> Iterator[str]:
     )
 
 
+CORNER = create_artwork(170, 140, draw_corner)
+
 DESIGN = Design(
     id="eucalipto",
     name="Eucalipto",
@@ -76,8 +78,12 @@ DESIGN = Design(
     typography=Typography(display="allura", accent="cormorant-italic", body="jost", uses_ampersand=True),
     palettes=select_palettes("sage mist sky blush champagne mauve terracotta emerald"),
     layers=(
-        *add_opposite_layers(Layer(create_artwork(170, 140, draw_corner), "top-right", flip_x=True)),
-        *add_landscape_layer(Layer(create_artwork(430, 430, draw_wreath, is_centered=True), target="panel"), 1.26),
+        Layer(CORNER, "top-right", flip_x=True),
+        Layer(CORNER, "bottom-left", flip_y=True, scale=0.55, only="portrait"),
+        Layer(CORNER, "bottom-right", flip_x=True, flip_y=True, scale=1.5, only="landscape"),
+        *add_landscape_layer(
+            Layer(create_artwork(430, 430, draw_wreath, is_centered=True), target="panel", scale=0.98), 1.28
+        ),
     ),
     divider=create_divider(draw_divider),
     footer=create_footer(draw_footer),

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 
 from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import Curve, create_bent_curve
-from layouts.artwork.flowers import draw_cluster, draw_petal, draw_petal_ring
+from layouts.artwork.flowers import draw_petal, draw_petal_ring
 from layouts.artwork.foliage import draw_sprig
 from layouts.artwork.layers import add_landscape_layer, create_footer, create_ruled_divider
 from layouts.artwork.ornaments import TEARDROP, build_rays
@@ -24,27 +24,34 @@ def draw_trumpet(drawing: Drawing, color: str) -> str:
     )
 
 
+def draw_panicle(drawing: Drawing) -> str:
+    """Draw trumpets that radiate from the origin, seen from the side at the edge and from the front inside."""
+    palette, random = drawing.palette, drawing.random
+    color = palette.primary
+    fill = drawing.define_linear_fill(
+        shade_color(mix_colors(color, palette.tertiary, 0.6), 1.4), shade_color(color, 1.2), color
+    )
+    face = draw_trumpet(drawing, shade_color(color, 0.8))
+    profile = drawing.define_shape(
+        draw_path("M0 0C30-4 46-14 78-15V15C46 14 30 4 0 0", fill), move_shape(face, 80, 90, 0.3, aspect=0.55)
+    )
+    profiles = [
+        move_shape(profile, 0, 40 * index + random.uniform(-12, 12), random.uniform(0.72, 1.05)) for index in range(9)
+    ]
+    return drawing.define_shape(*profiles, drawing.scatter_shape(face, "-30,-22,30 32,-14,28 -4,30,32"))
+
+
 def draw_bough(drawing: Drawing, limbs: Sequence[str], placements: str, scale: float = 1) -> Iterator[str]:
     palette = drawing.palette
-    florets = [draw_trumpet(drawing, shade_color(palette.primary, density)) for density in (0.7, 0.9, 1.1)]
-    ball = drawing.define_shape(draw_cluster(drawing, florets, 13, 0.44))
     bark = mix_colors("#6b5340", palette.heading, 0.25)
     bud = move_shape(draw_path(TEARDROP, palette.primary), scale=0.11 * scale)
+    yield drawing.scatter_shape(draw_circle(0, 190, drawing.define_glow(palette.primary, 0.3)), placements)
     for index, points in enumerate(limbs):
         curve = Curve(points)
         yield draw_stroke(curve, bark, [width * scale * (0.5 if index else 1) for width in (10, 8, 6.5, 4.6, 3, 1.4)])
-        yield draw_sprig(
-            drawing,
-            create_bent_curve(curve.get_point(0.9), 26 * scale, curve.get_angle(1), 20),
-            bud,
-            12 * scale,
-            count=3,
-            stem=bark,
-        )
-    circles = [[float(value) for value in placement.split(",")] for placement in placements.split()]
-    for x, y, radius in circles:
-        yield move_shape(ball, complex(x + radius * 0.6, y - radius * 0.55), x, radius / 110, opacity=0.3)
-    yield drawing.scatter_shape(ball, placements)
+        twig = create_bent_curve(curve.get_point(0.9), 30 * scale, curve.get_angle(1), 20)
+        yield draw_sprig(drawing, twig, bud, 12 * scale, count=3, stem=bark)
+    yield drawing.scatter_shape(draw_panicle(drawing), placements)
 
 
 def draw_canopy(drawing: Drawing) -> Iterator[str]:
@@ -58,22 +65,22 @@ def draw_canopy(drawing: Drawing) -> Iterator[str]:
     yield from draw_bough(
         drawing,
         limbs,
-        "372,14,36 300,12,32 150,12,28 222,8,24 214,66,27 278,92,30 352,100,31 364,164,24 100,54,26 142,84,18 52,22,20",
+        "376,12,44 300,8,40 150,8,38 226,4,34 216,64,36 282,90,36 358,98,40 368,164,28 100,52,36 150,82,24",
     )
-    yield drawing.scatter_shape(draw_trumpet(drawing, drawing.palette.primary), "34,108,9 22,176,7 372,232,8 74,126,5")
+    yield drawing.scatter_shape(draw_trumpet(drawing, drawing.palette.primary), "34,98,9 372,232,8 40,26,7")
 
 
 def draw_lower_bough(drawing: Drawing) -> Iterator[str]:
     limbs = ("-10,190 60,172 130,176 210,160", "30,180 30,130 22,84", "84,172 104,142 134,126")
-    yield from draw_bough(drawing, limbs, "22,92,24 52,142,28 128,128,23 202,162,25 138,192,24 16,196,27 78,204,20")
-    yield drawing.scatter_shape(draw_trumpet(drawing, drawing.palette.primary), "286,178,9 330,146,7 16,22,7 356,186,6")
+    yield from draw_bough(drawing, limbs, "20,92,28 54,142,36 130,134,30 204,166,32 142,196,32 14,198,36 80,208,28")
+    yield drawing.scatter_shape(draw_trumpet(drawing, drawing.palette.primary), "286,178,9 330,146,7 356,186,6")
 
 
 def draw_footer(drawing: Drawing) -> Iterator[str]:
     yield from draw_bough(
         drawing,
         ("-140,18 -60,2 20,8 120,-6", "-50,2 -20,-18 10,-26", "20,8 50,24 78,28"),
-        "-84,-2,21 0,-22,24 62,24,19 108,-8,22 -24,20,15",
+        "-84,-2,28 0,-18,30 62,22,25 108,-8,29 -28,22,21",
         0.7,
     )
 
@@ -87,7 +94,7 @@ DESIGN = Design(
     typography=Typography(display="playfair", accent="allura", body="lora"),
     palettes=select_palettes("honey fuchsia lavender blush champagne tangerine lemon aubergine"),
     layers=(
-        *add_landscape_layer(Layer(create_artwork(390, 250, draw_canopy), "top-right"), 1.2),
+        *add_landscape_layer(Layer(create_artwork(390, 250, draw_canopy), "top-right"), 1.15),
         *add_landscape_layer(Layer(create_artwork(390, 210, draw_lower_bough), "bottom-left"), 1.25),
     ),
     divider=create_ruled_divider(

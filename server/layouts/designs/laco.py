@@ -66,6 +66,6 @@ DESIGN = Design(
         Layer(BOW, "top", "panel", "center", dy=-20, scale=0.92, is_in_front=True),
     ),
     borders=(Border(6, 0.7, "primary"),),
-    divider=create_ruled_divider(lambda drawing: move_shape("".join(draw_bow(drawing)), -4j, scale=0.21), 40),
+    divider=create_ruled_divider(lambda drawing: move_shape("".join(draw_bow(drawing)), -5j, scale=0.19), 40),
     footer=create_footer(lambda drawing: [move_shape("".join(draw_bow(drawing)), -16j, scale=0.7)]),
 )

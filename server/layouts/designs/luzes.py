@@ -29,7 +29,7 @@ def draw_lights(drawing: Drawing, *strings: str, scale: float = 1) -> Iterator[s
 
 def draw_canopy(drawing: Drawing) -> Iterator[str]:
     yield drawing.wrap_shape(
-        "".join(draw_lights(drawing, "0,10 110,52 260,56 390,10", "-170,24 -80,96 90,104 220,24")), 390
+        "".join(draw_lights(drawing, "0,-4 100,44 290,44 390,-4", "-195,-6 -110,84 110,84 195,-6")), 390
     )
 
 
@@ -40,9 +40,11 @@ def draw_dusk(drawing: Drawing) -> Iterator[str]:
         drawing,
         960,
         540,
+        shade_color(palette.background, 1.15),
         palette.background,
-        mix_colors(palette.background, palette.primary, 0.25),
-        mix_colors(palette.tertiary, palette.background, 0.25),
+        mix_colors(palette.background, palette.tertiary, 0.4),
+        mix_colors(palette.tertiary, palette.primary, 0.6),
+        palette.highlight,
         palette.highlight,
     )
     yield draw_dots([complex(random.uniform(0, 960), random.uniform(0, 340)) for _ in range(160)], WHITE, 1.4, 0.6)
@@ -81,7 +83,7 @@ DESIGN = Design(
     composition="full_photo",
     intro="constellation",
     typography=Typography(display="great-vibes", accent="cormorant-italic", body="jost", uses_ampersand=True),
-    palettes=select_palettes("petrol midnight aubergine emerald cocoa wine onyx carnival"),
+    palettes=select_palettes("aubergine midnight petrol emerald cocoa wine onyx carnival"),
     layers=(
         Layer(CANOPY, "top", repeat="x", is_in_front=True, only="portrait"),
         Layer(CANOPY, "top", repeat="x", scale=0.8, dy=-14, is_in_front=True, only="landscape"),

@@ -61,7 +61,7 @@ def draw_bouquet(drawing: Drawing) -> str:
 def draw_still_life(drawing: Drawing) -> Iterator[str]:
     bouquet = draw_bouquet(drawing)
     yield draw_rectangle(0, 0, 960, 900, shade_color(drawing.palette.background, 1.15))
-    centers = "70,120 880,110 60,470 900,770 120,820 290,40 660,30 270,420 700,760 340,760 770,440"
+    centers = "70,200 890,150 70,620 880,720 270,10 690,0 250,420 660,770 300,790 770,430"
     for index, center in enumerate(parse_points(centers)):
         yield move_shape(bouquet, center, index * 83, 1.05)
     yield move_shape(bouquet, 500 + 250j, 10, 1.4)

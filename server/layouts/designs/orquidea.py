@@ -66,7 +66,7 @@ def draw_stem(drawing: Drawing, points: str, radius: float, count: int) -> Itera
 
 
 def draw_upper_stems(drawing: Drawing) -> Iterator[str]:
-    yield from draw_stem(drawing, "330,-10 304,90 302,180 312,256", 34, 3)
+    yield from draw_stem(drawing, "334,40 312,110 308,180 316,250", 30, 3)
     yield from draw_stem(drawing, "350,64 260,44 150,42 40,84", 48, 5)
 
 
@@ -89,7 +89,7 @@ DESIGN = Design(
     palettes=select_palettes("mauve fuchsia lavender champagne peach aubergine emerald onyx"),
     layers=(
         *add_landscape_layer(Layer(create_artwork(330, 270, draw_upper_stems), "top-right"), 1.45),
-        *add_landscape_layer(Layer(create_artwork(220, 210, draw_lower_stem), "bottom-right", scale=0.92), 1.2),
+        *add_landscape_layer(Layer(create_artwork(220, 210, draw_lower_stem), "bottom-right", scale=0.74), 1.5),
     ),
     divider=create_ruled_divider(lambda drawing: move_shape(draw_orchid(drawing), scale=0.16)),
     footer=create_footer(lambda drawing: draw_stem(drawing, "-130,24 -50,-6 50,-6 140,18", 36, 4)),

@@ -15,6 +15,7 @@ from layouts.artwork.svg import (
     draw_rectangle,
     draw_ring,
     move_shape,
+    transpose_shape,
 )
 from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
@@ -28,11 +29,8 @@ def draw_house(drawing: Drawing, wall: str, trim: str, floor_count: int) -> str:
     roof = mix_colors("#c2603c", palette.tertiary, 0.2)
     window = draw_path("M-7 0V-19Q0-27 7-19V0Z", trim, WHITE, 2.4) + draw_line("M0 0V-22M-7-12H7", WHITE, 0.8)
     balcony = draw_line("M6 0H66M6-9H66" + "".join(f"M{x} 0v-9" for x in range(6, 67, 4)), shade_color(trim, 2), 0.8)
-    floors = [
-        drawing.repeat_linearly(window, 3, 21, complex(15, -14 - 44 * floor))
-        + move_shape(balcony, (-13 - 44 * floor) * 1j) * (floor > 0)
-        for floor in range(floor_count)
-    ]
+    floors = [drawing.repeat_linearly(window, 3, 21, complex(15, -14 - 44 * floor)) for floor in range(floor_count)]
+    floors += [move_shape(balcony, (-13 - 44 * floor) * 1j) for floor in range(1, floor_count)]
     return (
         draw_rectangle(0, top, 72, -top, wall)
         + draw_rectangle(0, -7, 72, 7, shade_color(wall, 1.8))
@@ -49,14 +47,15 @@ def draw_house(drawing: Drawing, wall: str, trim: str, floor_count: int) -> str:
 def draw_town(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     tower = (
-        draw_path("M24 0V-96H48V0Z", WHITE, palette.highlight, 2.4)
+        draw_path("M24 60V-96H48V60Z", WHITE, palette.highlight, 2.4)
         + draw_path("M23-97Q24-112 36-120 48-112 49-97Z", palette.highlight)
         + draw_path("M31-72V-84a5 5 0 0 1 10 0V-72Z", palette.heading)
     )
     nave = (
-        draw_path("M-24 0V-66Q-10-68-8-80 0-88 8-80 10-68 24-66V0Z", WHITE, palette.highlight, 2.4)
+        draw_path("M-24 60V-66Q-10-68-8-80 0-88 8-80 10-68 24-66V60Z", WHITE, palette.highlight, 2.4)
         + draw_line("M0-84V-100M-5-94H5", palette.heading, 1.6)
-        + draw_circle(-60j, 6, palette.heading)
+        + draw_circle(-62j, 5, palette.heading)
+        + draw_line("M-12-38v-7M0-38v-7M12-38v-7M36-38v-7M-36-38v-7M0 10V-12", palette.heading, 6.5)
     )
     yield draw_sky(drawing, 380, 260, shade_color(palette.secondary, 0.8), shade_color(palette.highlight, 0.2))
     yield (
@@ -114,7 +113,7 @@ def draw_airmail_edge(drawing: Drawing) -> Iterator[str]:
 
 
 def draw_airmail_side(drawing: Drawing) -> Iterator[str]:
-    yield move_shape("".join(draw_airmail_edge(drawing)), angle=90, aspect=-1)
+    yield transpose_shape("".join(draw_airmail_edge(drawing)))
 
 
 def draw_divider(drawing: Drawing) -> Iterator[str]:

@@ -3,8 +3,8 @@
 import math
 from collections.abc import Iterator
 
-from layouts.artwork.colors import WHITE, shade_color
-from layouts.artwork.curves import Curve, build_blob
+from layouts.artwork.colors import BLACK, WHITE, shade_color
+from layouts.artwork.curves import Curve, build_blob, build_spline
 from layouts.artwork.foliage import draw_berry, draw_flat_leaf
 from layouts.artwork.layers import add_landscape_layer, create_ruled_divider
 from layouts.artwork.ornaments import draw_dots
@@ -16,44 +16,47 @@ from layouts.palettes import select_palettes
 SURF_WIDTH = 480
 
 
+def draw_foam(drawing: Drawing, shore: list[complex], depth: float) -> str:
+    """Draw a white band behind `shore` that breaks up into bubbles."""
+    random = drawing.random
+    curve = Curve(shore)
+    bubble = drawing.define_shape(draw_path(build_blob(random, 10, 0.25, 6), BLACK))
+    holes = []
+    for index in range(230):
+        distance = random.uniform(0.22, 1.1)
+        point = curve.get_offset_point(0.095 + index / 284, -distance * depth)
+        holes.append(move_shape(bubble, point, random.randint(-14, 14), round(distance * depth / 24, 2), aspect=0.5))
+    band = build_spline(shore) + build_spline([point - depth * 1j for point in reversed(shore)], command="L")
+    fading = "".join(
+        move_shape(draw_line(curve.data, WHITE, depth * 0.5, 0.12), -depth * step * 1j) for step in (0.4, 0.8, 1.2)
+    )
+    return fading + drawing.cut_shape(
+        draw_path(band, WHITE, opacity=0.88),
+        drawing.wrap_shape("".join(holes), SURF_WIDTH)
+        + move_shape(draw_line(curve.data, BLACK, depth * 0.3, 0.7), -depth * 0.9j),
+    )
+
+
 def draw_surf(drawing: Drawing) -> Iterator[str]:
     """Draw waves that wash down from the top edge, shallowest first."""
     palette, random = drawing.palette, drawing.random
-    sand = mix_colors(palette.background, palette.highlight, 0.35)
-    yield draw_rectangle(-1, 0, SURF_WIDTH + 2, 170, drawing.define_fade(sand, 1.0, 0))
+    sand = mix_colors(palette.background, palette.highlight, 0.4)
+    yield draw_rectangle(-1, 60, SURF_WIDTH + 2, 110, drawing.define_fade(sand, 1, 0))
     waves = (
-        (112, mix_colors(palette.secondary, sand, 0.2)),
-        (82, mix_colors(palette.secondary, palette.primary, 0.55)),
-        (52, palette.primary),
-        (20, shade_color(palette.primary, 1.6)),
+        (108, 20, palette.secondary),
+        (66, 14, shade_color(palette.primary, 0.8)),
+        (26, 9, shade_color(palette.primary, 1.4)),
     )
-    for y, color in waves:
-        heights = [y + random.uniform(-4, 4) + 11 * math.sin(math.tau * index / 8 + y / 22) for index in range(16)]
+    for y, depth, color in waves:
+        heights = [y + random.uniform(-4, 4) + 9 * math.sin(math.tau * index / 8 + y / 22) for index in range(16)]
         shore = [complex(index * SURF_WIDTH / 16, heights[index % 16]) for index in range(-2, 19)]
-        curve = Curve(shore)
-        yield draw_path(
-            f"{curve.data}V-40H-60Z",
-            drawing.define_linear_fill(
-                shade_color(color, 1.8), shade_color(color, 1.25), shade_color(color, 0.7), is_vertical=True
-            ),
+        outline = build_spline(shore)
+        fill = drawing.define_linear_fill(
+            shade_color(color, 2.4), shade_color(color, 1.5), shade_color(color, 0.75), is_vertical=True
         )
-        yield move_shape(draw_line(curve.data, shade_color(color, 2), 4, 0.12), 3j) + draw_line(
-            curve.data, WHITE, y / 36, 0.9
-        )
-        cell = drawing.define_shape(draw_line(build_blob(random, 10, 0.3, 6), WHITE, 1.3))
-        foam = [
-            move_shape(
-                cell,
-                curve.get_offset_point(0.1 + index / 75, -random.uniform(3, 9)),
-                random.uniform(-20, 20),
-                random.uniform(0.5, 1.3),
-                aspect=0.45,
-                opacity=0.55,
-            )
-            for index in range(60)
-        ]
-        spray = [curve.get_offset_point(random.uniform(0.1, 0.9), -random.expovariate(0.3)) for _ in range(170)]
-        yield drawing.wrap_shape("".join(foam) + draw_dots(spray, WHITE, 1.7, 0.8), SURF_WIDTH)
+        yield move_shape(draw_line(outline, shade_color(color, 2.4), 5, 0.14), 1.5j)
+        yield draw_path(f"{outline}V-40H-60Z", fill)
+        yield draw_foam(drawing, shore, depth)
 
 
 def draw_scallop(drawing: Drawing, color: str) -> str:

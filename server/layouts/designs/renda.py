@@ -6,7 +6,7 @@ from layouts.artwork.colors import is_dark_color
 from layouts.artwork.curves import format_points, get_polar_point
 from layouts.artwork.foliage import draw_flat_leaf
 from layouts.artwork.layers import add_landscape_layer, add_opposite_layers, create_divider
-from layouts.artwork.ornaments import OGEE_PETAL, TEARDROP, build_rays
+from layouts.artwork.ornaments import OGEE_PETAL, TEARDROP, build_rays, draw_dots
 from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_ring, move_shape
 from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Palette, Typography
@@ -14,7 +14,7 @@ from layouts.palettes import select_palettes
 
 
 def get_thread_color(palette: Palette) -> str:
-    return mix_colors(palette.heading, palette.background, 0.08 if is_dark_color(palette.background) else 0.3)
+    return mix_colors(palette.heading, palette.background, 0.05 if is_dark_color(palette.background) else 0.3)
 
 
 def draw_lace_flower(drawing: Drawing) -> str:
@@ -83,19 +83,27 @@ def draw_footer(drawing: Drawing) -> Iterator[str]:
     yield move_shape("".join(draw_edging(drawing)), 80j, scale=1.5, aspect=-1)
 
 
+def draw_tulle(drawing: Drawing) -> Iterator[str]:
+    palette = drawing.palette
+    thread = get_thread_color(palette)
+    yield drawing.repeat_linearly(draw_line("M0 0 40 40M40 0 0 40", thread, 0.3, 0.1), 15, 8, -40)
+    yield draw_dots([12 + 12j, 32 + 32j], thread, 1.6, 0.16)
+
+
+DOILY = create_artwork(270, 270, draw_doily, is_centered=True)
+
 DESIGN = Design(
     id="renda",
     name="Renda",
     styles=("regional", "classic"),
     composition="monogram",
     intro="curtain",
-    typography=Typography(display="parisienne", accent="cormorant-italic", body="lora"),
+    typography=Typography(display="playfair-italic", accent="cormorant-italic", body="lora"),
     palettes=select_palettes("wine midnight emerald cocoa sand blush sky sage"),
     layers=(
-        *add_landscape_layer(
-            Layer(create_artwork(270, 270, draw_doily, is_centered=True), target="panel", scale=0.98), 1.36
-        ),
-        *add_opposite_layers(Layer(create_artwork(50, 52, draw_edging), "top", repeat="x", scale=0.9)),
+        Layer(create_artwork(40, 40, draw_tulle), repeat="both"),
+        *add_landscape_layer(Layer(DOILY, target="panel", scale=1.02), 1.42),
+        *add_opposite_layers(Layer(create_artwork(50, 52, draw_edging), "top", repeat="x", scale=0.95)),
     ),
     divider=create_divider(draw_divider),
     footer=create_artwork(75, 80, draw_footer),

@@ -43,7 +43,7 @@ def draw_range(drawing: Drawing) -> Iterator[str]:
             f"{build_spline(skyline)}V{y + 62}H-50Z", drawing.define_linear_fill(color, mist, is_vertical=True)
         )
         tree = draw_araucaria(drawing, color)
-        steps = ((), (2, 3, 9, 10, 11, 17, 22), (1, 4, 8, 14, 15, 20), (2, 6, 7, 17, 18, 22))[index]
+        steps = ((), (2, 3, 9, 10, 11, 17, 22), (1, 4, 9, 14, 15, 20), (2, 6, 7, 17, 18, 22))[index]
         for step in steps:
             yield move_shape(
                 tree, skyline[step + 2] + 3j, scale=(0, 0.26, 0.52, 1.2)[index] * random.uniform(0.7, 1.15)
@@ -52,9 +52,15 @@ def draw_range(drawing: Drawing) -> Iterator[str]:
 
 def draw_dawn(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    yield draw_sun(drawing, 0, 20, shade_color(palette.highlight, 0.8))
+    yield draw_sun(drawing, 0, 20, palette.highlight)
     yield draw_cloud(drawing, -34 + 20j, 90, 0.95) + draw_cloud(drawing, 52 + 6j, 64, 0.9)
     yield draw_gulls(drawing, palette.foliage, "-84,-16 -106,-4 96,-24")
+
+
+def draw_haze(drawing: Drawing) -> Iterator[str]:
+    palette = drawing.palette
+    stops = [(0, palette.primary, 0.7), (0.55, shade_color(palette.highlight, 0.7), 0.34), (1, palette.background, 0)]
+    yield draw_rectangle(-1, 0, 42, 190, drawing.define_gradient("linearGradient", stops, x2=0, y2=1))
 
 
 def draw_emblem(drawing: Drawing) -> str:
@@ -69,20 +75,16 @@ DESIGN = Design(
     styles=("rustic", "regional"),
     composition="frame",
     intro="sunrise",
-    typography=Typography("josefin", "allura", "jost", is_uppercase=True, letter_spacing=0.1),
-    palettes=select_palettes("mist sage sky lagoon terracotta mauve lavender sand"),
+    typography=Typography("marcellus", "allura", "jost", is_uppercase=True, letter_spacing=0.1),
+    palettes=select_palettes("sky mist sage lagoon terracotta mauve lavender peach"),
     layers=(
         Layer(
-            create_artwork(
-                40,
-                240,
-                lambda drawing: [draw_rectangle(-1, 0, 42, 240, drawing.define_fade(drawing.palette.primary, 0.55, 0))],
-            ),
+            create_artwork(40, 190, draw_haze),
             "top",
             repeat="x",
         ),
         Layer(create_artwork(240, 124, draw_dawn, is_centered=True), "top", "text", "bottom", dy=10),
-        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.86),
+        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.68),
     ),
     divider=create_ruled_divider(draw_emblem),
     footer=create_artwork(

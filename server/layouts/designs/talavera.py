@@ -87,7 +87,7 @@ DESIGN = Design(
     typography=Typography(display="yeseva", accent="great-vibes"),
     palettes=select_palettes("cobalt clay jade teal earth ruby plum caribbean"),
     layers=(
-        *add_landscape_layer(Layer(create_artwork(390, 390, draw_plate, is_centered=True), target="panel"), 1.19),
+        *add_landscape_layer(Layer(create_artwork(390, 390, draw_plate, is_centered=True), target="panel"), 1.22),
         *add_opposite_layers(Layer(create_artwork(52, 38, draw_border), "top", repeat="x", scale=0.8)),
     ),
     divider=create_ruled_divider(draw_emblem, 44),

@@ -17,13 +17,13 @@ TILE_SIZE = 300
 
 def draw_chip(drawing: Drawing, center: complex, radius: float, color: str) -> str:
     random = drawing.random
-    count = random.randint(4, 7)
+    count = random.randint(6, 9)
     corners = [
-        get_polar_point(radius * random.uniform(0.7, 1), 360 * (index + random.uniform(-0.3, 0.3)) / count)
+        get_polar_point(radius * random.uniform(0.72, 1.08), 360 * (index + random.uniform(-0.3, 0.3)) / count)
         for index in range(count)
     ]
     fill = drawing.define_linear_fill(color, shade_color(color, 0.8)) if radius > 12 else color
-    return move_shape(draw_path(build_polygon(corners), fill, fill, min(radius / 5, 3)), center, random.uniform(0, 360))
+    return move_shape(draw_path(build_polygon(corners), fill, fill, min(radius / 5, 3)), center)
 
 
 def draw_slab(drawing: Drawing, height: float = TILE_SIZE) -> Iterator[str]:
@@ -39,14 +39,14 @@ def draw_slab(drawing: Drawing, height: float = TILE_SIZE) -> Iterator[str]:
         palette.tertiary,
     ]
     circles: list[tuple[complex, float]] = []
-    for radius, attempt_count in ((36, 7), (25, 22), (15, 70), (8, 150), (3.5, 260)):
+    for radius, attempt_count in ((34, 8), (24, 26), (15, 100), (8, 320), (4, 520), (1.8, 420)):
         for _ in range(round(attempt_count * height / TILE_SIZE)):
             center = complex(random.uniform(0, TILE_SIZE), random.uniform(0, height))
             if all(
                 math.hypot(
                     math.remainder((center - other).real, TILE_SIZE), math.remainder((center - other).imag, height)
                 )
-                > (radius + other_radius) * 0.9 + 2
+                > (radius + other_radius) * 0.92 + 1.2
                 for other, other_radius in circles
             ):
                 circles.append((center, radius))
@@ -75,8 +75,8 @@ DESIGN = Design(
     styles=("modern",),
     composition="card",
     intro="tiles",
-    typography=Typography("poiret", "sacramento", "jost", is_uppercase=True, letter_spacing=0.05),
-    palettes=select_palettes("peach sorbet lagoon terracotta sage mauve mist petrol"),
+    typography=Typography("josefin", "sacramento", "jost", is_uppercase=True, letter_spacing=0.05),
+    palettes=select_palettes("terracotta peach sorbet lagoon sage mauve mist petrol"),
     layers=(Layer(create_artwork(TILE_SIZE, TILE_SIZE, draw_slab), repeat="both"),),
     panel_fill="surface",
     borders=(Border(0, 1.5),),

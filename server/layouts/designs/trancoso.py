@@ -41,7 +41,7 @@ def draw_small_corner(drawing: Drawing) -> Iterator[str]:
 
 
 def draw_divider(drawing: Drawing) -> Iterator[str]:
-    yield drawing.mirror_shape(draw_palm(drawing, "8,2 42,-2 78,2", drawing.palette.foliage_light, 17, 13))
+    yield drawing.mirror_shape(draw_palm(drawing, "8,2 42,-1 78,2", drawing.palette.foliage_light, 14, 13))
     yield drawing.scatter_shape(draw_hibiscus(drawing, drawing.palette.primary), "0,0,13")
 
 

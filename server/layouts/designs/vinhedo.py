@@ -3,9 +3,10 @@
 from collections.abc import Iterator
 
 from layouts.artwork.colors import WHITE, shade_color
-from layouts.artwork.curves import Curve, build_blob
+from layouts.artwork.curves import Curve
 from layouts.artwork.foliage import draw_berry, draw_flat_leaf
 from layouts.artwork.layers import add_landscape_layer, create_footer, create_ruled_divider
+from layouts.artwork.ornaments import draw_dots
 from layouts.artwork.scenery import draw_ridge, draw_sky, draw_sun
 from layouts.artwork.svg import Drawing, create_artwork, draw_line, draw_path, draw_stroke, move_shape
 from layouts.colors import mix_colors
@@ -74,6 +75,16 @@ def draw_vine(drawing: Drawing) -> Iterator[str]:
     yield move_shape(leaves[1], 56 + 56j, -150, 0.42)
 
 
+def draw_bush(drawing: Drawing) -> str:
+    """Draw a staked vine of radius 11 about the origin."""
+    palette, random = drawing.palette, drawing.random
+    parts = [draw_path("M-10 17H16L12 12H-6Z", palette.foliage, opacity=0.2), draw_line("M0 15V0", "#6b5038", 1.4)]
+    for ratio, center, count in ((1, 2j, 9), (0.55, -1 - 2j, 12), (0.05, -2 - 5j, 7)):
+        leaves = [center + complex(random.uniform(-8, 8), random.uniform(-6, 6)) for _ in range(count)]
+        parts.append(draw_dots(leaves, mix_colors(palette.foliage_light, palette.foliage, ratio), 3 + 6 * ratio))
+    return drawing.define_shape(*parts, draw_dots([5 + 6j, 7 + 6j, 6 + 8j, -6 + 5j, -5 + 7j], palette.tertiary, 2.3))
+
+
 def draw_vineyard(drawing: Drawing) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
     glow = shade_color(palette.highlight, 0.35)
@@ -100,19 +111,9 @@ def draw_vineyard(drawing: Drawing) -> Iterator[str]:
         "M188 205 194 197H212V205ZM209 193 220 184 231 193ZM228 197H248L254 205H228Z", palette.primary
     )
     yield draw_line("M220 222V213M200 213v-2M240 213v-2M220 200v-2", palette.tertiary, 3.6)
-    bushes = [
-        drawing.define_shape(
-            draw_path(
-                build_blob(random, 10, 0.2, 11),
-                drawing.define_linear_fill(
-                    mix_colors(palette.foliage_light, palette.foliage, ratio), palette.foliage, is_vertical=True
-                ),
-            )
-        )
-        for ratio in (0, 0.2, 0.45)
-    ]
-    for step in range(22):
-        depth = 0.16 * 1.098**step
+    bushes = [draw_bush(drawing) for _ in range(3)]
+    for step in range(15):
+        depth = 0.16 * 1.15**step
         for row in range(-8, 8):
             center = 220 + (row + 0.5) * 104 * depth + 40 * depth * (1 - depth)
             if -30 < center < 450:
@@ -123,13 +124,15 @@ def draw_vineyard(drawing: Drawing) -> Iterator[str]:
 
 def draw_emblem(drawing: Drawing) -> str:
     return drawing.mirror_shape(
-        move_shape(draw_vine_leaf(drawing, drawing.palette.foliage_light), 4 - 5j, 8, 0.22)
-    ) + move_shape(draw_grapes(drawing), -12j, scale=0.39)
+        move_shape(draw_vine_leaf(drawing, drawing.palette.foliage_light), 4 - 3j, 8, 0.21)
+    ) + move_shape(draw_grapes(drawing), -11j, scale=0.37)
 
 
 def draw_footer(drawing: Drawing) -> Iterator[str]:
     yield move_shape(draw_emblem(drawing), scale=3)
 
+
+VINE = create_artwork(230, 220, draw_vine)
 
 DESIGN = Design(
     id="vinhedo",
@@ -139,8 +142,11 @@ DESIGN = Design(
     intro="branches",
     typography=Typography(display="gilda", accent="great-vibes", body="lora"),
     palettes=select_palettes("marsala plum mauve terracotta sage champagne lavender wine"),
-    layers=add_landscape_layer(
-        Layer(create_artwork(230, 220, draw_vine), "top-left", "photo", dx=-36, dy=-32, is_in_front=True), 1.3
+    layers=(
+        *add_landscape_layer(Layer(VINE, "top-left", "photo", dx=-36, dy=-32, is_in_front=True), 1.3),
+        *add_landscape_layer(
+            Layer(VINE, "top-right", "photo", dx=28, dy=-24, scale=0.72, flip_x=True, is_in_front=True), 1.3
+        ),
     ),
     photo_fallback=create_artwork(420, 420, draw_vineyard),
     borders=(Border(0, 0.8), Border(-5, 0.8, target="photo")),
