@@ -2,11 +2,12 @@
 
 from collections.abc import Iterator
 
-from layouts.artwork.colors import shade_color
+from layouts.artwork.colors import is_dark_color, shade_color
 from layouts.artwork.curves import format_points, parse_points
 from layouts.artwork.layers import add_landscape_layer, add_opposite_layers, create_divider, create_footer
 from layouts.artwork.ornaments import build_rays, draw_dots, draw_sparkle
 from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_ring, move_shape
+from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -22,8 +23,9 @@ def draw_star_field(drawing: Drawing) -> Iterator[str]:
 
 def draw_nebula(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    yield draw_circle(60 + 50j, 250, drawing.define_glow(palette.primary, 0.42))
-    yield draw_circle(190, 150, drawing.define_glow(palette.tertiary, 0.3))
+    haze = shade_color(palette.background, 0.42) if is_dark_color(palette.background) else palette.primary
+    yield draw_circle(60 + 50j, 250, drawing.define_glow(haze, 0.62))
+    yield draw_circle(190, 150, drawing.define_glow(mix_colors(haze, palette.tertiary, 0.4), 0.3))
     constellations = (
         ("40,58 52,142", "16,104 78,88", "64,116 64,116.1"),
         ("120,22 152,40 186,26 214,44", "16,196 34,226 20,262"),

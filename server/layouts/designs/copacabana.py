@@ -48,7 +48,9 @@ def draw_bay(drawing: Drawing) -> Iterator[str]:
     glow = shade_color(palette.highlight, 0.35)
     far, near = mix_colors(palette.heading, glow, 0.68), mix_colors(palette.heading, palette.primary, 0.35)
     rock = drawing.define_linear_fill(mix_colors(near, glow, 0.3), near)
-    yield draw_sky(drawing, 500, 330, shade_color(palette.secondary, 0.8), shade_color(palette.tertiary, 0.35), glow)
+    yield draw_sky(
+        drawing, 500, 330, shade_color(palette.secondary, 0.8), mix_colors(palette.secondary, "#fbc9a8", 0.85), glow
+    )
     yield draw_sun(drawing, 226 + 222j, 52, shade_color(palette.highlight, 0.85))
     yield draw_cloud(drawing, 110 + 130j, 130) + draw_cloud(drawing, 400 + 112j, 150)
     yield draw_ridge("-10,262 40,244 84,226 108,182 124,196 140,244 190,276 260,270 330,286 430,252 510,270", far, 330)

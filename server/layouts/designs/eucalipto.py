@@ -15,7 +15,7 @@ from layouts.palettes import select_palettes
 
 def draw_greenery(drawing: Drawing, *curves: Curve, size: float = 27) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
-    tinted = mix_colors(palette.foliage_light, palette.primary, 0.35)
+    tinted = mix_colors(palette.foliage_light, palette.primary, 0.15)
     round_leaves = draw_leaves(drawing, ORBICULAR, mix_colors(palette.foliage, palette.foliage_light, 0.3), tinted)
     narrow_leaves = draw_leaves(drawing, LANCEOLATE)
     berry = move_shape(draw_berry(drawing, palette.line), scale=size / 12)

@@ -3,55 +3,67 @@
 from collections.abc import Iterator, Sequence
 
 from layouts.artwork.colors import shade_color
-from layouts.artwork.curves import Curve, create_bent_curve
-from layouts.artwork.flowers import draw_petal, draw_petal_ring
+from layouts.artwork.curves import Curve, create_bent_curve, get_polar_point
+from layouts.artwork.flowers import draw_petal
 from layouts.artwork.foliage import draw_sprig
 from layouts.artwork.layers import add_landscape_layer, create_footer, create_ruled_divider
 from layouts.artwork.ornaments import TEARDROP, build_rays
-from layouts.artwork.svg import Drawing, create_artwork, draw_circle, draw_line, draw_path, draw_stroke, move_shape
+from layouts.artwork.svg import (
+    Drawing,
+    create_artwork,
+    draw_circle,
+    draw_line,
+    draw_path,
+    draw_stroke,
+    flip_shape,
+    move_shape,
+)
 from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
 
 def draw_trumpet(drawing: Drawing, color: str) -> str:
-    petals = [draw_petal(drawing, color, 70, 7, point_count=9)]
-    throat = shade_color(mix_colors(color, drawing.palette.tertiary, 0.6), 1.6)
+    """Draw the five ruffled lobes of a flower that faces the viewer."""
+    lobe = draw_petal(drawing, color, 60, 6, start=0, point_count=9)
+    throat = shade_color(mix_colors(color, drawing.palette.tertiary, 0.7), 1.8)
     return drawing.define_shape(
-        draw_petal_ring(drawing, petals, 5),
-        draw_circle(5j, 46, drawing.define_glow(throat, 1)),
-        draw_line(build_rays(7, 8, 36), throat, 2.5, 0.7),
+        drawing.repeat_radially(lobe, 5),
+        draw_circle(0, 34, drawing.define_glow(throat, 1)),
+        draw_line(build_rays(5, 6, 40, 36), throat, 2.2, 0.7),
     )
 
 
 def draw_panicle(drawing: Drawing) -> str:
-    """Draw trumpets that radiate from the origin, seen from the side at the edge and from the front inside."""
+    """Draw a loose bunch about the origin: bells seen from the side behind open flowers."""
     palette, random = drawing.palette, drawing.random
     color = palette.primary
-    fill = drawing.define_linear_fill(
-        shade_color(mix_colors(color, palette.tertiary, 0.6), 1.4), shade_color(color, 1.2), color
+    fill = drawing.define_linear_fill(shade_color(mix_colors(color, palette.tertiary, 0.6), 1.3), color)
+    faces = [draw_trumpet(drawing, shade_color(color, density)) for density in (1.2, 1, 0.75)]
+    bell = drawing.define_shape(
+        draw_path("M0 0C34-3 46-17 84-18V18C46 17 34 3 0 0", fill), move_shape(faces[1], 86, 90, 0.38, aspect=0.5)
     )
-    face = draw_trumpet(drawing, shade_color(color, 0.8))
-    profile = drawing.define_shape(
-        draw_path("M0 0C30-4 46-14 78-15V15C46 14 30 4 0 0", fill), move_shape(face, 80, 90, 0.3, aspect=0.55)
-    )
-    profiles = [
-        move_shape(profile, 0, 40 * index + random.uniform(-12, 12), random.uniform(0.72, 1.05)) for index in range(9)
+    parts = [
+        move_shape(bell, 0, angle + random.uniform(-16, 16), random.uniform(0.85, 1.15)) for angle in (30, 100, 165)
     ]
-    return drawing.define_shape(*profiles, drawing.scatter_shape(face, "-30,-22,30 32,-14,28 -4,30,32"))
+    for index, angle in enumerate((215, 325, 80)):
+        center = get_polar_point(random.uniform(34, 52), angle) - 8j
+        parts.append(move_shape(faces[index], center, random.uniform(0, 360), 0.46 + 0.03 * index, aspect=0.86))
+    return drawing.define_shape(*parts)
 
 
 def draw_bough(drawing: Drawing, limbs: Sequence[str], placements: str, scale: float = 1) -> Iterator[str]:
     palette = drawing.palette
     bark = mix_colors("#6b5340", palette.heading, 0.25)
     bud = move_shape(draw_path(TEARDROP, palette.primary), scale=0.11 * scale)
-    yield drawing.scatter_shape(draw_circle(0, 190, drawing.define_glow(palette.primary, 0.3)), placements)
+    panicle = draw_panicle(drawing)
+    yield move_shape(drawing.scatter_shape(flip_shape(panicle), placements), (-16 - 14j) * scale, opacity=0.3)
     for index, points in enumerate(limbs):
         curve = Curve(points)
         yield draw_stroke(curve, bark, [width * scale * (0.5 if index else 1) for width in (10, 8, 6.5, 4.6, 3, 1.4)])
         twig = create_bent_curve(curve.get_point(0.9), 30 * scale, curve.get_angle(1), 20)
         yield draw_sprig(drawing, twig, bud, 12 * scale, count=3, stem=bark)
-    yield drawing.scatter_shape(draw_panicle(drawing), placements)
+    yield drawing.scatter_shape(panicle, placements)
 
 
 def draw_canopy(drawing: Drawing) -> Iterator[str]:

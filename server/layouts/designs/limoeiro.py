@@ -13,11 +13,12 @@ from layouts.colors import mix_colors
 from layouts.definitions import Border, Design, Layer, Typography
 from layouts.palettes import select_palettes
 
+LEMON_YELLOW = "#f9d630"
 LEMON = "M0 0C2-8 10-10 14-16 30-40 72-38 88-12 91-8 100-6 100 0S91 8 88 12C72 38 30 40 14 16 10 10 2 8 0 0Z"
 
 
 def draw_lemon(drawing: Drawing) -> str:
-    color, random = drawing.palette.primary, drawing.random
+    color, random = mix_colors(LEMON_YELLOW, drawing.palette.highlight, 0.2), drawing.random
     stops = [
         (0, shade_color(color, 0.35), 1),
         (0.55, color, 1),
@@ -56,8 +57,8 @@ def draw_bough(drawing: Drawing) -> Iterator[str]:
 
 def draw_stripes(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    yield draw_rectangle(11, -1, 17, 42, mix_colors(palette.background, palette.tertiary, 0.42))
-    yield draw_line("M7-1V41M32-1V41", palette.tertiary, 0.8, 0.6)
+    yield draw_rectangle(11, -1, 17, 42, mix_colors(palette.background, palette.primary, 0.42))
+    yield draw_line("M7-1V41M32-1V41", palette.primary, 0.8, 0.6)
 
 
 def draw_emblem(drawing: Drawing) -> str:
@@ -85,7 +86,7 @@ DESIGN = Design(
     composition="card",
     intro="envelope",
     typography=Typography(display="cormorant-italic", accent="pinyon", body="lora"),
-    palettes=select_palettes("lemon tangerine honey peach coral sage terracotta cocoa"),
+    palettes=select_palettes("cobalt jade honey rose lagoon clay charcoal midnight"),
     layers=(
         Layer(create_artwork(39, 40, draw_stripes), repeat="both"),
         *add_opposite_layers(

@@ -29,13 +29,13 @@ def draw_lights(drawing: Drawing, *strings: str, scale: float = 1) -> Iterator[s
 
 def draw_canopy(drawing: Drawing) -> Iterator[str]:
     yield drawing.wrap_shape(
-        "".join(draw_lights(drawing, "0,-4 100,44 290,44 390,-4", "-195,-6 -110,84 110,84 195,-6")), 390
+        "".join(draw_lights(drawing, "0,-8 100,28 290,28 390,-8", "0,26 100,84 290,84 390,26")), 390
     )
 
 
 def draw_dusk(drawing: Drawing) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
-    night = shade_color(mix_colors(palette.background, palette.foliage, 0.3), 1.1)
+    night = shade_color(palette.background, 1.15)
     yield draw_sky(
         drawing,
         960,

@@ -86,7 +86,7 @@ DESIGN = Design(
     composition="editorial",
     intro="handwriting",
     typography=Typography(display="italiana", accent="allura", body="jost"),
-    palettes=select_palettes("mauve fuchsia lavender champagne peach aubergine emerald onyx"),
+    palettes=select_palettes("fuchsia mauve lavender champagne peach aubergine emerald onyx"),
     layers=(
         *add_landscape_layer(Layer(create_artwork(330, 270, draw_upper_stems), "top-right"), 1.45),
         *add_landscape_layer(Layer(create_artwork(220, 210, draw_lower_stem), "bottom-right", scale=0.74), 1.5),

@@ -43,13 +43,8 @@ def draw_lace_shell(drawing: Drawing) -> str:
 
 def draw_doily(drawing: Drawing) -> Iterator[str]:
     thread = get_thread_color(drawing.palette)
-    net = draw_line(
-        f"M77 0 {format_points(get_polar_point(104, 12))}M77 0 {format_points(get_polar_point(104, -12))}",
-        thread,
-        0.35,
-        0.8,
-    )
-    leaves = drawing.mirror_shape(*(move_shape(draw_flat_leaf(thread), 82j, angle, 0.13) for angle in (20, 62)))
+    net = draw_line(f"M{format_points(get_polar_point(104, 12), 77, get_polar_point(104, -12))}", thread, 0.3, 0.7)
+    leaves = drawing.mirror_shape(move_shape(draw_flat_leaf(thread, 18), 80j, 62, 0.1))
     yield drawing.repeat_radially(net, 90)
     yield drawing.repeat_radially(move_shape(draw_lace_shell(drawing), 106j, scale=0.81), 16)
     yield drawing.repeat_radially(

@@ -84,7 +84,7 @@ DESIGN = Design(
             repeat="x",
         ),
         Layer(create_artwork(240, 124, draw_dawn, is_centered=True), "top", "text", "bottom", dy=10),
-        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.68),
+        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.6),
     ),
     divider=create_ruled_divider(draw_emblem),
     footer=create_artwork(
