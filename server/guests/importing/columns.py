@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from core.errors import InvalidInputError
-from guests.importing.headers import ColumnField, match_header
+from guests.importing.headers import ColumnField, match_header, normalize_header
 from guests.importing.tables import SAMPLE_ROW_COUNT, Row
 from guests.importing.values import has_letter, is_placeholder, parse_count
 
@@ -121,13 +121,11 @@ def detect_fields(headers: list[str], content_fields: list[ColumnField]) -> tupl
     if NAME_FIELDS.intersection(fields):
         return fields, False
 
-    # Without a known name, the names are the first column that holds more than row numbers.
-    used_indexes = [index for index, content_field in enumerate(content_fields) if content_field != ColumnField.SEATS]
-    name_index = next(iter(used_indexes), None)
-    if name_index is not None and (content_fields[name_index], fields[name_index]) == (
-        ColumnField.NAME,
-        ColumnField.IGNORED,
-    ):
+    # Without a known name, the names are in the first column that holds more than row numbers.
+    skipped_fields = {ColumnField.SEATS} if any(headers) else {ColumnField.SEATS, ColumnField.IGNORED}
+    name_index = next((index for index, field in enumerate(content_fields) if field not in skipped_fields), 0)
+    is_unclaimed = fields[name_index] == ColumnField.IGNORED or normalize_header(headers[name_index]) == "familia"
+    if content_fields[name_index] == ColumnField.NAME and is_unclaimed:
         fields[name_index] = ColumnField.NAME
         if not any(headers) and ColumnField.SEATS in content_fields[name_index:]:
             fields[content_fields.index(ColumnField.SEATS, name_index)] = ColumnField.SEATS
