@@ -1,0 +1,3 @@
+export default function AccountRoute() {
+  return <AccountScreen kind="tab" />
+}

@@ -1,0 +1,10 @@
+export default function InviteCoOwnerRoute() {
+  const { t } = useTranslation()
+  const form = useCoOwnerInvitationForm(goBack)
+  return (
+    <FormScreen title={t('account.coOwner.invite')} subtitle={t('account.coOwner.form.subtitle')} form={form} submitLabel={t('account.coOwner.form.submit')}>
+      <EmailField control={form.control} name="email" label={t('account.coOwner.form.email')} autoFocus autoComplete="off" returnKeyType="send" onSubmitEditing={form.submit} />
+      <Notice icon="key-outline" message={t('account.coOwner.form.warning')} />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,20 @@
+export default function InvitationRoute() {
+  const { t } = useTranslation()
+  const invitationsQuery = useReceivedInvitations()
+  const siteQuery = useSiteQuery()
+
+  if (siteQuery.data) return <Redirect href="/site" />
+  // Accepting empties the list, possibly before the new site has loaded.
+  if (invitationsQuery.data?.length === 0 && !siteQuery.isFetching) return <Redirect href="/" />
+  return (
+    <Screen
+      kind="root"
+      title={t('account.invitation.title')}
+      actions={<IconButton icon="person-outline" label={t('common.tabs.account')} onPress={() => router.push('/profile')} />}
+      query={invitationsQuery}
+      skeleton={<Skeleton height={420} />}
+    >
+      {(invitations) => invitations.map((invitation) => <InvitationCard key={invitation.id} invitation={invitation} />)}
+    </Screen>
+  )
+}

@@ -1,0 +1,4 @@
+/** The account of a user without a site. It is their first screen while its deletion is pending. */
+export default function ProfileRoute() {
+  return <AccountScreen kind={useUser().purge_at ? 'root' : 'pushed'} />
+}

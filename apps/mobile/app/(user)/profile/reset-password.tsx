@@ -1,0 +1,22 @@
+export default function ResetPasswordRoute() {
+  const { t } = useTranslation()
+  const { email } = useUser()
+  const { codeRequest, form } = usePasswordReset(() => router.replace('/profile/password?isReset=1'))
+  const [isCodeSent, setIsCodeSent] = useState(false)
+
+  if (!isCodeSent) {
+    return (
+      <Screen title={t('account.reset.title')}>
+        <EmptyState icon="mail-outline" title={t('account.reset.intro')} message={t('account.reset.message', { email })}>
+          <ActionButton label={t('auth.email.submit')} onAction={() => codeRequest.mutateAsync().then(() => setIsCodeSent(true))} />
+        </EmptyState>
+      </Screen>
+    )
+  }
+  return (
+    <FormScreen title={t('auth.code.title')} subtitle={t('auth.code.subtitle', { email })} form={form} submitLabel={t('common.continue')} confirmsDiscard={false}>
+      <CodeField control={form.control} name="code" label={t('auth.code.label')} hint={t('auth.code.hint')} onComplete={form.submit} />
+      <ActionButton variant="text" label={t('auth.code.resend')} onAction={() => codeRequest.mutateAsync().then(() => showToast(t('auth.code.resent')))} />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,3 @@
+export default function StaffAccountRoute() {
+  return <AccountScreen kind="tab" />
+}

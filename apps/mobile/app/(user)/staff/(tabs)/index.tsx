@@ -1,0 +1,34 @@
+export default function TicketQueueRoute() {
+  const { t } = useTranslation()
+  const user = useUser()
+  const [filters, setFilters] = useState<TicketFilters>({ status: 'open' })
+  const query = useTicketQueue(filters)
+  const tickets = query.data ?? []
+  const emptyKey = filters.status === 'open' && !filters.assignment && !filters.channel ? 'empty' : 'noMatch'
+
+  return (
+    <ListScreen
+      kind="tab"
+      title={t('staff.tabs.tickets')}
+      actions={<IconButton variant="primary" icon="add" label={t('staff.contact.title')} needsConnection onPress={() => router.push('/staff/tickets/new')} />}
+      query={query}
+      header={
+        <>
+          {user.has_finance_permission && <FinanceLink />}
+          <TicketFilterChips filters={filters} onChange={setFilters} />
+        </>
+      }
+      emptyState={<EmptyState icon="checkmark-done-outline" title={t(`staff.queue.${emptyKey}.title`)} message={t(`staff.queue.${emptyKey}.message`)} />}
+      list={{
+        data: tickets,
+        keyExtractor: (ticket) => ticket.id,
+        onEndReached: () => void query.fetchNextPage({ cancelRefetch: false }),
+        renderItem: ({ item, index }) => (
+          <ListRowFrame isFirst={index === 0} isLast={index === tickets.length - 1}>
+            <QueueTicketRow ticket={item} />
+          </ListRowFrame>
+        ),
+      }}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+export default function TicketRoute() {
+  const { t } = useTranslation()
+  const { ticketId } = useLocalSearchParams<{ ticketId: string }>()
+  const sending = useSendTicketMessage(ticketId)
+  const { isOpen } = useSupportStatus()
+  const statusText = useSupportStatusText()
+
+  const notices = {
+    open: <Notice icon="time-outline" title={isOpen ? undefined : statusText} message={t('support.thread.waiting')} />,
+    answered: undefined,
+    closed: <Notice icon="checkmark-done-outline" message={t('support.thread.closed')} />,
+  }
+
+  return (
+    <LoadedScreen title={t('support.title')} query={useTicket(ticketId)}>
+      {(ticket) => (
+        <ThreadScreen
+          subject={ticket.subject}
+          messages={ticket.messages}
+          ownSender="couple"
+          header={
+            <Row>
+              <TicketStatusBadge status={ticket.status} />
+            </Row>
+          }
+          notice={notices[ticket.status]}
+          placeholder={t('support.thread.placeholder')}
+          onSend={sending.mutateAsync}
+        />
+      )}
+    </LoadedScreen>
+  )
+}

@@ -1,0 +1,27 @@
+export default function SupportRoute() {
+  const { t } = useTranslation()
+  const { data: tickets, error, refetch } = useTickets()
+
+  return (
+    <Screen title={t('support.title')} subtitle={t('support.subtitle')}>
+      <SupportHoursCard />
+      <Button icon="chatbubble-ellipses-outline" variant="gold" label={t('support.tickets.start')} needsConnection onPress={() => router.push('/support/new')} />
+      {error && !tickets && (
+        <Notice tone="warning" message={t('support.tickets.loadFailed')}>
+          <Button isCompact variant="text" label={t('common.retry')} needsConnection onPress={() => void refetch()} />
+        </Notice>
+      )}
+      {tickets && tickets.length > 0 && (
+        <>
+          <SectionHeading title={t('support.tickets.title')} />
+          <ListGroup>
+            {tickets.map((ticket) => (
+              <TicketRow key={ticket.id} ticket={ticket} badge={<TicketStatusBadge status={ticket.status} />} onPress={() => router.push(`/support/${ticket.id}`)} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <SupportContacts />
+    </Screen>
+  )
+}

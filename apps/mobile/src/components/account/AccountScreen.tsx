@@ -1,0 +1,66 @@
+/** The same screen serves a couple, a user who has no site yet, and staff. */
+export default function AccountScreen({ kind }: Pick<ScreenFrameProps, 'kind'>) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const site = use(SiteContext)
+  const isCouple = user.role === 'couple'
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('account.signOut.title'),
+      message: t('account.signOut.message'),
+      confirmLabel: t('account.signOut.label'),
+    })
+    if (isConfirmed) await signOut()
+  }
+
+  return (
+    <Screen kind={kind} title={t('common.tabs.account')}>
+      <DeletionNotice />
+      <Card isFlush>
+        <ListItem
+          leading={<Avatar name={user.name || user.email} size={60} />}
+          title={user.name || t('account.name.add')}
+          subtitle={user.email}
+          onPress={() => router.push('/profile/name')}
+        />
+      </Card>
+      {site && <PremiumStatusCard site={site} />}
+      {isCouple && (
+        <ListGroup>
+          {site && (
+            <ListItem
+              icon="people-outline"
+              title={t('account.coOwner.title')}
+              subtitle={t(site.owner_ids.length > 1 ? 'account.coOwner.shared' : 'account.coOwner.notShared')}
+              onPress={() => router.push('/co-owner')}
+            />
+          )}
+          <SupportRow />
+        </ListGroup>
+      )}
+
+      <SectionHeading title={t('account.preferences')} />
+      <ListGroup>
+        <LanguageRow />
+        <ListItem
+          icon="lock-closed-outline"
+          title={t(user.has_password ? 'account.password.change' : 'account.password.set')}
+          subtitle={user.has_password ? undefined : t('account.password.unset')}
+          onPress={() => router.push('/profile/password')}
+        />
+      </ListGroup>
+
+      <SectionHeading title={t('account.privacy')} />
+      <ListGroup>
+        <ListItem icon="shield-checkmark-outline" title={t('account.legal.privacy')} onPress={() => router.push('/legal/privacy')} />
+        <ListItem icon="document-text-outline" title={t('account.legal.terms')} onPress={() => router.push('/legal/terms')} />
+        {isCouple && <ListItem icon="download-outline" title={t('account.export.title')} onPress={() => router.push('/profile/export')} />}
+        {isCouple && !user.purge_at && (
+          <ListItem isDestructive icon="trash-outline" title={t('account.deletion.title')} onPress={() => router.push('/profile/delete')} />
+        )}
+      </ListGroup>
+      <Button variant="muted" icon="log-out-outline" label={t('account.signOut.label')} onPress={confirmSignOut} />
+    </Screen>
+  )
+}

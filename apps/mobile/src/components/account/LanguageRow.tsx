@@ -1,0 +1,25 @@
+const OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }))
+
+export default function LanguageRow() {
+  const { t } = useTranslation()
+  const { locale } = useUser()
+  const change = useChangeLanguage()
+  const [isOpen, setIsOpen] = useState(false)
+
+  function selectLanguage(language: Language): void {
+    setIsOpen(false)
+    change.mutate(language, { onError: showErrorToast })
+  }
+
+  return (
+    <>
+      <ListItem icon="language-outline" title={t('account.language.title')} subtitle={LANGUAGE_NAMES[locale]} onPress={() => setIsOpen(true)} />
+      <Sheet title={t('account.language.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <OptionList options={OPTIONS} value={locale} onChange={selectLanguage} />
+        <Typography variant="caption" color="textSecondary">
+          {t('account.language.hint')}
+        </Typography>
+      </Sheet>
+    </>
+  )
+}

@@ -1,0 +1,30 @@
+export default function PremiumStatusCard({ site }: { site: Site }) {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatters()
+  const status = site.has_premium ? 'active' : site.premium_until ? 'lapsed' : 'free'
+  const date = site.premium_until ? formatDate(site.premium_until, 'long') : ''
+
+  return (
+    <Card onPress={() => router.push('/premium')} style={styles.card}>
+      <Row>
+        <View style={styles.emblem}>
+          <Icon name="sparkles" color="gold" />
+        </View>
+        <Column isFlexible gap="none">
+          <Typography variant="bodyStrong" color="textOnPrimary">
+            {t(`account.premium.${status}.title`)}
+          </Typography>
+          <Typography variant="caption" color="textOnPrimarySecondary">
+            {t(`account.premium.${status}.message`, { date })}
+          </Typography>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="gold" />
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.primary, borderColor: colors.primary },
+  emblem: { padding: spacing.gap, borderRadius: radii.pill, backgroundColor: colors.primaryRaised },
+})

@@ -1,0 +1,60 @@
+export default function OwnershipDetails({ ownership: { owners, invitation } }: { ownership: Ownership }) {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatters()
+  const user = useUser()
+  const cancellation = useCancelCoOwnerInvitation()
+  const removal = useRemoveCoOwner()
+  const coOwner = owners.find((owner) => !owner.is_primary)
+
+  if (!coOwner && !invitation) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('account.coOwner.empty.title')}
+        message={t('account.coOwner.empty.message')}
+        action={{ label: t('account.coOwner.invite'), needsConnection: true, onPress: () => router.push('/co-owner/invite') }}
+      />
+    )
+  }
+
+  const removalKey = coOwner?.id === user.id ? 'leave' : 'remove'
+  return (
+    <>
+      <ListGroup>
+        {owners.map(({ id, name, email, is_primary: isPrimary }) => (
+          <ListItem
+            key={id}
+            leading={<Avatar name={name || email} />}
+            title={name || email}
+            subtitle={[name && email, isPrimary && t('account.coOwner.primary')].filter(Boolean).join('\n')}
+            trailing={id === user.id ? <Badge tone="gold" label={t('account.coOwner.you')} /> : undefined}
+          />
+        ))}
+        {invitation && (
+          <ListItem icon="mail-outline" title={invitation.email} subtitle={t('account.coOwner.invitedUntil', { date: formatDate(invitation.expires_at, 'long') })} />
+        )}
+      </ListGroup>
+      {invitation && (
+        <>
+          <Notice message={t('account.coOwner.howToAccept')} />
+          <ActionButton variant="muted" label={t('account.coOwner.cancelInvitation')} onAction={cancellation.mutateAsync} />
+        </>
+      )}
+      {coOwner && (
+        <>
+          <Notice icon="sync-outline" message={t('account.coOwner.sharedAccess')} />
+          <ActionButton
+            variant="danger"
+            label={t(`account.coOwner.${removalKey}.label`)}
+            confirmation={{
+              title: t(`account.coOwner.${removalKey}.title`, { name: coOwner.name || coOwner.email }),
+              message: t(`account.coOwner.${removalKey}.message`),
+              confirmLabel: t(`account.coOwner.${removalKey}.label`),
+            }}
+            onAction={removal.mutateAsync}
+          />
+        </>
+      )}
+    </>
+  )
+}

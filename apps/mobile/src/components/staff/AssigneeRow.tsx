@@ -1,0 +1,30 @@
+const NOBODY = ''
+
+export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
+  const { t } = useTranslation()
+  const membersQuery = useStaffMembers()
+  const update = useUpdateStaffTicket(ticket.id)
+  const [isOpen, setIsOpen] = useState(false)
+
+  function assignTicket(memberId: string): void {
+    setIsOpen(false)
+    update.mutate({ assignee_id: memberId === NOBODY ? null : memberId }, { onError: showErrorToast })
+  }
+
+  return (
+    <>
+      <ListItem icon="headset-outline" title={ticket.assignee?.name ?? t('staff.ticket.unassigned')} subtitle={t('staff.ticket.assignee')} onPress={() => setIsOpen(true)} />
+      <Sheet title={t('staff.ticket.assignee')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <QueryContent query={membersQuery}>
+          {(members) => (
+            <OptionList
+              options={[{ value: NOBODY, label: t('staff.ticket.unassigned') }, ...members.map(({ id, name }) => ({ value: id, label: name }))]}
+              value={ticket.assignee?.id ?? NOBODY}
+              onChange={assignTicket}
+            />
+          )}
+        </QueryContent>
+      </Sheet>
+    </>
+  )
+}

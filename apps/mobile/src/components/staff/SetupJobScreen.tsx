@@ -1,0 +1,53 @@
+export default function SetupJobScreen({ job }: { job: StaffSetupJob }) {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatters()
+  const start = useStartSetupJob()
+  const completion = useCompleteSetupJob()
+  const isOwnJob = job.assignee_id === useUser().id
+  const isActive = job.ended_at === null
+
+  function openEditor(section: SetupSection): void {
+    assistedSiteId$.set(job.site.id)
+    router.push(SECTION_EDITORS[section].href)
+  }
+
+  const footer = isOwnJob ? (
+    <ActionButton
+      icon="checkmark-done"
+      label={t('staff.jobs.complete.label')}
+      confirmation={{
+        title: t('staff.jobs.complete.title'),
+        message: t('staff.jobs.complete.message'),
+        confirmLabel: t('staff.jobs.complete.label'),
+        isDestructive: false,
+      }}
+      onAction={() => completion.mutateAsync(job.id)}
+    />
+  ) : (
+    <ActionButton label={t(job.assignee_id ? 'staff.jobs.takeOver' : 'staff.jobs.start')} onAction={() => start.mutateAsync(job.id)} />
+  )
+
+  return (
+    <Screen title={formatCoupleNames(job.site)} subtitle={`${formatDate(job.site.wedding_date, 'long')} · ${job.site.city}`} footer={isActive && footer}>
+      {!isActive && <Notice icon="lock-closed-outline" message={t('staff.jobs.accessEnded')} />}
+      <SetupBrief job={job} />
+      {isActive && isOwnJob && (
+        <>
+          <SectionHeading title={t('staff.jobs.editors')} trailing={<SitePreviewButton siteId={job.site.id} />} />
+          <ListGroup>
+            {SETUP_SECTIONS.map((section) => (
+              <ListItem
+                key={section}
+                icon={SECTION_EDITORS[section].icon}
+                title={t(`support.setup.sections.${section}`)}
+                subtitle={job.sections.includes(section) ? t('staff.jobs.requestedSection') : undefined}
+                onPress={() => openEditor(section)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <SetupProgress job={job} />
+    </Screen>
+  )
+}

@@ -1,0 +1,10 @@
+interface SiteSummaryRowProps {
+  site: SiteSummary
+  trailing?: ReactNode
+  onPress?(): void
+}
+
+export default function SiteSummaryRow({ site, ...props }: SiteSummaryRowProps) {
+  const { formatDate } = useFormatters()
+  return <ListItem icon="heart-outline" title={formatCoupleNames(site)} subtitle={`${formatDate(site.wedding_date, 'long')} · ${site.city}\n${site.slug}`} {...props} />
+}

@@ -1,0 +1,15 @@
+const RSVP_TONES: Record<StaffGuest['rsvp'], Tone> = { yes: 'success', no: 'danger', pending: 'warning' }
+
+export default function StaffGuestRow({ guest, onPress }: { guest: StaffGuest; onPress(): void }) {
+  const { t } = useTranslation()
+  const answer = t(`staff.rsvp.answers.${guest.rsvp}`, { confirmed: guest.seats_confirmed, seats: guest.seats })
+  return (
+    <ListItem
+      leading={<Avatar name={guest.name} />}
+      title={guest.name}
+      subtitle={[guest.group, t('staff.rsvp.seatCount', { count: guest.seats })].filter(Boolean).join(' · ')}
+      trailing={<Badge tone={RSVP_TONES[guest.rsvp]} label={answer} />}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,69 @@
+const EXPORT_POLL_INTERVAL_MS = 5000
+
+export function useNameForm(onSaved: () => void) {
+  const update = useApiMutation(['account', 'site'], updateProfile)
+  return useApiForm({
+    schema: z.object({ name: buildTextSchema({ ...limits.PatchedProfileRequest.name, minLength: 1 }) }),
+    defaultValues: { name: useUser().name },
+    save: (values) => update.mutateAsync(values),
+    onSaved,
+  })
+}
+
+export function useChangeLanguage() {
+  return useApiMutation(['account'], (locale: Language) => updateProfile({ locale }))
+}
+
+export function usePasswordForm(needsCurrentPassword: boolean, onSaved: () => void) {
+  const change = useApiMutation(['account'], changePassword)
+  const { minLength, maxLength } = limits.PasswordChangeRequest.new_password
+  return useApiForm({
+    schema: z.object({
+      current_password: needsCurrentPassword ? requiredValueSchema : z.string(),
+      new_password: z.string().min(minLength, 'password_too_short').max(maxLength, 'max_length'),
+    }),
+    defaultValues: { current_password: '', new_password: '' },
+    save: (values) => change.mutateAsync(values),
+    onSaved,
+  })
+}
+
+export function usePasswordReset(onVerified: () => void) {
+  const { email, locale } = useUser()
+  const [nonce] = useState(randomUUID)
+  const codeRequest = useMutation({ mutationFn: () => requestSignInCode({ email, locale, nonce }) })
+  const form = useApiForm({
+    schema: z.object({ code: z.string().length(6, 'code_incomplete') }),
+    defaultValues: { code: '' },
+    save: ({ code }) => verifyResetCode({ email, code, nonce }),
+    onSaved: onVerified,
+  })
+  return { codeRequest, form }
+}
+
+export function useLegalText(document: LegalDocument) {
+  return useQuery(buildLegalTextQuery(document, useTranslation().i18n.language as Language))
+}
+
+export function useDataExport() {
+  return useQuery({
+    ...buildDataExportQuery(),
+    refetchInterval: ({ state }) => state.data?.export?.download_url === null && EXPORT_POLL_INTERVAL_MS,
+  })
+}
+
+export function useRequestDataExport() {
+  return useApiMutation(['account'], requestDataExport)
+}
+
+export function useRequestDeletion() {
+  return useApiMutation(['account', 'site'], requestDeletion)
+}
+
+export function useCancelDeletion() {
+  return useApiMutation(['account', 'site'], cancelDeletion)
+}
+
+export function useTakeOverSite() {
+  return useApiMutation(['site'], takeOverSite)
+}

@@ -1,0 +1,35 @@
+const MIN_SEARCH_LENGTH = 2
+
+function useSearchText() {
+  const [text, setText] = useState('')
+  const search = useDebouncedValue(text.trim())
+  return { text, setText, search, isSearching: search.length >= MIN_SEARCH_LENGTH }
+}
+
+export function useSiteSearch() {
+  const { search, ...state } = useSearchText()
+  const query = useQuery({ ...buildSiteSearchQuery(search), enabled: state.isSearching, placeholderData: keepPreviousData })
+  return { ...state, query }
+}
+
+export function useStaffGuestSearch(siteId: string) {
+  const { search, ...state } = useSearchText()
+  const query = useQuery({ ...buildGuestSearchQuery(siteId, search), enabled: state.isSearching, placeholderData: keepPreviousData })
+  return { ...state, query }
+}
+
+export type StaffSearch<Row> = Omit<ReturnType<typeof useSiteSearch>, 'query'> & { query: ScreenQuery<Row[]> }
+
+export function useStaffGuest(siteId: string, guestId: string) {
+  return useQuery(buildStaffGuestQuery(siteId, guestId))
+}
+
+export function usePhoneRsvpForm(siteId: string, guest: StaffGuest, onSaved: () => void) {
+  const recording = useApiMutation(['guests'], (body: Schema<'RsvpInputRequest'>) => recordPhoneRsvp(siteId, guest.id, body))
+  return useApiForm({
+    schema: phoneRsvpSchema,
+    defaultValues: { seats: guest.seat_answers.map((seat) => ({ ...seat, dietary: '' })) },
+    save: (values) => recording.mutateAsync({ seat_answers: toSeatAnswers(values) }),
+    onSaved,
+  })
+}
