@@ -72,6 +72,8 @@ def lock_active_job(job: SetupJob) -> None:
 def set_grant(site: Site, *, is_granted: bool) -> None:
     update_instance(site, {"assist_granted": is_granted})
     notify_owners(site_id=site.id, topic=Topic.SITE)
+    # A specialist who has the site's editors open refetches the site, and leaves them once it is refused.
+    broadcast_change(STAFF_GROUP, Topic.SITE)
     broadcast_job_change(site)
 
 

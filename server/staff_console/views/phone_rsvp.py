@@ -33,6 +33,10 @@ class StaffGuestListView(StaffView):
 
 
 class StaffRsvpView(StaffView):
+    @extend_schema(responses=StaffGuestSerializer)
+    def get(self, request: Request, site_id: UUID, guest_id: UUID) -> Response:
+        return Response(StaffGuestSerializer(get_object_or_404(Guest, site_id=site_id, id=guest_id)).data)
+
     @extend_schema(request=RsvpInputSerializer, responses=StaffGuestSerializer)
     def put(self, request: Request, site_id: UUID, guest_id: UUID) -> Response:
         guest = get_object_or_404(Guest, site_id=site_id, id=guest_id)
