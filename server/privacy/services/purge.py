@@ -11,6 +11,7 @@ from audit.services import erase_audit_subjects
 from co_owners.models import CoOwnerInvitation
 from core.models import Locale, update_instance
 from core.translations import translate
+from invitations.services.retention import delete_site_emails
 from notifications.live_updates import STAFF_GROUP, Topic, broadcast_change, get_user_group
 from notifications.models import OutboxEmail
 from payments.services.retention import erase_giver_details
@@ -57,6 +58,7 @@ def purge_site(site: Site) -> None:
 
     delete_exports(exports=site.data_exports.all())
     delete_media(media_files=site.media_files.all())
+    delete_site_emails(site=site)
     erase_giver_details(site_id=site.id)
     erase_audit_subjects(site_id=site.id)
     site.tickets.filter(opened_by=Sender.STAFF).delete()

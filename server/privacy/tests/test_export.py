@@ -7,7 +7,9 @@ from accounts.tests.factories import UserFactory
 from core.tests.clients import create_user_client
 from guests.tests.factories import GuestFactory
 from notifications.tests.smtp_server import get_text_body
+from privacy.selectors import list_site_tables, list_user_tables
 from privacy.tests.helpers import list_stored_files, run_sweeps
+from sites.models import Site
 from sites.tests.factories import add_co_owner
 from uploads.tests.samples import create_jpeg, download_file, upload_file
 
@@ -28,6 +30,15 @@ def test_the_archive_holds_only_this_sites_guests(site, owner_client):
     guests = json.loads(download_archive(owner_client).read("data/guests.json"))
 
     assert [guest["name"] for guest in guests] == ["Ângela Brito"]
+
+
+def test_every_table_that_refers_to_a_site_is_exported_or_exempt(site, owner):
+    tables = {**list_site_tables(site=site), **list_user_tables(user=owner)}
+    related_models = {relation.related_model for relation in Site._meta.related_objects}
+
+    omitted_models = related_models - {table.model for table in tables.values()}
+
+    assert {model.__name__ for model in omitted_models} == {"SiteOwner", "SlugClaim", "CoOwnerInvitation", "DataExport"}
 
 
 def test_the_archive_holds_each_photo(owner_client):

@@ -7,11 +7,15 @@ from core.tests.clients import create_user_client
 from guests.models import Guest
 from guests.services.rsvp import record_rsvp
 from guests.tests.factories import GuestFactory
+from invitations.tests.helpers import send_mailing
 from notifications.models import OutboxEmail
+from payments.models import GiftPayment, LedgerEntry
+from payments.tests.helpers import give_amount
 from privacy.tests.helpers import list_stored_files, run_sweeps
 from sites.models import Site
 from sites.selectors import find_slug_error
 from sites.tests.factories import SiteFactory, get_owner
+from support.models import Ticket
 from uploads.tests.samples import create_jpeg, create_mp3, upload_file
 
 RETAINED_MODELS = {
@@ -63,11 +67,33 @@ def test_no_photo_audio_or_export_file_is_left(owner_client, settings):
 
 def test_no_outbox_row_is_left(site, owner_client):
     GuestFactory(site=site, email="bruno@example.com")
+    assert send_mailing(owner_client, site).status_code == 201
     owner_client.post(f"/api/sites/{site.id}/co-owner-invitation", {"email": "leo@example.com"})
 
     delete_account(owner_client)
 
     assert not OutboxEmail.objects.exists()
+
+
+def test_paid_gifts_and_the_ledger_are_kept(site, owner_client):
+    give_amount(site, 20_000, giver_name="Davi Rocha")
+
+    delete_account(owner_client)
+
+    assert list(GiftPayment.objects.values_list("giver_name", "amount_cents", "status")) == [
+        ("Davi Rocha", 20_000, "paid")
+    ]
+    assert sorted(LedgerEntry.objects.values_list("amount_cents", flat=True)) == [-738, 20_000]
+
+
+def test_a_balance_still_owed_opens_a_ticket(site, owner, owner_client):
+    give_amount(site, 20_000)
+
+    delete_account(owner_client)
+
+    ticket = Ticket.objects.get()
+    assert "192,62" in ticket.subject
+    assert owner.email in ticket.messages.get().body
 
 
 def test_the_log_of_staff_edits_stays_without_guest_names(site, owner_client, staff):
