@@ -23,8 +23,7 @@ def invite_co_owner(*, site: Site, actor: User, email: str) -> None:
     lock_site(site)
     if email == actor.email:
         raise InvalidInputError("co_owner_is_self", "email is the caller's own address.", field="email")
-    if site.owners.count() > 1:
-        raise ConflictError("co_owner_limit_reached", f"Site {site.id} already has a co-owner.")
+    require_no_co_owner(site)
     if site.purge_at:
         raise ConflictError("deletion_pending", f"Site {site.id} is scheduled for deletion.")
     consume_rate_limit(INVITATIONS_PER_SITE, site.id)
@@ -51,6 +50,7 @@ def accept_invitation(*, invitation: CoOwnerInvitation, user: User) -> Site:
         raise ForbiddenError("permission_denied", "A staff account cannot own a site.")
     site = invitation.site
     consume_invitation(invitation)
+    require_no_co_owner(site)
     if user.purge_at or site.purge_at:
         raise ConflictError("deletion_pending", f"User {user.id} or site {site.id} is scheduled for deletion.")
     _, is_first_site = SiteOwner.objects.get_or_create(user=user, defaults={"site": site, "is_primary": False})
@@ -92,6 +92,11 @@ def remove_co_owner(*, site: Site, actor: User) -> None:
 
 def delete_expired_invitations() -> None:
     CoOwnerInvitation.objects.filter(expires_at__lte=timezone.now()).delete()
+
+
+def require_no_co_owner(site: Site) -> None:
+    if site.owners.filter(is_primary=False).exists():
+        raise ConflictError("co_owner_limit_reached", f"Site {site.id} already has a co-owner.")
 
 
 def notify_invitee(email: str) -> None:

@@ -11,8 +11,9 @@ from gifts.tests.factories import GiftItemFactory
 from guests.tests.factories import GuestFactory
 from layouts.registry import DEFAULT_LAYOUT_ID
 from payments.models import Refund
-from payments.tests.helpers import give_amount, start_payment
+from payments.tests.helpers import give_amount, send_callback, start_payment
 from payouts.models import Payout
+from payouts.tests.factories import BankAccountFactory
 from privacy.services.exports import build_export, request_export
 from sites.tests.factories import EventFactory, get_owner
 from support.services import open_ticket
@@ -31,6 +32,12 @@ def create_export(site):
     export = request_export(user=get_owner(site))
     build_export(export_id=export.id)
     return export
+
+
+def create_returnable_receipt(site):
+    payment = start_payment(GiftItemFactory(site=site))
+    send_callback(payment, amount_cents=1)
+    return payment.receipts.get()
 
 
 def create_payout(site):
@@ -62,11 +69,12 @@ PARAMETER_FACTORIES = {
     "payment_id": lambda site: give_amount(site, 5000, payment_method="bank_transfer").id,
     "payout_id": lambda site: create_payout(site).id,
     "photo_id": lambda site: PhotoFactory(album__site=site).id,
-    "receipt_id": lambda site: give_amount(site, 5000).receipts.get().id,
+    "receipt_id": lambda site: create_returnable_receipt(site).id,
     "refund_id": lambda site: Refund.objects.create(payment=give_amount(site, 5000)).id,
     "site_id": lambda site: site.id,
     "slug": lambda site: site.slug,
     "ticket_id": lambda site: open_ticket(requester=get_owner(site), subject="Domínio", body="Como uso?").id,
+    "/sites/{site_id}/bank-account": lambda site: BankAccountFactory(site=site).site_id,
     "/data-exports/{token}": lambda site: create_export(site).token,
     "/guest/invitations/{token}": lambda site: GuestFactory(site=site).link_token,
     "/payments/{payment_id}": create_payment_query,
