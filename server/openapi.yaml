@@ -4427,6 +4427,38 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
   /staff/sites/{site_id}/guests/{guest_id}/rsvp:
+    get:
+      operationId: get_staff_rsvp
+      parameters:
+      - in: path
+        name: guest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffGuest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     put:
       operationId: put_staff_rsvp
       parameters:

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import LegalLinks from '@/components/account/LegalLinks'
 import EmailField from '@/components/form/EmailField'
 import FormScreen from '@/components/screen/FormScreen'
 import Button from '@/components/ui/Button'
@@ -32,6 +33,7 @@ export default function SignInRoute() {
         label={t('auth.email.usePassword')}
         onPress={() => router.push({ pathname: '/password-sign-in', params: { email: form.getValues('email') } })}
       />
+      <LegalLinks />
     </FormScreen>
   )
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import InvitationNotice from '@/components/coOwners/InvitationNotice'
 import FormScreen from '@/components/screen/FormScreen'
 import SiteFields from '@/components/site/SiteFields'
 import Button from '@/components/ui/Button'
@@ -41,8 +42,10 @@ export default function CreateSiteRoute() {
       submitLabel={t('site.create.submit')}
       confirmsDiscard={false}
     >
+      <InvitationNotice />
       <SiteFields form={form} onNameChange={updateSuggestedSlug} />
       <Button variant="text" isCompact label={t('site.create.signOut', { email: user.email })} onPress={signOut} />
+      <Button variant="text" isCompact label={t('account.manage')} onPress={() => router.push('/profile')} />
     </FormScreen>
   )
 }

@@ -1,3 +1,13 @@
+import { Redirect, router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import InvitationCard from '@/components/coOwners/InvitationCard'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import IconButton from '@/components/ui/IconButton'
+import { useReceivedInvitations } from '@/hooks/useCoOwners'
+import { useSiteQuery } from '@/hooks/useSite'
+
 export default function InvitationRoute() {
   const { t } = useTranslation()
   const invitationsQuery = useReceivedInvitations()
@@ -10,7 +20,9 @@ export default function InvitationRoute() {
     <Screen
       kind="root"
       title={t('account.invitation.title')}
-      actions={<IconButton icon="person-outline" label={t('common.tabs.account')} onPress={() => router.push('/profile')} />}
+      actions={
+        <IconButton icon="person-outline" label={t('common.tabs.account')} onPress={() => router.push('/profile')} />
+      }
       query={invitationsQuery}
       skeleton={<Skeleton height={420} />}
     >

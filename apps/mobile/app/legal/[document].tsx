@@ -1,3 +1,15 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import Card from '@/components/ui/Card'
+import Column from '@/components/ui/Column'
+import SectionHeading from '@/components/ui/SectionHeading'
+import Typography from '@/components/ui/Typography'
+import { useLegalText } from '@/hooks/useAccount'
+import { useFormatters } from '@/hooks/useFormatters'
+
 export default function LegalTextRoute() {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()

@@ -83,6 +83,8 @@ export function createInMemoryApi({
   api.respond('post', '/auth/sign-out', () => undefined)
   api.respond('post', '/live-token', () => ({ token: 'live-token' }))
   api.setRecord('/me', user)
+  api.setRows('/me/co-owner-invitations', [])
+  api.setRows('/tickets', [])
   api.setRows('/sites', site ? [site] : [], buildSite({ status: 'draft' }))
   api.respond('get', '/sites/slug-available', () => ({ available: true, reason: null }))
   return api

@@ -1,3 +1,30 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+
+import limits from '@/generated/limits.json'
+import type { Language } from '@/i18n/translations'
+import {
+  buildDataExportQuery,
+  buildLegalTextQuery,
+  cancelDeletion,
+  changePassword,
+  type LegalDocument,
+  requestDataExport,
+  requestDeletion,
+  takeOverSite,
+  updateProfile,
+  verifyResetCode,
+} from '@/lib/api/account'
+import { requestSignInCode } from '@/lib/api/auth'
+import { buildTextSchema, requiredValueSchema } from '@/lib/validation'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { useUser } from './useUser'
+
 const EXPORT_POLL_INTERVAL_MS = 5000
 
 export function useNameForm(onSaved: () => void) {

@@ -1,3 +1,21 @@
+import { useQuery } from '@tanstack/react-query'
+import { z } from 'zod'
+
+import {
+  acceptCoOwnerInvitation,
+  buildOwnershipQuery,
+  buildReceivedInvitationsQuery,
+  cancelCoOwnerInvitation,
+  declineCoOwnerInvitation,
+  inviteCoOwner,
+  removeCoOwner,
+} from '@/lib/api/coOwners'
+import { emailSchema } from '@/lib/validation'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { useSite } from './useSite'
+
 export function useOwnership() {
   return useQuery(buildOwnershipQuery(useSite().id))
 }

@@ -1,3 +1,22 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import Row from '@/components/ui/Row'
+import {
+  buildGuestSearchQuery,
+  buildSiteSearchQuery,
+  buildStaffGuestQuery,
+  recordPhoneRsvp,
+  type StaffGuest,
+} from '@/lib/api/staffConsole'
+import type { Schema } from '@/lib/api/types'
+import { phoneRsvpSchema, toSeatAnswers } from '@/lib/phoneRsvpForm'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { useDebouncedValue } from './useDebouncedValue'
+import type { ScreenQuery } from './useScreenQuery'
+
 const MIN_SEARCH_LENGTH = 2
 
 function useSearchText() {
@@ -8,13 +27,21 @@ function useSearchText() {
 
 export function useSiteSearch() {
   const { search, ...state } = useSearchText()
-  const query = useQuery({ ...buildSiteSearchQuery(search), enabled: state.isSearching, placeholderData: keepPreviousData })
+  const query = useQuery({
+    ...buildSiteSearchQuery(search),
+    enabled: state.isSearching,
+    placeholderData: keepPreviousData,
+  })
   return { ...state, query }
 }
 
 export function useStaffGuestSearch(siteId: string) {
   const { search, ...state } = useSearchText()
-  const query = useQuery({ ...buildGuestSearchQuery(siteId, search), enabled: state.isSearching, placeholderData: keepPreviousData })
+  const query = useQuery({
+    ...buildGuestSearchQuery(siteId, search),
+    enabled: state.isSearching,
+    placeholderData: keepPreviousData,
+  })
   return { ...state, query }
 }
 
@@ -25,7 +52,9 @@ export function useStaffGuest(siteId: string, guestId: string) {
 }
 
 export function usePhoneRsvpForm(siteId: string, guest: StaffGuest, onSaved: () => void) {
-  const recording = useApiMutation(['guests'], (body: Schema<'RsvpInputRequest'>) => recordPhoneRsvp(siteId, guest.id, body))
+  const recording = useApiMutation(['guests'], (body: Schema<'RsvpInputRequest'>) =>
+    recordPhoneRsvp(siteId, guest.id, body),
+  )
   return useApiForm({
     schema: phoneRsvpSchema,
     defaultValues: { seats: guest.seat_answers.map((seat) => ({ ...seat, dietary: '' })) },

@@ -1,3 +1,16 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+
+import { buildAssistedSiteQuery } from '@/lib/api/sites'
+import {
+  buildSetupJobQuery,
+  buildSetupJobsQuery,
+  completeSetupJob,
+  type SetupJobState,
+  startSetupJob,
+} from '@/lib/api/staffConsole'
+
+import { useApiMutation } from './useApiMutation'
+
 export function useSetupJobs(state: SetupJobState) {
   return useInfiniteQuery(buildSetupJobsQuery(state))
 }

@@ -1,3 +1,25 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { z } from 'zod'
+
+import limits from '@/generated/limits.json'
+import {
+  buildStaffMembersQuery,
+  buildStaffTicketQuery,
+  buildTicketQueueQuery,
+  logContact,
+  markStaffTicketRead,
+  sendStaffMessage,
+  type StaffTicketChanges,
+  type StaffTicketThread,
+  type TicketFilters,
+  updateStaffTicket,
+} from '@/lib/api/staffConsole'
+import { buildTextSchema } from '@/lib/validation'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { ticketSchema, useMarkAsRead } from './useTickets'
+
 export const CONTACT_CHANNELS = ['phone', 'whatsapp', 'email', 'social'] as const
 
 const loggedContactSchema = ticketSchema.extend({

@@ -1,3 +1,13 @@
+import { useQuery } from '@tanstack/react-query'
+import { DateTime } from 'luxon'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { buildSupportContactsQuery } from '@/lib/api/support'
+import { formatClockTime, formatWeekday, getSupportStatus } from '@/lib/supportHours'
+
+import { useFormatters } from './useFormatters'
+
 const CLOCK_INTERVAL_MS = 15_000
 
 export function useSupportStatus() {

@@ -1,3 +1,23 @@
+import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { z } from 'zod'
+
+import limits from '@/generated/limits.json'
+import {
+  buildTicketQuery,
+  buildTicketsQuery,
+  markTicketRead,
+  openTicket,
+  sendTicketMessage,
+  type Ticket,
+  type TicketThread,
+} from '@/lib/api/support'
+import { buildTextSchema } from '@/lib/validation'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { useIsOnline } from './useConnection'
+
 export const ticketSchema = z.object({
   subject: buildTextSchema(limits.TicketInputRequest.subject),
   body: buildTextSchema(limits.TicketInputRequest.body),

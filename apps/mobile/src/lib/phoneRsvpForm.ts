@@ -1,3 +1,9 @@
+import { z } from 'zod'
+
+import limits from '@/generated/limits.json'
+
+import { buildTextSchema } from './validation'
+
 export const phoneRsvpSchema = z.object({
   seats: z.array(
     z.object({

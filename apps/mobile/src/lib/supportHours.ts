@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon'
+
 import schedule from '@/generated/supportHours.json'
 
 export interface SupportStatus {

@@ -13,3 +13,7 @@ export function getInitials(name: string): string {
     .map((word) => [...word][0] ?? '')
   return (initials.length > 1 ? initials[0] + initials[initials.length - 1] : initials[0]).toUpperCase()
 }
+
+export function formatCoupleNames(site: { partner_a: string; partner_b: string }): string {
+  return `${site.partner_a} & ${site.partner_b}`
+}

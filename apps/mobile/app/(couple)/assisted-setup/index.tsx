@@ -1,3 +1,16 @@
+import { useTranslation } from 'react-i18next'
+
+import SetupOverview from '@/components/assistance/SetupOverview'
+import StaffActionRow from '@/components/assistance/StaffActionRow'
+import ListScreen from '@/components/screen/ListScreen'
+import QueryContent from '@/components/screen/QueryContent'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import ListRowFrame from '@/components/ui/ListRowFrame'
+import Notice from '@/components/ui/Notice'
+import SectionHeading from '@/components/ui/SectionHeading'
+import { useAssistedSetup, useStaffActions } from '@/hooks/useAssistedSetup'
+
 export default function AssistedSetupRoute() {
   const { t } = useTranslation()
   const setupQuery = useAssistedSetup()

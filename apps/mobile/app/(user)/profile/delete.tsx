@@ -1,3 +1,17 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import Screen from '@/components/screen/Screen'
+import ActionButton from '@/components/ui/ActionButton'
+import Button from '@/components/ui/Button'
+import type { IconName } from '@/components/ui/Icon'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import { useRequestDeletion } from '@/hooks/useAccount'
+import { useSiteQuery } from '@/hooks/useSite'
+import { useUser } from '@/hooks/useUser'
+import { goBack } from '@/lib/navigation'
+
 export default function DeleteAccountRoute() {
   const { t } = useTranslation()
   const user = useUser()
@@ -17,12 +31,26 @@ export default function DeleteAccountRoute() {
     />
   )
 
-  function renderConsequence(name: 'site' | 'account' | 'checkout' | 'balance' | 'coOwner' | 'siteStays' | 'undo', icon: IconName) {
-    return <ListItem icon={icon} title={t(`account.deletion.effects.${name}.title`)} subtitle={t(`account.deletion.effects.${name}.message`)} />
+  function renderConsequence(
+    name: 'site' | 'account' | 'checkout' | 'balance' | 'coOwner' | 'siteStays' | 'undo',
+    icon: IconName,
+  ) {
+    return (
+      <ListItem
+        icon={icon}
+        title={t(`account.deletion.effects.${name}.title`)}
+        subtitle={t(`account.deletion.effects.${name}.message`)}
+      />
+    )
   }
 
   return (
-    <Screen title={t('account.deletion.title')} subtitle={t('account.deletion.subtitle')} query={siteQuery} footer={siteQuery.data !== undefined && deleteButton}>
+    <Screen
+      title={t('account.deletion.title')}
+      subtitle={t('account.deletion.subtitle')}
+      query={siteQuery}
+      footer={siteQuery.data !== undefined && deleteButton}
+    >
       {(site) => {
         const deletesSite = site?.owner_ids[0] === user.id
         return (
@@ -35,7 +63,12 @@ export default function DeleteAccountRoute() {
               {site && !deletesSite && renderConsequence('siteStays', 'heart-outline')}
               {renderConsequence('undo', 'arrow-undo-outline')}
             </ListGroup>
-            <Button variant="text" icon="download-outline" label={t('account.deletion.exportFirst')} onPress={() => router.push('/profile/export')} />
+            <Button
+              variant="text"
+              icon="download-outline"
+              label={t('account.deletion.exportFirst')}
+              onPress={() => router.push('/profile/export')}
+            />
           </>
         )
       }}

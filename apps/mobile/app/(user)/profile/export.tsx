@@ -1,3 +1,10 @@
+import { useTranslation } from 'react-i18next'
+
+import DataExportStatus from '@/components/account/DataExportStatus'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import { useDataExport } from '@/hooks/useAccount'
+
 export default function DataExportRoute() {
   const { t } = useTranslation()
   return (

@@ -1,3 +1,10 @@
+import { useTranslation } from 'react-i18next'
+
+import TextField from '@/components/form/TextField'
+import FormScreen from '@/components/screen/FormScreen'
+import { useNameForm } from '@/hooks/useAccount'
+import { goBack } from '@/lib/navigation'
+
 export default function NameRoute() {
   const { t } = useTranslation()
   const form = useNameForm(goBack)

@@ -1,3 +1,16 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import PasswordField from '@/components/form/PasswordField'
+import FormScreen from '@/components/screen/FormScreen'
+import Button from '@/components/ui/Button'
+import Notice from '@/components/ui/Notice'
+import { usePasswordForm } from '@/hooks/useAccount'
+import { useUser } from '@/hooks/useUser'
+import { showToast } from '@/lib/feedback'
+import { goBack } from '@/lib/navigation'
+
 export default function PasswordRoute() {
   const { t } = useTranslation()
   const { isReset } = useLocalSearchParams<{ isReset?: string }>()
@@ -18,7 +31,9 @@ export default function PasswordRoute() {
       form={form}
       confirmsDiscard={false}
     >
-      {needsCurrentPassword && <PasswordField control={form.control} name="current_password" label={t('account.password.current')} />}
+      {needsCurrentPassword && (
+        <PasswordField control={form.control} name="current_password" label={t('account.password.current')} />
+      )}
       <PasswordField
         control={form.control}
         name="new_password"
@@ -29,7 +44,9 @@ export default function PasswordRoute() {
         onSubmitEditing={form.submit}
       />
       {/* A reset expires after 15 minutes; the server then asks for the current password. */}
-      {isReset && form.formState.errors.current_password && <Notice tone="danger" message={t('account.reset.expired')} />}
+      {isReset && form.formState.errors.current_password && (
+        <Notice tone="danger" message={t('account.reset.expired')} />
+      )}
       {(needsCurrentPassword || form.formState.errors.current_password) && (
         <Button variant="text" label={t('account.password.forgot')} onPress={openReset} />
       )}

@@ -1,3 +1,14 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import LoadedScreen from '@/components/screen/LoadedScreen'
+import ThreadScreen from '@/components/support/ThreadScreen'
+import TicketStatusBadge from '@/components/support/TicketStatusBadge'
+import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
+import { useSupportStatus, useSupportStatusText } from '@/hooks/useSupport'
+import { useSendTicketMessage, useTicket } from '@/hooks/useTickets'
+
 export default function TicketRoute() {
   const { t } = useTranslation()
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>()

@@ -1,3 +1,25 @@
+import { router } from 'expo-router'
+import { use } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import Screen from '@/components/screen/Screen'
+import type { ScreenFrameProps } from '@/components/screen/ScreenFrame'
+import SupportRow from '@/components/support/SupportRow'
+import Avatar from '@/components/ui/Avatar'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import SectionHeading from '@/components/ui/SectionHeading'
+import { useUser } from '@/hooks/useUser'
+import { signOut } from '@/lib/api/auth'
+import { confirmAction } from '@/lib/feedback'
+import { SiteContext } from '@/providers/SiteProvider'
+
+import DeletionNotice from './DeletionNotice'
+import LanguageRow from './LanguageRow'
+import PremiumStatusCard from './PremiumStatusCard'
+
 /** The same screen serves a couple, a user who has no site yet, and staff. */
 export default function AccountScreen({ kind }: Pick<ScreenFrameProps, 'kind'>) {
   const { t } = useTranslation()
@@ -53,11 +75,30 @@ export default function AccountScreen({ kind }: Pick<ScreenFrameProps, 'kind'>) 
 
       <SectionHeading title={t('account.privacy')} />
       <ListGroup>
-        <ListItem icon="shield-checkmark-outline" title={t('account.legal.privacy')} onPress={() => router.push('/legal/privacy')} />
-        <ListItem icon="document-text-outline" title={t('account.legal.terms')} onPress={() => router.push('/legal/terms')} />
-        {isCouple && <ListItem icon="download-outline" title={t('account.export.title')} onPress={() => router.push('/profile/export')} />}
+        <ListItem
+          icon="shield-checkmark-outline"
+          title={t('account.legal.privacy')}
+          onPress={() => router.push('/legal/privacy')}
+        />
+        <ListItem
+          icon="document-text-outline"
+          title={t('account.legal.terms')}
+          onPress={() => router.push('/legal/terms')}
+        />
+        {isCouple && (
+          <ListItem
+            icon="download-outline"
+            title={t('account.export.title')}
+            onPress={() => router.push('/profile/export')}
+          />
+        )}
         {isCouple && !user.purge_at && (
-          <ListItem isDestructive icon="trash-outline" title={t('account.deletion.title')} onPress={() => router.push('/profile/delete')} />
+          <ListItem
+            isDestructive
+            icon="trash-outline"
+            title={t('account.deletion.title')}
+            onPress={() => router.push('/profile/delete')}
+          />
         )}
       </ListGroup>
       <Button variant="muted" icon="log-out-outline" label={t('account.signOut.label')} onPress={confirmSignOut} />

@@ -1,3 +1,16 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Card from '@/components/ui/Card'
+import Column from '@/components/ui/Column'
+import Icon from '@/components/ui/Icon'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { Site } from '@/lib/api/sites'
+import { colors, radii, spacing } from '@/theme'
+
 export default function PremiumStatusCard({ site }: { site: Site }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()

@@ -1,3 +1,16 @@
+import { use } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import Column from '@/components/ui/Column'
+import Icon from '@/components/ui/Icon'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { formatCoupleNames } from '@/lib/text'
+import { SiteContext } from '@/providers/SiteProvider'
+import { UserContext } from '@/providers/UserProvider'
+import { colors, spacing } from '@/theme'
+
 /** Tells a staff member whose site the editor changes. It draws nothing for anyone else. */
 export default function AssistedSetupBanner() {
   const { t } = useTranslation()

@@ -1,3 +1,13 @@
+import { useTranslation } from 'react-i18next'
+
+import Badge from '@/components/ui/Badge'
+import Card from '@/components/ui/Card'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import type { SetupJob } from '@/lib/api/assistance'
+
+import { SECTION_EDITORS } from './setupSections'
+
 export default function SetupBrief({ job }: { job: SetupJob }) {
   const { t } = useTranslation()
   return (

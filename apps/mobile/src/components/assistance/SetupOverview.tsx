@@ -1,3 +1,18 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import EmptyState from '@/components/screen/EmptyState'
+import ActionButton from '@/components/ui/ActionButton'
+import Button from '@/components/ui/Button'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import Notice from '@/components/ui/Notice'
+import { useRevokeSetup } from '@/hooks/useAssistedSetup'
+import type { SetupJob } from '@/lib/api/assistance'
+
+import SetupBrief from './SetupBrief'
+import SetupProgress from './SetupProgress'
+
 export default function SetupOverview({ job }: { job: SetupJob | null }) {
   const { t } = useTranslation()
   const revocation = useRevokeSetup()
@@ -16,8 +31,16 @@ export default function SetupOverview({ job }: { job: SetupJob | null }) {
           action={{ label: t('support.setup.request'), needsConnection: true, onPress: openRequestForm }}
         />
         <ListGroup>
-          <ListItem icon="lock-closed-outline" title={t('support.setup.scope.title')} subtitle={t('support.setup.scope.message')} />
-          <ListItem icon="eye-outline" title={t('support.setup.control.title')} subtitle={t('support.setup.control.message')} />
+          <ListItem
+            icon="lock-closed-outline"
+            title={t('support.setup.scope.title')}
+            subtitle={t('support.setup.scope.message')}
+          />
+          <ListItem
+            icon="eye-outline"
+            title={t('support.setup.control.title')}
+            subtitle={t('support.setup.control.message')}
+          />
         </ListGroup>
       </>
     )

@@ -1,3 +1,15 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Card from '@/components/ui/Card'
+import Column from '@/components/ui/Column'
+import Icon from '@/components/ui/Icon'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { SetupJob } from '@/lib/api/assistance'
+import { colors, spacing } from '@/theme'
+
 interface Step {
   title: string
   /** Null until the step is reached. */
@@ -11,7 +23,9 @@ export default function SetupProgress({ job }: { job: SetupJob }) {
   const allSteps: Step[] = [
     { title: t('support.setup.steps.requested'), reachedAt: job.created_at },
     {
-      title: job.assignee_name ? t('support.setup.steps.startedBy', { name: job.assignee_name }) : t('support.setup.steps.started'),
+      title: job.assignee_name
+        ? t('support.setup.steps.startedBy', { name: job.assignee_name })
+        : t('support.setup.steps.started'),
       reachedAt: job.started_at,
     },
     { title: t(isRevoked ? 'support.setup.steps.revoked' : 'support.setup.steps.completed'), reachedAt: job.ended_at },
@@ -27,7 +41,11 @@ export default function SetupProgress({ job }: { job: SetupJob }) {
           return (
             <Row key={title} accessible style={styles.step}>
               <View style={styles.track}>
-                <Icon name={reachedAt ? reachedIcon : 'ellipse-outline'} size={24} color={reachedAt && !isRevoked ? 'success' : 'inputBorder'} />
+                <Icon
+                  name={reachedAt ? reachedIcon : 'ellipse-outline'}
+                  size={24}
+                  color={reachedAt && !isRevoked ? 'success' : 'inputBorder'}
+                />
                 {!isLast && <View style={styles.line} />}
               </View>
               <Column isFlexible gap="none" style={!isLast && styles.spaced}>

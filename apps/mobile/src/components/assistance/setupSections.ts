@@ -1,3 +1,8 @@
+import type { Href } from 'expo-router'
+
+import type { IconName } from '@/components/ui/Icon'
+import type { SetupSection } from '@/lib/api/assistance'
+
 export const SECTION_EDITORS: Record<SetupSection, { icon: IconName; href: Href }> = {
   layout: { icon: 'color-palette-outline', href: '/layouts' },
   story: { icon: 'book-outline', href: '/story' },

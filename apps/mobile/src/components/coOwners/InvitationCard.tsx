@@ -1,3 +1,16 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import ActionButton from '@/components/ui/ActionButton'
+import Card from '@/components/ui/Card'
+import Icon from '@/components/ui/Icon'
+import Typography from '@/components/ui/Typography'
+import { useAcceptInvitation, useDeclineInvitation } from '@/hooks/useCoOwners'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { ReceivedInvitation } from '@/lib/api/coOwners'
+import { formatCoupleNames } from '@/lib/text'
+import { colors, radii, spacing } from '@/theme'
+
 export default function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()

@@ -1,3 +1,18 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import EmptyState from '@/components/screen/EmptyState'
+import ActionButton from '@/components/ui/ActionButton'
+import Avatar from '@/components/ui/Avatar'
+import Badge from '@/components/ui/Badge'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import Notice from '@/components/ui/Notice'
+import { useCancelCoOwnerInvitation, useRemoveCoOwner } from '@/hooks/useCoOwners'
+import { useFormatters } from '@/hooks/useFormatters'
+import { useUser } from '@/hooks/useUser'
+import type { Ownership } from '@/lib/api/coOwners'
+
 export default function OwnershipDetails({ ownership: { owners, invitation } }: { ownership: Ownership }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
@@ -12,7 +27,11 @@ export default function OwnershipDetails({ ownership: { owners, invitation } }: 
         icon="people-outline"
         title={t('account.coOwner.empty.title')}
         message={t('account.coOwner.empty.message')}
-        action={{ label: t('account.coOwner.invite'), needsConnection: true, onPress: () => router.push('/co-owner/invite') }}
+        action={{
+          label: t('account.coOwner.invite'),
+          needsConnection: true,
+          onPress: () => router.push('/co-owner/invite'),
+        }}
       />
     )
   }
@@ -31,13 +50,21 @@ export default function OwnershipDetails({ ownership: { owners, invitation } }: 
           />
         ))}
         {invitation && (
-          <ListItem icon="mail-outline" title={invitation.email} subtitle={t('account.coOwner.invitedUntil', { date: formatDate(invitation.expires_at, 'long') })} />
+          <ListItem
+            icon="mail-outline"
+            title={invitation.email}
+            subtitle={t('account.coOwner.invitedUntil', { date: formatDate(invitation.expires_at, 'long') })}
+          />
         )}
       </ListGroup>
       {invitation && (
         <>
           <Notice message={t('account.coOwner.howToAccept')} />
-          <ActionButton variant="muted" label={t('account.coOwner.cancelInvitation')} onAction={cancellation.mutateAsync} />
+          <ActionButton
+            variant="muted"
+            label={t('account.coOwner.cancelInvitation')}
+            onAction={cancellation.mutateAsync}
+          />
         </>
       )}
       {coOwner && (

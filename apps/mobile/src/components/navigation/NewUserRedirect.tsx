@@ -1,3 +1,10 @@
+import { Redirect } from 'expo-router'
+
+import { useReceivedInvitations } from '@/hooks/useCoOwners'
+import { useUser } from '@/hooks/useUser'
+
+import StartupScreen from './StartupScreen'
+
 /** Sends a user without a site to their pending deletion or invitation, and otherwise to Create Site. */
 export default function NewUserRedirect() {
   const user = useUser()

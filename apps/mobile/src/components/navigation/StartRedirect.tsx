@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router'
 import { useSiteQuery } from '@/hooks/useSite'
 import { useUser } from '@/hooks/useUser'
 
+import NewUserRedirect from './NewUserRedirect'
 import StartupScreen from './StartupScreen'
 
 /** Sends a signed-in user to the first screen of their role. */
@@ -12,5 +13,5 @@ export default function StartRedirect() {
 
   if (user.role === 'staff') return <Redirect href="/staff" />
   if (siteQuery.data === undefined) return <StartupScreen query={siteQuery} />
-  return <Redirect href={siteQuery.data ? '/site' : '/create-site'} />
+  return siteQuery.data ? <Redirect href="/site" /> : <NewUserRedirect />
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import AssistedSetupBanner from '@/components/assistance/AssistedSetupBanner'
 import { colors, spacing } from '@/theme'
 
 import OfflineBanner from './OfflineBanner'
@@ -30,6 +31,7 @@ export default function ScreenFrame({
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <AssistedSetupBanner />
         <OfflineBanner />
         <TitleBar rootTitle={kind === 'pushed' ? undefined : title} actions={actions} />
         <View style={styles.frame}>{children}</View>

@@ -1,3 +1,14 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import QueryContent from '@/components/screen/QueryContent'
+import ListItem from '@/components/ui/ListItem'
+import OptionList from '@/components/ui/OptionList'
+import Sheet from '@/components/ui/Sheet'
+import { useStaffMembers, useUpdateStaffTicket } from '@/hooks/useStaffTickets'
+import type { StaffTicketThread } from '@/lib/api/staffConsole'
+import { showErrorToast } from '@/lib/feedback'
+
 const NOBODY = ''
 
 export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
@@ -13,12 +24,20 @@ export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
 
   return (
     <>
-      <ListItem icon="headset-outline" title={ticket.assignee?.name ?? t('staff.ticket.unassigned')} subtitle={t('staff.ticket.assignee')} onPress={() => setIsOpen(true)} />
+      <ListItem
+        icon="headset-outline"
+        title={ticket.assignee?.name ?? t('staff.ticket.unassigned')}
+        subtitle={t('staff.ticket.assignee')}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet title={t('staff.ticket.assignee')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <QueryContent query={membersQuery}>
           {(members) => (
             <OptionList
-              options={[{ value: NOBODY, label: t('staff.ticket.unassigned') }, ...members.map(({ id, name }) => ({ value: id, label: name }))]}
+              options={[
+                { value: NOBODY, label: t('staff.ticket.unassigned') },
+                ...members.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
               value={ticket.assignee?.id ?? NOBODY}
               onChange={assignTicket}
             />

@@ -1,3 +1,17 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import Badge from '@/components/ui/Badge'
+import Card from '@/components/ui/Card'
+import Column from '@/components/ui/Column'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { StaffSetupJob } from '@/lib/api/staffConsole'
+import { formatCoupleNames } from '@/lib/text'
+import { spacing, type Tone } from '@/theme'
+
 const STATUS_TONES: Record<StaffSetupJob['status'], Tone> = {
   requested: 'warning',
   in_progress: 'gold',
@@ -12,7 +26,10 @@ export default function SetupJobCard({ job }: { job: StaffSetupJob }) {
     <Card onPress={() => router.push(`/staff/jobs/${job.id}`)} style={styles.card}>
       <Column gap="none">
         <Typography variant="heading">{formatCoupleNames(job.site)}</Typography>
-        <Typography variant="caption" color="goldText">{`${formatDate(job.site.wedding_date, 'long')} · ${job.site.city}`}</Typography>
+        <Typography
+          variant="caption"
+          color="goldText"
+        >{`${formatDate(job.site.wedding_date, 'long')} · ${job.site.city}`}</Typography>
       </Column>
       <Typography color="textSecondary" numberOfLines={3}>
         {job.brief}

@@ -1,3 +1,25 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import SetupBrief from '@/components/assistance/SetupBrief'
+import SetupProgress from '@/components/assistance/SetupProgress'
+import { SECTION_EDITORS } from '@/components/assistance/setupSections'
+import Screen from '@/components/screen/Screen'
+import ActionButton from '@/components/ui/ActionButton'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import Notice from '@/components/ui/Notice'
+import SectionHeading from '@/components/ui/SectionHeading'
+import { useFormatters } from '@/hooks/useFormatters'
+import { useCompleteSetupJob, useStartSetupJob } from '@/hooks/useSetupJobs'
+import { useUser } from '@/hooks/useUser'
+import { SETUP_SECTIONS, type SetupSection } from '@/lib/api/assistance'
+import type { StaffSetupJob } from '@/lib/api/staffConsole'
+import { assistedSiteId$ } from '@/lib/session'
+import { formatCoupleNames } from '@/lib/text'
+
+import SitePreviewButton from './SitePreviewButton'
+
 export default function SetupJobScreen({ job }: { job: StaffSetupJob }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
@@ -24,11 +46,18 @@ export default function SetupJobScreen({ job }: { job: StaffSetupJob }) {
       onAction={() => completion.mutateAsync(job.id)}
     />
   ) : (
-    <ActionButton label={t(job.assignee_id ? 'staff.jobs.takeOver' : 'staff.jobs.start')} onAction={() => start.mutateAsync(job.id)} />
+    <ActionButton
+      label={t(job.assignee_id ? 'staff.jobs.takeOver' : 'staff.jobs.start')}
+      onAction={() => start.mutateAsync(job.id)}
+    />
   )
 
   return (
-    <Screen title={formatCoupleNames(job.site)} subtitle={`${formatDate(job.site.wedding_date, 'long')} · ${job.site.city}`} footer={isActive && footer}>
+    <Screen
+      title={formatCoupleNames(job.site)}
+      subtitle={`${formatDate(job.site.wedding_date, 'long')} · ${job.site.city}`}
+      footer={isActive && footer}
+    >
       {!isActive && <Notice icon="lock-closed-outline" message={t('staff.jobs.accessEnded')} />}
       <SetupBrief job={job} />
       {isActive && isOwnJob && (

@@ -1,3 +1,12 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useSiteSearch } from '@/hooks/usePhoneRsvp'
+import type { SiteSummary } from '@/lib/api/staffConsole'
+
+import SearchResults from './SearchResults'
+import SiteSummaryRow from './SiteSummaryRow'
+
 export default function SiteSearch({ prompt, onSelect }: { prompt?: ReactNode; onSelect(site: SiteSummary): void }) {
   const { t } = useTranslation()
   return (

@@ -1,3 +1,11 @@
+import { useTranslation } from 'react-i18next'
+
+import Avatar from '@/components/ui/Avatar'
+import Badge from '@/components/ui/Badge'
+import ListItem from '@/components/ui/ListItem'
+import type { StaffGuest } from '@/lib/api/staffConsole'
+import type { Tone } from '@/theme'
+
 const RSVP_TONES: Record<StaffGuest['rsvp'], Tone> = { yes: 'success', no: 'danger', pending: 'warning' }
 
 export default function StaffGuestRow({ guest, onPress }: { guest: StaffGuest; onPress(): void }) {

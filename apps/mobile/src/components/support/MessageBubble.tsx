@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Column from '@/components/ui/Column'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { TicketMessage } from '@/lib/api/support'
+import { cardSurface, colors, spacing } from '@/theme'
+
 export default function MessageBubble({ message, isOwn }: { message: TicketMessage; isOwn: boolean }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()

@@ -1,3 +1,17 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native'
+
+import { fieldStyles } from '@/components/form/fieldStyles'
+import IconButton from '@/components/ui/IconButton'
+import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
+import limits from '@/generated/limits.json'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { translateError } from '@/i18n/errors'
+import { colors, sizes } from '@/theme'
+
 interface MessageComposerProps {
   placeholder: string
   onSend(text: string): Promise<unknown>
@@ -35,7 +49,14 @@ export default function MessageComposer({ placeholder, onSend }: MessageComposer
         {sending.isPending ? (
           <ActivityIndicator color={colors.primary} style={styles.spinner} />
         ) : (
-          <IconButton variant="primary" icon="arrow-up" label={t('support.thread.send')} isDisabled={!hasText} needsConnection onPress={() => sending.mutate(text)} />
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label={t('support.thread.send')}
+            isDisabled={!hasText}
+            needsConnection
+            onPress={() => sending.mutate(text)}
+          />
         )}
       </Row>
     </>

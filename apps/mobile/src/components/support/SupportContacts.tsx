@@ -1,3 +1,14 @@
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+
+import Icon, { type IconName } from '@/components/ui/Icon'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import SectionHeading from '@/components/ui/SectionHeading'
+import { useSupportContacts } from '@/hooks/useSupport'
+import type { SupportContact } from '@/lib/api/support'
+import { copyText } from '@/lib/feedback'
+
 const ICONS: Record<SupportContact['kind'], IconName> = {
   whatsapp: 'logo-whatsapp',
   phone: 'call-outline',

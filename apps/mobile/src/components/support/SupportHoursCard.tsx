@@ -1,4 +1,20 @@
-function formatPeriod({ opening_hour: openingHour, closing_hour: closingHour }: (typeof SUPPORT_PERIODS)[number]): string {
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Card from '@/components/ui/Card'
+import Column from '@/components/ui/Column'
+import Icon from '@/components/ui/Icon'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import { useSupportStatus, useSupportStatusText } from '@/hooks/useSupport'
+import { formatClockTime, formatWeekday, SUPPORT_PERIODS } from '@/lib/supportHours'
+import { colors, radii, spacing } from '@/theme'
+
+function formatPeriod({
+  opening_hour: openingHour,
+  closing_hour: closingHour,
+}: (typeof SUPPORT_PERIODS)[number]): string {
   return `${openingHour}:00 – ${closingHour}:00`
 }
 
@@ -28,7 +44,10 @@ export default function SupportHoursCard() {
           </Typography>
           {localTime.offset !== changesAt.offset && (
             <Typography variant="caption" color="gold">
-              {t('support.hours.localTime', { weekday: formatWeekday(localTime, locale), time: formatClockTime(localTime) })}
+              {t('support.hours.localTime', {
+                weekday: formatWeekday(localTime, locale),
+                time: formatClockTime(localTime),
+              })}
             </Typography>
           )}
         </Column>

@@ -1,3 +1,14 @@
+import { type ReactNode, useRef } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import ScreenFrame from '@/components/screen/ScreenFrame'
+import Typography from '@/components/ui/Typography'
+import type { TicketMessage } from '@/lib/api/support'
+import { spacing } from '@/theme'
+
+import MessageBubble from './MessageBubble'
+import MessageComposer from './MessageComposer'
+
 interface ThreadScreenProps {
   subject: string
   messages: TicketMessage[]
@@ -12,7 +23,16 @@ interface ThreadScreenProps {
 }
 
 /** A ticket's conversation, which stays scrolled to its last message. */
-export default function ThreadScreen({ subject, messages, ownSender, header, notice, actions, placeholder, onSend }: ThreadScreenProps) {
+export default function ThreadScreen({
+  subject,
+  messages,
+  ownSender,
+  header,
+  notice,
+  actions,
+  placeholder,
+  onSend,
+}: ThreadScreenProps) {
   const scrollViewRef = useRef<ScrollView>(null)
 
   function scrollToEnd(): void {
@@ -20,8 +40,19 @@ export default function ThreadScreen({ subject, messages, ownSender, header, not
   }
 
   return (
-    <ScreenFrame title={subject} actions={actions} footer={<MessageComposer placeholder={placeholder} onSend={onSend} />}>
-      <ScrollView ref={scrollViewRef} keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} onLayout={scrollToEnd} onContentSizeChange={scrollToEnd}>
+    <ScreenFrame
+      title={subject}
+      actions={actions}
+      footer={<MessageComposer placeholder={placeholder} onSend={onSend} />}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
+      >
         <Typography variant="figure" role="heading">
           {subject}
         </Typography>

@@ -1,3 +1,17 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Column from '@/components/ui/Column'
+import type { IconName } from '@/components/ui/Icon'
+import IconCircle from '@/components/ui/IconCircle'
+import Row from '@/components/ui/Row'
+import Touchable from '@/components/ui/Touchable'
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { Ticket } from '@/lib/api/support'
+import { colors, radii, spacing } from '@/theme'
+
 const CHANNEL_ICONS: Record<Ticket['channel'], IconName> = {
   chat: 'chatbubble-outline',
   phone: 'call-outline',
@@ -33,7 +47,9 @@ export default function TicketRow({ ticket, icon, caption, badge, onPress }: Tic
               </Typography>
             )}
           </Column>
-          {ticket.is_unread && <View role="img" aria-label={t('support.tickets.unreadMark')} style={styles.unreadMark} />}
+          {ticket.is_unread && (
+            <View role="img" aria-label={t('support.tickets.unreadMark')} style={styles.unreadMark} />
+          )}
         </Row>
         <Typography variant="caption" color={ticket.is_unread ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
           {ticket.preview}

@@ -1,3 +1,9 @@
+import { useState } from 'react'
+
+import { confirmAction, showErrorToast } from '@/lib/feedback'
+
+import Button, { type ButtonProps } from './Button'
+
 interface ActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading' | 'needsConnection'> {
   /** Asked before the action runs. */
   confirmation?: Parameters<typeof confirmAction>[0]

@@ -1,3 +1,14 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import type { Language } from '@/i18n/translations'
+import { TRANSIENT_QUERY } from '@/lib/queryClient'
+import { saveTokens } from '@/lib/session'
+
+import type { User } from './auth'
+import { sendRequest } from './request'
+import type { Site } from './sites'
+import type { Schema } from './types'
+
 export type DataExport = Schema<'DataExport'>
 export type LegalDocument = 'privacy' | 'terms'
 

@@ -1,8 +1,21 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import { fetchAllPages, sendRequest } from './request'
+import type { Schema } from './types'
+
 export type SetupJob = Schema<'SetupJob'>
 export type SetupSection = SetupJob['sections'][number]
 export type StaffAction = Schema<'StaffAction'>
 
-export const SETUP_SECTIONS = ['layout', 'story', 'events', 'tips', 'gifts', 'album', 'music'] as const satisfies SetupSection[]
+export const SETUP_SECTIONS = [
+  'layout',
+  'story',
+  'events',
+  'tips',
+  'gifts',
+  'album',
+  'music',
+] as const satisfies SetupSection[]
 
 export function buildAssistedSetupQuery(siteId: string) {
   return queryOptions({
@@ -18,7 +31,11 @@ export function buildStaffActionsQuery(siteId: string) {
   })
 }
 
-export async function requestSetup(siteId: string, body: Schema<'SetupJobInputRequest'>, idempotencyKey: string): Promise<void> {
+export async function requestSetup(
+  siteId: string,
+  body: Schema<'SetupJobInputRequest'>,
+  idempotencyKey: string,
+): Promise<void> {
   await sendRequest('post', '/sites/{site_id}/assisted-setup', { params: { site_id: siteId }, body, idempotencyKey })
 }
 

@@ -1,3 +1,11 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import { TRANSIENT_QUERY } from '@/lib/queryClient'
+
+import { fetchAllPages, sendRequest } from './request'
+import type { Site } from './sites'
+import type { Schema } from './types'
+
 export type Ownership = Schema<'Ownership'>
 export type ReceivedInvitation = Schema<'ReceivedInvitation'>
 

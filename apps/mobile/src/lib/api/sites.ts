@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query'
 
+import { getErrorCode } from '@/lib/apiError'
 import { TRANSIENT_QUERY } from '@/lib/queryClient'
 
 import { fetchAllPages, sendRequest } from './request'
@@ -15,10 +16,15 @@ export function buildOwnedSiteQuery() {
   })
 }
 
+/** Resolves to null once the grant has ended. */
 export function buildAssistedSiteQuery(siteId: string) {
   return queryOptions({
     queryKey: ['site', siteId],
-    queryFn: (): Promise<Site | null> => sendRequest('get', '/sites/{site_id}', { params: { site_id: siteId } }),
+    queryFn: (): Promise<Site | null> =>
+      sendRequest('get', '/sites/{site_id}', { params: { site_id: siteId } }).catch((error) => {
+        if (getErrorCode(error) === 'not_found') return null
+        throw error
+      }),
     ...TRANSIENT_QUERY,
   })
 }

@@ -1,3 +1,10 @@
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
+
+import { TRANSIENT_QUERY } from '@/lib/queryClient'
+
+import { fetchAllPages, sendRequest } from './request'
+import type { QueryParams, Schema } from './types'
+
 export type StaffTicket = Schema<'StaffTicket'>
 export type StaffTicketThread = Schema<'StaffTicketThread'>
 export type StaffTicketChanges = Schema<'PatchedStaffTicketUpdateRequest'>
@@ -32,7 +39,11 @@ export function buildStaffTicketQuery(ticketId: string) {
 }
 
 export function buildStaffMembersQuery() {
-  return queryOptions({ queryKey: ['staffMembers'], queryFn: () => fetchAllPages('/staff/members', {}), ...TRANSIENT_QUERY })
+  return queryOptions({
+    queryKey: ['staffMembers'],
+    queryFn: () => fetchAllPages('/staff/members', {}),
+    ...TRANSIENT_QUERY,
+  })
 }
 
 export function logContact(body: Schema<'LoggedContactRequest'>, idempotencyKey: string): Promise<StaffTicketThread> {
@@ -72,14 +83,21 @@ export function buildGuestSearchQuery(siteId: string, search: string) {
 export function buildStaffGuestQuery(siteId: string, guestId: string) {
   return queryOptions({
     queryKey: ['guests', siteId, 'staff', guestId],
-    queryFn: () => sendRequest('get', '/staff/sites/{site_id}/guests/{guest_id}/rsvp', { params: { site_id: siteId, guest_id: guestId } }),
+    queryFn: () =>
+      sendRequest('get', '/staff/sites/{site_id}/guests/{guest_id}/rsvp', {
+        params: { site_id: siteId, guest_id: guestId },
+      }),
     ...TRANSIENT_QUERY,
     // The form starts from this answer, so it must be the current one.
     gcTime: 0,
   })
 }
 
-export function recordPhoneRsvp(siteId: string, guestId: string, body: Schema<'RsvpInputRequest'>): Promise<StaffGuest> {
+export function recordPhoneRsvp(
+  siteId: string,
+  guestId: string,
+  body: Schema<'RsvpInputRequest'>,
+): Promise<StaffGuest> {
   const params = { site_id: siteId, guest_id: guestId }
   return sendRequest('put', '/staff/sites/{site_id}/guests/{guest_id}/rsvp', { params, body })
 }

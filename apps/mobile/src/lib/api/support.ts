@@ -1,3 +1,8 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import { fetchAllPages, sendRequest } from './request'
+import type { Schema } from './types'
+
 export type Ticket = Schema<'Ticket'>
 export type TicketThread = Schema<'TicketThread'>
 export type TicketMessage = Schema<'TicketMessage'>

@@ -1,3 +1,5 @@
+import AccountScreen from '@/components/account/AccountScreen'
+
 export default function StaffAccountRoute() {
   return <AccountScreen kind="tab" />
 }

@@ -1,3 +1,18 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import EmptyState from '@/components/screen/EmptyState'
+import ListScreen from '@/components/screen/ListScreen'
+import FinanceLink from '@/components/staff/FinanceLink'
+import QueueTicketRow from '@/components/staff/QueueTicketRow'
+import TicketFilterChips from '@/components/staff/TicketFilterChips'
+import IconButton from '@/components/ui/IconButton'
+import ListRowFrame from '@/components/ui/ListRowFrame'
+import { useTicketQueue } from '@/hooks/useStaffTickets'
+import { useUser } from '@/hooks/useUser'
+import type { TicketFilters } from '@/lib/api/staffConsole'
+
 export default function TicketQueueRoute() {
   const { t } = useTranslation()
   const user = useUser()
@@ -10,7 +25,15 @@ export default function TicketQueueRoute() {
     <ListScreen
       kind="tab"
       title={t('staff.tabs.tickets')}
-      actions={<IconButton variant="primary" icon="add" label={t('staff.contact.title')} needsConnection onPress={() => router.push('/staff/tickets/new')} />}
+      actions={
+        <IconButton
+          variant="primary"
+          icon="add"
+          label={t('staff.contact.title')}
+          needsConnection
+          onPress={() => router.push('/staff/tickets/new')}
+        />
+      }
       query={query}
       header={
         <>
@@ -18,7 +41,13 @@ export default function TicketQueueRoute() {
           <TicketFilterChips filters={filters} onChange={setFilters} />
         </>
       }
-      emptyState={<EmptyState icon="checkmark-done-outline" title={t(`staff.queue.${emptyKey}.title`)} message={t(`staff.queue.${emptyKey}.message`)} />}
+      emptyState={
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={t(`staff.queue.${emptyKey}.title`)}
+          message={t(`staff.queue.${emptyKey}.message`)}
+        />
+      }
       list={{
         data: tickets,
         keyExtractor: (ticket) => ticket.id,

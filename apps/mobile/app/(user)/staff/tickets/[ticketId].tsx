@@ -1,3 +1,12 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import LoadedScreen from '@/components/screen/LoadedScreen'
+import TicketDetails from '@/components/staff/TicketDetails'
+import ThreadScreen from '@/components/support/ThreadScreen'
+import ActionButton from '@/components/ui/ActionButton'
+import { useSendStaffMessage, useStaffTicket, useUpdateStaffTicket } from '@/hooks/useStaffTickets'
+
 export default function StaffTicketRoute() {
   const { t } = useTranslation()
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>()
