@@ -7,13 +7,11 @@ from typing import Protocol
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-from core.errors import DomainError
+from core.errors import ConflictError
 
 
-class BillingUnavailableError(DomainError):
+class BillingUnavailableError(ConflictError):
     """The store gave no verdict. The app keeps the purchase and submits it again later."""
-
-    status_code = 503
 
     def __init__(self, detail: str) -> None:
         super().__init__("billing_unavailable", detail)

@@ -84,7 +84,7 @@ def test_purchase_is_deferred_without_a_store(site, settings):
 
     response = submit_purchase(site)
 
-    assert (response.status_code, response.json()["code"]) == (503, "billing_unavailable")
+    assert (response.status_code, response.json()["code"]) == (409, "billing_unavailable")
 
 
 def test_premium_layout_is_refused_before_a_purchase(site, premium_layout_id):

@@ -7,6 +7,7 @@ from layouts.definitions import IntroId, Layout, Orientation, Palette
 from layouts.intros import overlays
 from layouts.nodes import Animation, Keyframe, Node, NodeRole
 
+CENTER = (0.5, 0.5)
 FADE = (Keyframe(0, opacity=0), Keyframe(1))
 RISE = (Keyframe(0, opacity=0, y=0.35), Keyframe(1))
 SETTLE = (Keyframe(0, opacity=0, scale_x=1.08, scale_y=1.08), Keyframe(1))
@@ -86,11 +87,15 @@ def add_intro(layout: Layout, orientation: Orientation, nodes: list[Node]) -> li
         for order, index in enumerate(indexes):
             node = nodes[index]
             delay = entrance.delay + entrance.spread * order // max(len(indexes) - 1, 1)
-            # A node anchored to an edge or a corner has that point's canvas fractions in its position.
-            origin = (node.box.x.fraction, node.box.y.fraction) if entrance.starts_from_edge else (0.5, 0.5)
+            origin = get_anchor_point(node) if entrance.starts_from_edge else CENTER
             animation = Animation(delay, entrance.duration, entrance.keyframes, origin)
             animated_nodes[index] = replace(node, animation=animation)
     return animated_nodes + (intro.build_overlay(layout.palette, orientation) if intro.build_overlay else [])
+
+
+def get_anchor_point(node: Node) -> tuple[float, float]:
+    """Return the edge or corner that `node` is anchored to. A rotated node must keep turning about its centre."""
+    return CENTER if node.box.rotation else (node.box.x.fraction, node.box.y.fraction)
 
 
 def get_intro_duration(nodes: list[Node]) -> int:
