@@ -53,7 +53,10 @@ test('cards', async ({ preview }) => {
 
 test('personal invitation', async ({ preview }) => {
   const couple = await createDraftSite()
-  const { data: guest } = await couple.api.post(`/sites/${couple.site.id}/guests`, { name: 'Conceição Araújo', seats: 3 })
+  const { data: guest } = await couple.api.post(`/sites/${couple.site.id}/guests`, {
+    name: 'Conceição Araújo',
+    seats: 3,
+  })
   await preview.open(`/cards?guestId=${guest.id}`, couple)
   await preview.waitForText('cards.shareImage')
   await preview.capture('cards/personal', 900)

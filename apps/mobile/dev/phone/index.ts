@@ -1,4 +1,6 @@
 import { createNativeServices } from '@/lib/native/nativeServices'
 import { registerApp } from '@/registerApp'
 
-registerApp({ ...createNativeServices() })
+import { createFakeBilling } from '../billing/fakeBilling'
+
+registerApp({ ...createNativeServices(), billing: createFakeBilling() })

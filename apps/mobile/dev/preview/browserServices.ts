@@ -1,5 +1,6 @@
 import type { KeyValueStorage, Services } from '@/lib/services'
 
+import { createFakeBilling, type PurchaseOutcome } from '../billing/fakeBilling'
 import BrowserDateTimePicker from './BrowserDateTimePicker'
 import SketchMap from './SketchMap'
 
@@ -24,6 +25,12 @@ function openLocalStorage(id: string): KeyValueStorage {
   }
 }
 
+/** `preview.billingOutcome` selects the state of the Purchase screen. */
+function createPreviewBilling(): Services['billing'] {
+  const outcome = localStorage.getItem('preview.billingOutcome') ?? 'success'
+  return outcome === 'unavailable' ? null : createFakeBilling(outcome as PurchaseOutcome)
+}
+
 export function createBrowserServices(): Services {
   return {
     apiOrigin: getApiOrigin(),
@@ -43,5 +50,6 @@ export function createBrowserServices(): Services {
     DateTimePicker: BrowserDateTimePicker,
     PinMap: SketchMap,
     push: null,
+    billing: createPreviewBilling(),
   }
 }

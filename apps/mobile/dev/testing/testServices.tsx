@@ -1,6 +1,8 @@
 import { getAdapter, AxiosError } from 'axios'
 import { Pressable, TextInput } from 'react-native'
 
+import { createFakeBilling } from '../billing/fakeBilling'
+
 export function createMemoryStorage() {
   const values = new Map()
   return {
@@ -52,6 +54,7 @@ export function createTestDevice({ httpAdapter = getAdapter('http'), ...override
         return () => state.pushListeners.delete(listener)
       },
     },
+    billing: createFakeBilling(),
     ...overrides,
   }
 

@@ -2,7 +2,13 @@ import { useQuery } from '@tanstack/react-query'
 import { z } from 'zod'
 
 import limits from '@/generated/limits.json'
-import { buildCardsQuery, buildGuestCardQuery, type CardKind, updateCardWording, type WeddingCard } from '@/lib/api/cards'
+import {
+  buildCardsQuery,
+  buildGuestCardQuery,
+  type CardKind,
+  updateCardWording,
+  type WeddingCard,
+} from '@/lib/api/cards'
 import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'

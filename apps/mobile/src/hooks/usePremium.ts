@@ -48,7 +48,8 @@ export function usePurchaseResubmission(siteId: string | undefined): void {
 export function usePremiumProduct(billing: Billing) {
   return useQuery({
     queryKey: ['premium-product'],
-    queryFn: async () => (await billing.getProducts()).find(({ productId }) => productId === PREMIUM_PRODUCT_ID) ?? null,
+    queryFn: async () =>
+      (await billing.getProducts()).find(({ productId }) => productId === PREMIUM_PRODUCT_ID) ?? null,
     ...TRANSIENT_QUERY,
   })
 }
@@ -73,7 +74,9 @@ export function usePurchaseFlow(billing: Billing, layoutId: string | undefined) 
     const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []))
     if (errors.length === 0) return { status: 'nothingToRestore' }
     // Any other failure leaves the purchase pending, which the screen shows.
-    return errors.every(isPurchaseRefusal) ? { status: 'refused', errorCode: getErrorCode(errors[0]) } : { status: 'idle' }
+    return errors.every(isPurchaseRefusal)
+      ? { status: 'refused', errorCode: getErrorCode(errors[0]) }
+      : { status: 'idle' }
   }
 
   async function buyPremium(): Promise<void> {

@@ -62,7 +62,9 @@ export function filterDesigns(designs: Design[], filters: DesignFilters, current
   return designs
     .filter((design) => isInCategory(design, filters.category))
     .flatMap((design) => {
-      const layouts = design.layouts.filter((layout) => !filters.colorFamily || layout.color_family === filters.colorFamily)
+      const layouts = design.layouts.filter(
+        (layout) => !filters.colorFamily || layout.color_family === filters.colorFamily,
+      )
       const layout = layouts.find(({ id }) => id === currentLayoutId) ?? layouts[0]
       return layout ? [{ design, layout }] : []
     })

@@ -2,6 +2,8 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
 
+import type { Billing } from './billing'
+
 export interface KeyValueStorage {
   getItem(key: string): string | null
   setItem(key: string, value: string): void
@@ -77,6 +79,7 @@ export interface Services {
   /** Fills its parent. Null where the platform has no map. */
   PinMap: ComponentType<PinMapProps> | null
   push: Push | null
+  billing: Billing | null
 }
 
 let installedServices: Services | undefined

@@ -45,7 +45,9 @@ export default function SiteCardsScreen() {
               />
             ))}
           </ChipRow>
-          {kind === 'invitation' && site.status === 'draft' && <Notice tone="warning" message={t('cards.draftNotice')} />}
+          {kind === 'invitation' && site.status === 'draft' && (
+            <Notice tone="warning" message={t('cards.draftNotice')} />
+          )}
           <CardPicture key={cards[kind].image_url} url={cards[kind].image_url} label={t(`cards.kinds.${kind}`)} />
           <ListGroup>
             <ListItem

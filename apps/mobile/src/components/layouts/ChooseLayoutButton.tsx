@@ -26,7 +26,8 @@ export default function ChooseLayoutButton({ layoutId, isPremium }: { layoutId: 
         showToast(t('layouts.applied'))
         leavePicker()
       },
-      onError: (error) => (getErrorCode(error) === 'premium_required' && !isStaff ? openPurchase() : showErrorToast(error)),
+      onError: (error) =>
+        getErrorCode(error) === 'premium_required' && !isStaff ? openPurchase() : showErrorToast(error),
     })
   }
 

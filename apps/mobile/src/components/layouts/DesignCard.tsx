@@ -28,7 +28,11 @@ export default function DesignCard({ design, layout, isCurrent }: DesignChoice &
     >
       <LayoutThumbnail layout={layout} style={isCurrent && styles.current} />
       <View style={styles.badge}>
-        {isCurrent ? <Badge tone="success" icon="checkmark" label={t('layouts.current')} /> : <DesignBadge design={design} />}
+        {isCurrent ? (
+          <Badge tone="success" icon="checkmark" label={t('layouts.current')} />
+        ) : (
+          <DesignBadge design={design} />
+        )}
       </View>
       <Typography variant="bodyStrong">{design.name}</Typography>
       <Row gap="tiny" canWrap>

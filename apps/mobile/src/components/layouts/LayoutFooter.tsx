@@ -18,7 +18,13 @@ export default function LayoutFooter({ presentation: { footer } }: { presentatio
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {footer.is_repeated ? (
-        <TiledArtwork uri={uri} width={width} height={footer.height} tileWidth={footer.width} tileHeight={footer.height} />
+        <TiledArtwork
+          uri={uri}
+          width={width}
+          height={footer.height}
+          tileWidth={footer.width}
+          tileHeight={footer.height}
+        />
       ) : (
         <Image source={uri} contentFit="contain" contentPosition="bottom" style={StyleSheet.absoluteFill} />
       )}

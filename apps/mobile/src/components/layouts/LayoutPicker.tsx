@@ -71,7 +71,9 @@ export default function LayoutPicker({ isOnboarding }: { isOnboarding: boolean }
         <>
           {site.layout_id !== site.effective_layout_id && (
             <Notice tone="warning" title={t('layouts.lapsed.title')} message={t('layouts.lapsed.message')}>
-              {isOwner && <Button isCompact label={t('layouts.lapsed.action')} onPress={openPremium} style={styles.renew} />}
+              {isOwner && (
+                <Button isCompact label={t('layouts.lapsed.action')} onPress={openPremium} style={styles.renew} />
+              )}
             </Notice>
           )}
           <DesignFilterBar filters={filters} onChange={setFilters} />

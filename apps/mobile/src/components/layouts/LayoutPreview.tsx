@@ -56,14 +56,20 @@ export default function LayoutPreview({ design, initialLayoutId }: { design: Des
           <Column isFlexible gap="none">
             <Typography variant="heading">{design.name}</Typography>
             <Typography variant="caption" color="textSecondary">
-              {design.layouts.find(({ id }) => id === layoutId)?.palette_name} · {t(`layouts.intros.${design.intro_animation}`)}
+              {design.layouts.find(({ id }) => id === layoutId)?.palette_name} ·{' '}
+              {t(`layouts.intros.${design.intro_animation}`)}
             </Typography>
           </Column>
           <DesignBadge design={design} />
         </Row>
         <ChipRow>
           {VIEWS.map((option) => (
-            <FilterChip key={option} label={getViewLabel(option)} isSelected={option === view} onPress={() => setView(option)} />
+            <FilterChip
+              key={option}
+              label={getViewLabel(option)}
+              isSelected={option === view}
+              onPress={() => setView(option)}
+            />
           ))}
         </ChipRow>
         <QueryContent query={previewQuery} skeleton={<Skeleton height={500} />}>
@@ -74,7 +80,9 @@ export default function LayoutPreview({ design, initialLayoutId }: { design: Des
               ) : (
                 <CardPicture key={preview[`${view}_url`]} url={preview[`${view}_url`]} label={getViewLabel(view)} />
               )}
-              {design.shows_cover && !preview.cover && <Notice icon="image-outline" message={t('layouts.preview.coverHint')} />}
+              {design.shows_cover && !preview.cover && (
+                <Notice icon="image-outline" message={t('layouts.preview.coverHint')} />
+              )}
             </>
           )}
         </QueryContent>

@@ -79,4 +79,8 @@ export default function SceneView({ presentation, nodes, cover, width, height, e
   )
 }
 
-const styles = StyleSheet.create({ canvas: { overflow: 'hidden' }, node: { position: 'absolute' }, pressed: { backgroundColor: 'rgba(255, 255, 255, 0.25)' } })
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden' },
+  node: { position: 'absolute' },
+  pressed: { backgroundColor: 'rgba(255, 255, 255, 0.25)' },
+})

@@ -39,9 +39,18 @@ export default function SiteSample({ preview, introKey }: { preview: Schema<'Lay
 
   return (
     <View style={[styles.frame, { backgroundColor: theme.colors.background }]}>
-      <View style={{ aspectRatio: 1 / HERO_HEIGHT_RATIO }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={{ aspectRatio: 1 / HERO_HEIGHT_RATIO }}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && (
-          <LayoutHero key={introKey} presentation={presentation} cover={cover} width={width} height={width * HERO_HEIGHT_RATIO} />
+          <LayoutHero
+            key={introKey}
+            presentation={presentation}
+            cover={cover}
+            width={width}
+            height={width * HERO_HEIGHT_RATIO}
+          />
         )}
       </View>
       <View style={styles.section}>

@@ -20,7 +20,10 @@ function createApi(site = buildSite()) {
     save_the_date_url: '/save_the_date.jpg',
     invitation_url: '/invitation.jpg',
   })
-  api.setRecord('/sites/{site_id}/cards', { save_the_date: buildCard('save_the_date'), invitation: buildCard('invitation') })
+  api.setRecord('/sites/{site_id}/cards', {
+    save_the_date: buildCard('save_the_date'),
+    invitation: buildCard('invitation'),
+  })
   api.respond('patch', CARD_PATH, () => buildCard('invitation'))
   api.respond('put', LAYOUT_PATH, () => site)
   acceptPurchases(api, site)

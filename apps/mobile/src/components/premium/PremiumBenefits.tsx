@@ -14,7 +14,12 @@ export default function PremiumBenefits() {
   return (
     <ListGroup>
       {BENEFITS.map(({ name, icon }) => (
-        <ListItem key={name} icon={icon} title={t(`premium.benefits.${name}.title`)} subtitle={t(`premium.benefits.${name}.detail`)} />
+        <ListItem
+          key={name}
+          icon={icon}
+          title={t(`premium.benefits.${name}.title`)}
+          subtitle={t(`premium.benefits.${name}.detail`)}
+        />
       ))}
     </ListGroup>
   )

@@ -8,7 +8,9 @@ import { colors, radii } from '@/theme'
 export default function PremiumShowcase({ layoutId }: { layoutId?: string }) {
   const designs = (useDesigns().data ?? []).filter((design) => design.premium)
   const chosenLayout = designs.flatMap((design) => design.layouts).find(({ id }) => id === layoutId)
-  const otherLayouts = designs.filter((design) => !design.layouts.some(({ id }) => id === layoutId)).map((design) => design.layouts[0])
+  const otherLayouts = designs
+    .filter((design) => !design.layouts.some(({ id }) => id === layoutId))
+    .map((design) => design.layouts[0])
   const [front, left, right] = chosenLayout ? [chosenLayout, ...otherLayouts] : otherLayouts
 
   return (

@@ -8,7 +8,12 @@ export default function PurchaseUnavailable() {
   const { t } = useTranslation()
   return (
     <>
-      <Notice tone="gold" icon="storefront-outline" title={t('premium.unavailable.title')} message={t('premium.unavailable.message')} />
+      <Notice
+        tone="gold"
+        icon="storefront-outline"
+        title={t('premium.unavailable.title')}
+        message={t('premium.unavailable.message')}
+      />
       <Button label={t('premium.unavailable.action')} onPress={() => router.push('/support')} />
     </>
   )

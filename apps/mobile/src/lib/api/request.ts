@@ -47,15 +47,20 @@ export async function fetchAllPages<P extends PathWith<'get'>>(
 }
 
 /** Downloads a file from the API and offers it in the system's share sheet. */
-export async function shareDownload<P extends PathWith<'get'>>(
+export function shareDownload<P extends PathWith<'get'>>(
   path: P,
   options: RequestOptions<'get', P> & { fileName: string },
 ): Promise<void> {
-  const response = await httpClient.get<ArrayBuffer>(fillPath(path, options.params), {
-    params: options.query,
+  return shareUrl(fillPath(path, options.params), options.fileName, options.query)
+}
+
+/** `url` is a path under the API, or an absolute URL on its origin. */
+export async function shareUrl(url: string, fileName: string, query?: unknown): Promise<void> {
+  const response = await httpClient.get<ArrayBuffer>(url, {
+    params: query,
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
   })
   const mimeType = String(response.headers['content-type']).split(';')[0]
-  await getServices().shareFile({ name: options.fileName, bytes: new Uint8Array(response.data), mimeType })
+  await getServices().shareFile({ name: fileName, bytes: new Uint8Array(response.data), mimeType })
 }

@@ -57,5 +57,6 @@ export function createNativeServices(): Services {
     // Google Maps crashes on Android without an API key.
     PinMap: Platform.OS === 'ios' || hasGoogleMapsApiKey ? NativePinMap : null,
     push: null,
+    billing: null,
   }
 }
