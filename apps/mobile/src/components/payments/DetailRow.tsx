@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native'
+
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { colors, spacing } from '@/theme'
+
+interface DetailRowProps {
+  label: string
+  value: string
+  /** Draws a rule above the row, as under a sum. */
+  isTotal?: boolean
+}
+
+export default function DetailRow({ label, value, isTotal }: DetailRowProps) {
+  return (
+    <Row accessible isSpread canWrap style={[styles.row, isTotal && styles.total]}>
+      <Typography variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'textPrimary' : 'textSecondary'}>
+        {label}
+      </Typography>
+      <Typography variant={isTotal ? 'bodyStrong' : 'body'} align="right" style={styles.value}>
+        {value}
+      </Typography>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  total: { paddingTop: spacing.gap, borderTopWidth: 1, borderTopColor: colors.border },
+  value: { flexGrow: 1, flexShrink: 1 },
+})

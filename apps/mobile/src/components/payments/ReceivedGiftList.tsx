@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Share, StyleSheet } from 'react-native'
+
+import EmptyState from '@/components/screen/EmptyState'
+import QueryContent from '@/components/screen/QueryContent'
+import Skeleton from '@/components/screen/Skeleton'
+import Button from '@/components/ui/Button'
+import Column from '@/components/ui/Column'
+import FilterChip from '@/components/ui/FilterChip'
+import Row from '@/components/ui/Row'
+import { useReceivedGifts, useReceivedGiftsExport } from '@/hooks/useReceivedGifts'
+import { usePullToRefresh } from '@/hooks/useScreenQuery'
+import { useSite } from '@/hooks/useSite'
+import { showErrorToast } from '@/lib/feedback'
+import { spacing } from '@/theme'
+
+import ReceivedGiftCard from './ReceivedGiftCard'
+
+/** A scrolling list that fills its screen. `header` scrolls with it. */
+export default function ReceivedGiftList({ header }: { header: ReactElement }) {
+  const { t } = useTranslation()
+  const site = useSite()
+  const giftsQuery = useReceivedGifts()
+  const giftsExport = useReceivedGiftsExport()
+  const [showsOnlyUnthanked, setShowsOnlyUnthanked] = useState(false)
+  const gifts = giftsQuery.data ?? []
+  const unthankedGifts = gifts.filter((gift) => !gift.is_thanked && !gift.refund_status)
+
+  const toolbar = (
+    <Row isSpread canWrap gap="tiny">
+      <FilterChip
+        icon="heart-outline"
+        label={t('payouts.received.toThank', { giftCount: unthankedGifts.length })}
+        isSelected={showsOnlyUnthanked}
+        onPress={() => setShowsOnlyUnthanked(!showsOnlyUnthanked)}
+      />
+      <Button
+        variant="text"
+        isCompact
+        icon="download-outline"
+        label={t('payouts.received.export')}
+        isLoading={giftsExport.isPending}
+        needsConnection
+        onPress={giftsExport.mutate}
+      />
+    </Row>
+  )
+  const shareAction = {
+    label: t('payouts.received.empty.action'),
+    onPress: () => void Share.share({ message: `${site.url}/gifts` }).catch(showErrorToast),
+  }
+  const emptyState =
+    gifts.length > 0 ? (
+      <EmptyState
+        icon="heart"
+        tone="success"
+        title={t('payouts.received.allThanked.title')}
+        message={t('payouts.received.allThanked.message')}
+      />
+    ) : (
+      <EmptyState
+        icon="gift-outline"
+        title={t('payouts.received.empty.title')}
+        message={t('payouts.received.empty.message')}
+        action={site.status === 'published' ? shareAction : undefined}
+      />
+    )
+
+  return (
+    <FlashList
+      data={showsOnlyUnthanked ? unthankedGifts : gifts}
+      keyExtractor={(gift) => gift.id}
+      renderItem={({ item }) => <ReceivedGiftCard gift={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {header}
+          {gifts.length > 0 && toolbar}
+        </Column>
+      }
+      ListEmptyComponent={
+        <QueryContent
+          query={giftsQuery}
+          skeleton={[0, 1].map((index) => (
+            <Skeleton key={index} height={160} />
+          ))}
+        >
+          {() => emptyState}
+        </QueryContent>
+      }
+      {...usePullToRefresh(giftsQuery)}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screenPadding, paddingBottom: spacing.section },
+  header: { paddingBottom: spacing.gap },
+})

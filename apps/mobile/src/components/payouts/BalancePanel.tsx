@@ -1,0 +1,44 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import type { PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
+import type { Balance } from '@/lib/api/payouts'
+import { colors, radii, spacing } from '@/theme'
+
+/** The navy card. It shows a dash, never a zero, while `balance` is unknown. `children` is its button. */
+export default function BalancePanel({ balance, children }: PropsWithChildren<{ balance: Balance | undefined }>) {
+  const { t } = useTranslation()
+  const { formatMoney } = useFormatters()
+  return (
+    <LinearGradient colors={[colors.primary, colors.primaryRaised]} start={[0, 0]} end={[1, 1]} style={styles.panel}>
+      <View accessible style={styles.figures}>
+        <Typography variant="caption" color="textOnPrimarySecondary">
+          {t('payouts.balance.available')}
+        </Typography>
+        <Typography variant="figure" color="textOnPrimary">
+          {balance ? formatMoney(balance.balance_cents) : '—'}
+        </Typography>
+        <Typography variant="caption" color="textOnPrimarySecondary">
+          {balance ? t('payouts.balance.giftTotal', { amount: formatMoney(balance.gift_total_cents) }) : ' '}
+        </Typography>
+      </View>
+      {children}
+    </LinearGradient>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.gap,
+    padding: spacing.screenPadding,
+    borderRadius: radii.card,
+  },
+  figures: { flexShrink: 1, gap: 2 },
+})

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+
+import CodeField from '@/components/form/CodeField'
+import FormScreen from '@/components/screen/FormScreen'
+import Button from '@/components/ui/Button'
+import ListGroup from '@/components/ui/ListGroup'
+import ListItem from '@/components/ui/ListItem'
+import { useBankCodeForm, useBankCodeRequest } from '@/hooks/useBankAccount'
+import { useUser } from '@/hooks/useUser'
+import type { BankDetails } from '@/lib/api/payouts'
+import { showErrorToast, showToast } from '@/lib/feedback'
+import { goBack } from '@/lib/navigation'
+
+export default function BankCodeStep({ details, onEdit }: { details: BankDetails; onEdit(): void }) {
+  const { t } = useTranslation()
+  const { email } = useUser()
+  const codeRequest = useBankCodeRequest()
+  const form = useBankCodeForm(details, () => {
+    showToast(t('payouts.bank.saved'))
+    goBack()
+  })
+
+  return (
+    <FormScreen
+      title={t('auth.code.title')}
+      subtitle={t('auth.code.subtitle', { email })}
+      form={form}
+      submitLabel={t('payouts.bank.save')}
+    >
+      <ListGroup>
+        <ListItem
+          icon="business-outline"
+          title={[details.bank, details.branch, details.account].filter(Boolean).join(' · ')}
+          subtitle={`${details.holder} · ${details.tax_id}`}
+        />
+      </ListGroup>
+      <CodeField
+        control={form.control}
+        name="code"
+        label={t('auth.code.label')}
+        hint={t('auth.code.hint')}
+        onComplete={form.submit}
+      />
+      <Button variant="muted" label={t('payouts.bank.edit')} onPress={onEdit} />
+      <Button
+        variant="text"
+        label={t('auth.code.resend')}
+        isLoading={codeRequest.isPending}
+        needsConnection
+        onPress={() => codeRequest.mutateAsync(details).then(() => showToast(t('auth.code.resent')), showErrorToast)}
+      />
+    </FormScreen>
+  )
+}
