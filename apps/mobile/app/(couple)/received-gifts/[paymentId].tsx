@@ -11,7 +11,11 @@ export default function ReceivedGiftRoute() {
   const { t } = useTranslation()
   const { paymentId } = useLocalSearchParams<{ paymentId: string }>()
   return (
-    <LoadedScreen title={t('guest.payment.gift')} query={useReceivedGift(paymentId)} skeleton={<Skeleton height={300} />}>
+    <LoadedScreen
+      title={t('guest.payment.gift')}
+      query={useReceivedGift(paymentId)}
+      skeleton={<Skeleton height={300} />}
+    >
       {(gift) => (
         <Screen
           title={gift.giver_name}

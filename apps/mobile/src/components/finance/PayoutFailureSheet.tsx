@@ -31,7 +31,7 @@ export default function PayoutFailureSheet({ payout, onClose }: { payout: Financ
       <Typography color="textSecondary">
         {t('finance.payouts.failureMessage', { amount, couple: payout.couple_names })}
       </Typography>
-      <OptionList
+      <OptionList<PayoutFailureReason>
         options={FAILURE_REASONS.map((value) => ({ value, label: t(`finance.payouts.failureReasons.${value}`) }))}
         value={failureReason}
         onChange={setFailureReason}

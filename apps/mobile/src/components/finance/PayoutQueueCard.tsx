@@ -36,7 +36,9 @@ export default function PayoutQueueCard({ payout, onFail }: { payout: FinancePay
     <QueueCard
       amountText={amount}
       caption={`${payout.couple_names} · ${formatDate(payout.finished_at ?? payout.created_at, 'dateTime')}`}
-      badge={<Badge label={t(`payouts.history.statuses.${payout.status}`)} tone={isRequested ? 'warning' : 'success'} />}
+      badge={
+        <Badge label={t(`payouts.history.statuses.${payout.status}`)} tone={isRequested ? 'warning' : 'success'} />
+      }
     >
       {isRequested && payout.balance_cents < 0 && (
         <Notice

@@ -15,7 +15,9 @@ export default function PayoutRow({ payout }: { payout: Payout }) {
     <ListItem
       title={formatMoney(payout.amount_cents)}
       subtitle={
-        payout.failure_reason ? `${dateText}. ${t(`payouts.history.failureReasons.${payout.failure_reason}`)}` : dateText
+        payout.failure_reason
+          ? `${dateText}. ${t(`payouts.history.failureReasons.${payout.failure_reason}`)}`
+          : dateText
       }
       trailing={<Badge label={t(`payouts.history.statuses.${payout.status}`)} tone={STATUS_TONES[payout.status]} />}
     />
