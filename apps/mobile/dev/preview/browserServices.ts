@@ -2,6 +2,7 @@ import type { KeyValueStorage, Services } from '@/lib/services'
 
 import { createFakeBilling, type PurchaseOutcome } from '../billing/fakeBilling'
 import BrowserDateTimePicker from './BrowserDateTimePicker'
+import { createBrowserFiles } from './browserFiles'
 import SketchMap from './SketchMap'
 
 const API_ORIGIN_KEY = 'preview.apiOrigin'
@@ -47,6 +48,8 @@ export function createBrowserServices(): Services {
       const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }))
       Object.assign(document.createElement('a'), { href, download: name }).click()
     },
+    files: createBrowserFiles(),
+    scheduleBackgroundTask: () => {},
     DateTimePicker: BrowserDateTimePicker,
     PinMap: SketchMap,
     push: null,

@@ -1,6 +1,8 @@
 import { getAdapter, AxiosError } from 'axios'
 import { Pressable, TextInput } from 'react-native'
 
+import { createTestFiles } from './testFiles'
+
 import { createFakeBilling } from '../billing/fakeBilling'
 
 export function createMemoryStorage() {
@@ -45,6 +47,8 @@ export function createTestDevice({ httpAdapter = getAdapter('http'), ...override
     },
     confirmAction: jest.fn(async () => true),
     shareFile: jest.fn(async () => {}),
+    files: createTestFiles(),
+    scheduleBackgroundTask: jest.fn(),
     DateTimePicker: TestDateTimePicker,
     PinMap: TestPinMap,
     push: {

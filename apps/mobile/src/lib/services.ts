@@ -2,6 +2,8 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
 
+import type { FileServices } from './files'
+
 import type { Billing } from './billing'
 
 export interface KeyValueStorage {
@@ -75,6 +77,9 @@ export interface Services {
   subscribeToNetwork(listener: (isConnected: boolean) => void): void
   confirmAction(confirmation: Confirmation): Promise<boolean>
   shareFile(file: SharedFile): Promise<void>
+  files: FileServices
+  /** Asks the system to call `runTask` now and then while the app is not in front. */
+  scheduleBackgroundTask(runTask: () => Promise<void>): void
   DateTimePicker: ComponentType<DateTimePickerProps>
   /** Fills its parent. Null where the platform has no map. */
   PinMap: ComponentType<PinMapProps> | null

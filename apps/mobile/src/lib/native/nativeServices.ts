@@ -6,7 +6,9 @@ import { Alert, Platform } from 'react-native'
 
 import type { Confirmation, Services, SharedFile } from '@/lib/services'
 
+import { scheduleBackgroundTask } from './nativeBackgroundTask'
 import NativeDateTimePicker from './NativeDateTimePicker'
+import { nativeFiles } from './nativeFiles'
 import NativePinMap from './NativePinMap'
 import { openEncryptedStorage, secureStorage } from './nativeStorage'
 
@@ -53,6 +55,8 @@ export function createNativeServices(): Services {
     subscribeToNetwork: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     confirmAction: showConfirmation,
     shareFile,
+    files: nativeFiles,
+    scheduleBackgroundTask,
     DateTimePicker: NativeDateTimePicker,
     // Google Maps crashes on Android without an API key.
     PinMap: Platform.OS === 'ios' || hasGoogleMapsApiKey ? NativePinMap : null,

@@ -1,0 +1,79 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker'
+
+import type { AppDirectory, FileServices, LocalFile } from '@/lib/files'
+
+function openDirectory(name: AppDirectory): Directory {
+  const directory = new Directory(name === 'uploads' ? Paths.document : Paths.cache, name)
+  directory.create({ idempotent: true })
+  return directory
+}
+
+function describeFile(file: File, name?: string | null): LocalFile {
+  return { uri: file.uri, name: name ?? file.name, sizeBytes: file.size }
+}
+
+export const nativeFiles: FileServices = {
+  async pickPhotos(maxCount) {
+    if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied'
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      // The server converts HEIC, which is about half the size of JPEG to send.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    })
+    return (assets ?? []).map((asset) => describeFile(new File(asset.uri), asset.fileName))
+  },
+
+  async pickDocuments({ mimeTypes, allowsMultiple = false }) {
+    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowsMultiple, copyToCacheDirectory: true })
+    return (assets ?? []).map((asset) => describeFile(new File(asset.uri), asset.name))
+  },
+
+  findFile(directory, name) {
+    const file = new File(openDirectory(directory), name)
+    return file.exists ? describeFile(file) : null
+  },
+
+  listFiles: (directory) =>
+    openDirectory(directory)
+      .list()
+      .flatMap((entry) => (entry instanceof File ? [describeFile(entry)] : [])),
+
+  copyFile: (source, directory, name) =>
+    new File(source.uri).copy(new File(openDirectory(directory), name), { overwrite: true }),
+
+  writeFile(bytes, directory, name) {
+    const file = new File(openDirectory(directory), name)
+    file.create({ overwrite: true })
+    file.write(bytes)
+    return describeFile(file)
+  },
+
+  async readBytes({ uri }, offset, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly)
+    try {
+      handle.offset = offset
+      return handle.readBytes(length)
+    } finally {
+      handle.close()
+    }
+  },
+
+  deleteFile({ uri }) {
+    const file = new File(uri)
+    if (file.exists) file.delete()
+  },
+
+  appendToForm(form, fieldName, { uri, name }) {
+    // React Native streams a part of this shape from disk.
+    form.append(fieldName, { uri, name, type: 'application/octet-stream' } as unknown as Blob)
+  },
+}
