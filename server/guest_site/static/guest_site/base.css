@@ -28,6 +28,7 @@ body {
   background: var(--color-background);
   color: var(--color-ink);
   font: 1.125rem/1.6 var(--font-body);
+  word-spacing: 0.06em;
   overflow-wrap: anywhere;
 }
 
@@ -101,8 +102,11 @@ main {
   gap: 1.25rem;
 }
 
-.centered {
+.centered,
+.countdown p,
+.site-footer p {
   text-align: center;
+  text-wrap: balance;
 }
 
 .muted {
@@ -133,14 +137,14 @@ main {
 .card-title,
 .footer-names {
   color: var(--color-heading);
-  font: 400 calc(1.625rem * var(--heading-scale)) / 1.2 var(--font-display);
+  font: 400 calc(1.75rem * var(--heading-scale)) / 1.2 var(--font-display);
   letter-spacing: var(--heading-spacing);
   text-transform: var(--heading-transform);
   text-wrap: balance;
 }
 
 .section-title {
-  font-size: calc(clamp(1.875rem, 8vw, 3rem) * var(--heading-scale));
+  font-size: calc(clamp(2rem, 8.5vw, 3rem) * var(--heading-scale));
 }
 
 .section-lead {

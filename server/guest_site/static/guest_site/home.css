@@ -100,8 +100,7 @@ main > .section:nth-of-type(even) {
   border-left: 1px solid var(--color-line);
 }
 
-.countdown-clock strong,
-.event-time {
+.countdown-clock strong {
   color: var(--color-heading);
   font: 400 clamp(2.5rem, 11vw, 3.75rem) / 1.15 var(--font-display);
   font-variant-numeric: lining-nums;
@@ -141,7 +140,9 @@ main > .section:nth-of-type(even) {
 
 .event-time {
   display: block;
-  font-size: 2.5rem;
+  font-size: 1.625rem;
+  font-weight: 600;
+  letter-spacing: 0.02em;
 }
 
 .event-venue {

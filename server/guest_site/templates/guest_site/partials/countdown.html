@@ -12,7 +12,7 @@
       <p data-unit="hours" data-one="{% text 'site.countdown.hours_one' %}" data-other="{% text 'site.countdown.hours_other' %}"><strong></strong><span></span></p>
       <p data-unit="minutes" data-one="{% text 'site.countdown.minutes_one' %}" data-other="{% text 'site.countdown.minutes_other' %}"><strong></strong><span></span></p>
     </div>
-    <p class="muted">{{ site.wedding_date_text }} · {{ site.city }}</p>
+    <p class="muted">{{ site.wedding_date_text }}</p>
     {% elif site.days_until_wedding == 0 %}
     <p class="eyebrow">{{ site.wedding_date_text }}</p>
     <h2 class="section-title" id="countdown-title">{% text "site.weddingDay.title" %}</h2>
