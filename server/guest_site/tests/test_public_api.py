@@ -34,3 +34,7 @@ def test_a_draft_is_reported_as_not_published(anonymous_client):
 
 def test_an_unknown_slug_is_reported_as_not_found(anonymous_client):
     assert anonymous_client.get("/api/guest/sites/nobody").json()["code"] == "site_not_found"
+
+
+def test_the_host_of_the_subdomain_identifies_the_site(anonymous_client, site):
+    assert anonymous_client.get(f"/api/guest/sites/{site.slug}.localhost").json()["slug"] == site.slug

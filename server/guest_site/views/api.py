@@ -1,3 +1,4 @@
+from django.conf import settings
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -12,8 +13,9 @@ from guest_site.site_state import find_state_by_domain, find_state_by_slug
 class PublicSiteView(PublicView):
     @extend_schema(responses=PublicSiteSerializer)
     def get(self, request: Request, slug: str) -> Response:
-        """Read a published site by its current or former slug, or by its active custom domain."""
-        state = find_state_by_domain(slug.lower()) if "." in slug else find_state_by_slug(slug.lower())
+        """Read a published site by its current or former slug, its subdomain's host or its active custom domain."""
+        address = slug.lower().removesuffix(f".{settings.PUBLIC_HOSTNAME}")
+        state = find_state_by_domain(address) if "." in address else find_state_by_slug(address)
         if state is None:
             raise NotFoundError("site_not_found", "slug matches no site.")
         if not state.is_published:

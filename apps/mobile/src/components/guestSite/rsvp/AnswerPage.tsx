@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useAnswerForm } from '@/hooks/useGuestRsvp'
+import type { Invitation } from '@/lib/api/guestRsvp'
+
+import GuestButton from '../ui/GuestButton'
+import GuestPage from '../ui/GuestPage'
+import GuestSubmit from '../ui/GuestSubmit'
+import GuestText from '../ui/GuestText'
+import SeatCard from './SeatCard'
+import SupportPhone from './SupportPhone'
+
+const STALE_INVITATION_CODES = ['rsvp_token_expired', 'guest_not_found', 'invitation_changed', 'too_many_seats']
+
+interface AnswerPageProps {
+  invitation: Invitation
+  onAnswered(answered: Invitation): void
+  onSearchAgain(): void
+}
+
+export default function AnswerPage({ invitation, onAnswered, onSearchAgain }: AnswerPageProps) {
+  const { t } = useTranslation()
+  const form = useAnswerForm(invitation, onAnswered)
+  const count = invitation.seats
+  const hasInvalidSeat = Boolean(form.formState.errors.seat_answers)
+  const errorCode = hasInvalidSeat ? 'seats_incomplete' : form.errorCode
+  useDiscardGuard(form.hasUnsavedChanges)
+
+  const getSeatTitle = (index: number) =>
+    invitation.seat_answers?.[index].name ||
+    (index === 0 ? invitation.name : t('guest.rsvp.seat.companion', { number: index }))
+
+  return (
+    <GuestPage title={t('guest.rsvp.greeting', { name: invitation.name })}>
+      <GuestText color="muted" align="center">
+        {t('guest.rsvp.seatsReserved', { count })} {t('guest.rsvp.answerPrompt', { count })}
+      </GuestText>
+      {Array.from({ length: count }, (_, index) => (
+        <SeatCard key={index} control={form.control} index={index} title={getSeatTitle(index)} asksForName={count > 1} />
+      ))}
+      <GuestSubmit form={{ ...form, errorCode }} label={t('guest.rsvp.submit')} />
+      {STALE_INVITATION_CODES.includes(errorCode ?? '') && (
+        <GuestButton variant="secondary" label={t('guest.rsvp.lookup.submit')} onPress={onSearchAgain} />
+      )}
+      <SupportPhone />
+    </GuestPage>
+  )
+}

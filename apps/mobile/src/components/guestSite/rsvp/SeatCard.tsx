@@ -1,0 +1,55 @@
+import { type Control, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import Row from '@/components/ui/Row'
+import type { AnswerFormValues } from '@/hooks/useGuestRsvp'
+
+import GuestCard from '../ui/GuestCard'
+import GuestChoice from '../ui/GuestChoice'
+import GuestErrorAlert from '../ui/GuestErrorAlert'
+import GuestText from '../ui/GuestText'
+import GuestTextField from '../ui/GuestTextField'
+
+interface SeatCardProps {
+  control: Control<AnswerFormValues, unknown, any>
+  index: number
+  title: string
+  asksForName: boolean
+}
+
+export default function SeatCard({ control, index, title, asksForName }: SeatCardProps) {
+  const { t } = useTranslation()
+  const { field, fieldState } = useController({ control, name: `seat_answers.${index}.attending` })
+
+  return (
+    <GuestCard>
+      <GuestText variant="strong" role="heading">
+        {title}
+      </GuestText>
+      <Row canWrap role="radiogroup" aria-label={title}>
+        <GuestChoice label={t('guest.rsvp.seat.yes')} isSelected={field.value === true} onPress={() => field.onChange(true)} />
+        <GuestChoice label={t('guest.rsvp.seat.no')} isSelected={field.value === false} onPress={() => field.onChange(false)} />
+      </Row>
+      <GuestErrorAlert code={fieldState.error?.message} />
+      {field.value && asksForName && (
+        <GuestTextField
+          control={control}
+          name={`seat_answers.${index}.name`}
+          label={t('guest.rsvp.seat.name')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      )}
+      {field.value && (
+        <GuestTextField
+          control={control}
+          name={`seat_answers.${index}.dietary`}
+          label={t('guest.rsvp.seat.dietary')}
+          hint={t('guest.rsvp.seat.dietaryHint')}
+          returnKeyType="done"
+        />
+      )}
+    </GuestCard>
+  )
+}

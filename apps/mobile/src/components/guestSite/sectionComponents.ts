@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react'
+
+import type { SectionName, SectionProps } from '@/lib/api/guestSite'
+
+import EventsSection from './EventsSection'
+import RsvpSection from './rsvp/RsvpSection'
+import StorySection from './StorySection'
+import TipsSection from './TipsSection'
+
+/** The sections of the home screen. They appear in the order of the document's `sections`. */
+export const SECTION_COMPONENTS = {
+  story: StorySection,
+  events: EventsSection,
+  rsvp: RsvpSection,
+  tips: TipsSection,
+} satisfies { [Name in SectionName]?: ComponentType<SectionProps<Name>> }
+
+export type HomeSectionName = keyof typeof SECTION_COMPONENTS

@@ -1,0 +1,30 @@
+import { EnrichedText } from 'react-native-enriched-html'
+
+import { useGuestTheme } from '@/hooks/useGuestSite'
+import { openExternalUrl } from '@/lib/externalLinks'
+
+import { BODY_STYLES } from './GuestText'
+
+const SUBHEADING_STYLE = { fontSize: 20, bold: true }
+
+export default function GuestRichText({ html }: { html: string }) {
+  const { colors, fonts } = useGuestTheme()
+  return (
+    <EnrichedText
+      selectable
+      style={{ ...BODY_STYLES.body, fontFamily: fonts.body, color: colors.ink }}
+      htmlStyle={{
+        h1: SUBHEADING_STYLE,
+        h2: SUBHEADING_STYLE,
+        h3: SUBHEADING_STYLE,
+        a: { color: colors.ink, textDecorationLine: 'underline' },
+        ul: { bulletColor: colors.accent },
+        ol: { markerColor: colors.ink },
+        blockquote: { borderColor: colors.accent, borderWidth: 2, color: colors.ink },
+      }}
+      onLinkPress={({ url }) => openExternalUrl(url)}
+    >
+      {`<html>${html}</html>`}
+    </EnrichedText>
+  )
+}
