@@ -995,8 +995,8 @@ paths:
   /guest/sites/{slug}:
     get:
       operationId: get_public_site
-      description: Read a published site by its current or former slug, or by its
-        active custom domain.
+      description: Read a published site by its current or former slug, its subdomain's
+        host or its active custom domain.
       parameters:
       - in: path
         name: slug

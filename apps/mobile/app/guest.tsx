@@ -42,7 +42,13 @@ export default function OpenSiteRoute() {
           <SectionHeading title={t('guestSite.open.recent')} />
           <ListGroup>
             {recentSites.map(({ slug, coupleNames, dateText }) => (
-              <ListItem key={slug} icon="heart-outline" title={coupleNames} subtitle={dateText} onPress={() => openSite(slug)} />
+              <ListItem
+                key={slug}
+                icon="heart-outline"
+                title={coupleNames}
+                subtitle={dateText}
+                onPress={() => openSite(slug)}
+              />
             ))}
           </ListGroup>
         </Column>

@@ -63,13 +63,13 @@ export function createGuestApi(site = buildPublicSite()): InMemoryApi {
   api.respond('post', '/guest/lookup', () => ({ ...invitation, token: 'rsvp-token' }))
   api.respond('get', '/guest/invitations/{token}', () => ({
     ...invitation,
-    rsvp: 'pending',
+    rsvp: 'pending' as const,
     seats_confirmed: 0,
     seat_answers: [blankSeat, blankSeat],
   }))
   api.respond('post', '/guest/rsvp', ({ body }) => {
     const confirmedCount = body.seat_answers.filter(({ attending }) => attending).length
-    return { ...invitation, rsvp: confirmedCount ? 'yes' : 'no', seats_confirmed: confirmedCount }
+    return { ...invitation, rsvp: confirmedCount ? 'yes' : 'no', seats_confirmed: confirmedCount } as const
   })
   return api
 }

@@ -34,6 +34,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 70 }),
   }
 })
+jest.mock('react-native-enriched-html', () => ({ EnrichedText: jest.requireActual('react-native').Text }))
 jest.mock('react-native-sortables', () => {
   const { View } = jest.requireActual('react-native')
   const Grid = ({ data, renderItem }) =>

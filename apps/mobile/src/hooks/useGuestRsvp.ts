@@ -78,7 +78,8 @@ export function useSubmitRsvp(invitation: Invitation) {
         ...answer,
       })),
     }),
-    onSuccess: (answered) => queryClient.setQueryData(buildInvitationQuery(slug, invitation.credential).queryKey, answered),
+    onSuccess: (answered) =>
+      queryClient.setQueryData(buildInvitationQuery(slug, invitation.credential).queryKey, answered),
     // The document was fetched before the cutoff. Refetching it replaces the form with the closed state.
     onError: (error) => getErrorCode(error) === 'rsvp_closed' && invalidateGuestSite(),
   })

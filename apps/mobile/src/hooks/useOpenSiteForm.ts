@@ -41,7 +41,11 @@ async function findSlug(text: string): Promise<string> {
     }
   }
   const fieldError = { code: 'wedding_not_found', message: 'address matches no site and no invite code.' }
-  throw new ApiError(404, { code: fieldError.code, detail: fieldError.message, field_errors: { address: [fieldError] } })
+  throw new ApiError(404, {
+    code: fieldError.code,
+    detail: fieldError.message,
+    field_errors: { address: [fieldError] },
+  })
 }
 
 export function useOpenSiteForm(onFound: (slug: string) => void) {

@@ -12,7 +12,9 @@ export interface RecentSite {
 
 const MAX_RECENT_SITE_COUNT = 5
 
-export const recentSites$ = createPersistentState<{ sites: RecentSite[] }>('deviceStorage', 'recentSites', { sites: [] })
+export const recentSites$ = createPersistentState<{ sites: RecentSite[] }>('deviceStorage', 'recentSites', {
+  sites: [],
+})
 
 /** Moves the site to the front. Fields absent from `changes` keep their values. */
 export function saveRecentSite(slug: string, changes: Partial<RecentSite>): void {

@@ -24,7 +24,10 @@ export default function CountdownClock({ endsAt }: { endsAt: string }) {
   return (
     <View accessible role="timer" style={styles.clock}>
       {UNITS.map((unit, index) => (
-        <View key={unit} style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderColor: `${colors.on_button}59` }]}>
+        <View
+          key={unit}
+          style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderColor: `${colors.on_button}59` }]}
+        >
           <GuestText color="on_button" maxFontSizeMultiplier={1} style={[styles.count, { fontFamily: fonts.display }]}>
             {counts[unit]}
           </GuestText>

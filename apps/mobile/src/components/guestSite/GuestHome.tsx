@@ -26,7 +26,8 @@ export default function GuestHome() {
   const insets = useSafeAreaInsets()
   const { slug, section: requestedName } = useLocalSearchParams<{ slug: string; section?: HomeSectionName }>()
   const refreshProps = usePullToRefresh(usePublicSiteQuery(slug))
-  const { scrollViewRef, currentName, scrollToSection, recordOffset, handleScroll } = useSectionScroll<HomeSectionName>()
+  const { scrollViewRef, currentName, scrollToSection, recordOffset, handleScroll } =
+    useSectionScroll<HomeSectionName>()
   const names = (Object.keys(site.sections) as HomeSectionName[]).filter(
     (name) => name in SECTION_COMPONENTS && site.sections[name],
   )

@@ -25,7 +25,11 @@ export default function PublicEventCard({ event }: { event: Schema<'PublicEvent'
   return (
     <GuestCard isFlush>
       {PinMap && pin && (
-        <Touchable aria-label={t('guest.events.mapLabel', { venue: event.venue })} onPress={openDirections} style={styles.map}>
+        <Touchable
+          aria-label={t('guest.events.mapLabel', { venue: event.venue })}
+          onPress={openDirections}
+          style={styles.map}
+        >
           <PinMap pin={pin} center={pin} />
         </Touchable>
       )}
@@ -51,7 +55,12 @@ export default function PublicEventCard({ event }: { event: Schema<'PublicEvent'
           </GuestText>
         </View>
         <Row canWrap style={styles.buttons}>
-          <GuestButton isCompact icon="navigate-outline" label={t('guest.events.directions')} onPress={openDirections} />
+          <GuestButton
+            isCompact
+            icon="navigate-outline"
+            label={t('guest.events.directions')}
+            onPress={openDirections}
+          />
           <GuestButton
             isCompact
             variant="secondary"

@@ -35,7 +35,10 @@ export function buildInvitationQuery(slug: string, credential: GuestCredential |
   })
 }
 
-export function submitRsvp(invitation: Invitation, seatAnswers: SeatAnswerInput[]): Promise<Schema<'RsvpConfirmation'>> {
+export function submitRsvp(
+  invitation: Invitation,
+  seatAnswers: SeatAnswerInput[],
+): Promise<Schema<'RsvpConfirmation'>> {
   return sendRequest('post', '/guest/rsvp', {
     body: { slug: invitation.slug, ...invitation.credential, seat_answers: seatAnswers, source: 'app' },
   })

@@ -37,7 +37,13 @@ export default function AnswerPage({ invitation, onAnswered, onSearchAgain }: An
         {t('guest.rsvp.seatsReserved', { count })} {t('guest.rsvp.answerPrompt', { count })}
       </GuestText>
       {Array.from({ length: count }, (_, index) => (
-        <SeatCard key={index} control={form.control} index={index} title={getSeatTitle(index)} asksForName={count > 1} />
+        <SeatCard
+          key={index}
+          control={form.control}
+          index={index}
+          title={getSeatTitle(index)}
+          asksForName={count > 1}
+        />
       ))}
       <GuestSubmit form={{ ...form, errorCode }} label={t('guest.rsvp.submit')} />
       {STALE_INVITATION_CODES.includes(errorCode ?? '') && (

@@ -24,7 +24,9 @@ export default function ConfirmationPage({ confirmedCount, onChange }: Confirmat
       <GuestNotice
         icon={isAttending ? 'checkmark' : 'heart-outline'}
         title={t(isAttending ? 'guest.rsvp.confirmed.yesTitle' : 'guest.rsvp.confirmed.noTitle')}
-        message={isAttending ? t('guest.rsvp.confirmed.yesBody', { count: confirmedCount }) : t('guest.rsvp.confirmed.noBody')}
+        message={
+          isAttending ? t('guest.rsvp.confirmed.yesBody', { count: confirmedCount }) : t('guest.rsvp.confirmed.noBody')
+        }
       >
         {isAttending && (
           <>
@@ -47,7 +49,12 @@ export default function ConfirmationPage({ confirmedCount, onChange }: Confirmat
           </>
         )}
         {sections.gifts && (
-          <GuestButton variant="secondary" icon="gift-outline" label={t('guest.rsvp.seeGifts')} onPress={() => returnHome('gifts')} />
+          <GuestButton
+            variant="secondary"
+            icon="gift-outline"
+            label={t('guest.rsvp.seeGifts')}
+            onPress={() => returnHome('gifts')}
+          />
         )}
         <GuestButton variant="secondary" label={t('guest.site.backToSite')} onPress={() => returnHome()} />
         <GuestButton variant="plain" label={t('guest.rsvp.change')} onPress={onChange} />

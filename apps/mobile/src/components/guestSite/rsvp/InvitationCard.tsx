@@ -38,7 +38,11 @@ export default function InvitationCard({ invitation, children }: PropsWithChildr
     )
   }
   return (
-    <GuestNotice icon="mail-open-outline" title={title} message={t('guest.rsvp.seatsReserved', { count: invitation.seats })}>
+    <GuestNotice
+      icon="mail-open-outline"
+      title={title}
+      message={t('guest.rsvp.seatsReserved', { count: invitation.seats })}
+    >
       <QuickAnswerButtons invitation={invitation} />
       {children}
     </GuestNotice>

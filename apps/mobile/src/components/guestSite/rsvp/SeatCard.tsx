@@ -27,8 +27,16 @@ export default function SeatCard({ control, index, title, asksForName }: SeatCar
         {title}
       </GuestText>
       <Row canWrap role="radiogroup" aria-label={title}>
-        <GuestChoice label={t('guest.rsvp.seat.yes')} isSelected={field.value === true} onPress={() => field.onChange(true)} />
-        <GuestChoice label={t('guest.rsvp.seat.no')} isSelected={field.value === false} onPress={() => field.onChange(false)} />
+        <GuestChoice
+          label={t('guest.rsvp.seat.yes')}
+          isSelected={field.value === true}
+          onPress={() => field.onChange(true)}
+        />
+        <GuestChoice
+          label={t('guest.rsvp.seat.no')}
+          isSelected={field.value === false}
+          onPress={() => field.onChange(false)}
+        />
       </Row>
       <GuestErrorAlert code={fieldState.error?.message} />
       {field.value && asksForName && (

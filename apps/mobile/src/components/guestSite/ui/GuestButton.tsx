@@ -49,7 +49,11 @@ export default function GuestButton({
         style,
       ]}
     >
-      {isLoading ? <ActivityIndicator color={colors[textColor]} /> : icon && <GuestIcon name={icon} color={textColor} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors[textColor]} />
+      ) : (
+        icon && <GuestIcon name={icon} color={textColor} />
+      )}
       <GuestText
         variant="strong"
         color={textColor}
