@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dashboard.views import SiteSummaryView
+
+urlpatterns = [path("sites/<uuid:site_id>/summary", SiteSummaryView.as_view())]

@@ -1,0 +1,67 @@
+// The floating player. Without this script each track is a plain link.
+const STATE_KEY = `music:${location.host}`
+
+const player = document.querySelector('.player')
+const playButton = player.querySelector('[data-play]')
+const pauseButton = player.querySelector('[data-pause]')
+const trackLinks = [...player.querySelectorAll('[data-audio]')]
+const audio = new Audio()
+audio.preload = 'none'
+
+// The position survives a visit to another page, such as checkout, and so does the guest's choice to pause.
+const savedState = JSON.parse(sessionStorage.getItem(STATE_KEY))
+let trackIndex = Math.max(trackLinks.findIndex((link) => link.href === savedState?.url), 0)
+let shouldPlay = savedState?.shouldPlay ?? 'autoplay' in player.dataset
+
+function loadTrack(index) {
+  trackIndex = index
+  audio.src = trackLinks[index].href
+  trackLinks.forEach((link, linkIndex) => link.setAttribute('aria-current', String(linkIndex === index)))
+}
+
+function startPlayback() {
+  shouldPlay = true
+  // A browser that blocks autoplay rejects, and the play button stays.
+  audio.play().catch(updateButtons)
+}
+
+function updateButtons() {
+  const hadFocus = [playButton, pauseButton].includes(document.activeElement)
+  const isPlaying = !audio.paused && !audio.error
+  playButton.hidden = isPlaying
+  pauseButton.hidden = !isPlaying
+  if (hadFocus) (isPlaying ? pauseButton : playButton).focus()
+}
+
+function playNextTrack() {
+  loadTrack((trackIndex + 1) % trackLinks.length)
+  startPlayback()
+}
+
+if (trackLinks.length > 0) {
+  loadTrack(trackIndex)
+  if (audio.src === savedState?.url) audio.currentTime = savedState.seconds
+  updateButtons()
+
+  audio.addEventListener('play', updateButtons)
+  audio.addEventListener('pause', updateButtons)
+  audio.addEventListener('ended', playNextTrack)
+  audio.addEventListener('error', () => (trackIndex < trackLinks.length - 1 ? playNextTrack() : updateButtons()))
+  playButton.addEventListener('click', startPlayback)
+  pauseButton.addEventListener('click', () => {
+    shouldPlay = false
+    audio.pause()
+  })
+  trackLinks.forEach((link, index) =>
+    link.addEventListener('click', (event) => {
+      event.preventDefault()
+      loadTrack(index)
+      startPlayback()
+    }),
+  )
+  document.addEventListener('intro:tap', () => shouldPlay && startPlayback())
+  addEventListener('pagehide', () => sessionStorage.setItem(STATE_KEY, JSON.stringify({ url: audio.src, seconds: audio.currentTime, shouldPlay })))
+
+  // Opening the page alone never contacts another host.
+  if (shouldPlay && trackLinks[trackIndex].origin === location.origin) startPlayback()
+}
