@@ -30,6 +30,7 @@ API_APPS = [
     "support",
     "assistance",
     "billing",
+    "domains",
     "content",
     "guestbook",
     "music",
@@ -165,6 +166,13 @@ BANK_TRANSFER_CALLBACK_SECRET = env.str("BANK_TRANSFER_CALLBACK_SECRET", default
 
 RECEIPT_VALIDATOR = env.str("RECEIPT_VALIDATOR", default="billing.receipts.NoStoreValidator")
 
+# Custom domains
+
+DNS_RESOLVER = "domains.resolver.NetworkResolver"
+DNS_NAMESERVERS = env.list("DNS_NAMESERVERS", default=[])
+DNS_PORT = 53
+SERVER_IP_ADDRESS = env.str("SERVER_IP_ADDRESS", default="")
+
 # Mail
 
 vars().update(env.email_url("EMAIL_URL"))
@@ -200,6 +208,7 @@ CELERY_TASK_ROUTES = {"notifications.tasks.*": {"queue": "mail"}}
 CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat-schedule")
 # Deadlines and pending work live in PostgreSQL. These tasks sweep them; the values are intervals in seconds.
 SWEEP_INTERVALS = {
+    "domains.tasks.check_domains": 600,
     "core.tasks.delete_expired_records": 3600,
     "notifications.tasks.deliver_emails": 15,
     "invitations.tasks.advance_deliveries": 15,

@@ -6,7 +6,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from content import services
-from content.serializers import CoverInputSerializer, CoverSerializer, StorySerializer, TipInputSerializer, TipSerializer
+from content.serializers import (
+    CoverInputSerializer,
+    CoverSerializer,
+    StorySerializer,
+    TipInputSerializer,
+    TipSerializer,
+)
 from core.idempotency import idempotent
 from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
 from core.serializers import OrderSerializer, validate_input

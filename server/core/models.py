@@ -6,6 +6,8 @@ from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
 
+from core.errors import NotFoundError
+
 
 class Locale(models.TextChoices):
     PORTUGUESE = "pt-BR"
@@ -28,7 +30,8 @@ def update_instance(instance: models.Model, changes: Mapping[str, Any]) -> None:
     """Write only the fields in `changes`, so that a concurrent edit of another field survives."""
     for field_name, value in changes.items():
         setattr(instance, field_name, value)
-    instance.save(update_fields=list(changes))
+    if changes and not type(instance)._default_manager.filter(pk=instance.pk).update(**changes):
+        raise NotFoundError("not_found", f"{type(instance).__name__} {instance.pk} was deleted.")
 
 
 class IdempotencyRecord(models.Model):

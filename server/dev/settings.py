@@ -21,6 +21,7 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://localhost:\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
+DNS_RESOLVER = "dev.dns.ExampleResolver"
 EMAIL_CODE_GENERATOR = "dev.sign_in.get_fixed_code"
 RECEIPT_VALIDATOR = "dev.receipts.SandboxReceiptValidator"
 

@@ -32,7 +32,9 @@ def request_domain(*, site: Site, domain: str) -> Site:
     if is_same_claim and site.domain_status == DomainStatus.ACTIVE:
         return site
     token = site.domain_token if is_same_claim else f"convidalia-{secrets.token_hex(16)}"
-    save_domain(site, DomainStatus.PENDING, custom_domain=domain, domain_token=token, domain_requested_at=timezone.now())
+    save_domain(
+        site, DomainStatus.PENDING, custom_domain=domain, domain_token=token, domain_requested_at=timezone.now()
+    )
     return site
 
 

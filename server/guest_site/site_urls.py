@@ -2,7 +2,7 @@
 
 from django.urls import path, re_path
 
-from guest_site.views import album, calendar, gift_payments, gifts, home, rsvp
+from guest_site.views import album, calendar, gift_payments, gifts, home, messages, rsvp
 
 urlpatterns = [
     path("", home.HomeView.as_view()),
@@ -21,6 +21,8 @@ urlpatterns = [
     path("gifts/payments/<uuid:payment_id>/retry", gift_payments.RetryView.as_view()),
     path("albums/<uuid:album_id>", album.AlbumPageView.as_view()),
     path("albums/<uuid:album_id>/slides", album.AlbumSlidesView.as_view()),
+    path("messages", messages.MessageWallView.as_view()),
+    path("messages/sent", messages.MessageSentView.as_view()),
     re_path("", home.UnknownPageView.as_view()),
 ]
 

@@ -52,7 +52,9 @@ class MessageView(SiteOwnerView):
     def patch(self, request: Request, site_id: UUID, message_id: UUID) -> Response:
         message = get_object_or_404(self.site.messages, id=message_id)
         fields = validate_input(serializers.MessageApprovalSerializer, request.data)
-        return Response(MessageSerializer(services.set_message_approval(message=message, actor=self.user, **fields)).data)
+        return Response(
+            MessageSerializer(services.set_message_approval(message=message, actor=self.user, **fields)).data
+        )
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, site_id: UUID, message_id: UUID) -> Response:

@@ -16,7 +16,9 @@ from uploads.services.deletion import release_media
 MAX_TRACK_COUNT = 50
 
 
-def create_track(*, site: Site, actor: User, title: str, artist: str = "", stream_url: str = "", media_id: UUID | None = None) -> Track:
+def create_track(
+    *, site: Site, actor: User, title: str, artist: str = "", stream_url: str = "", media_id: UUID | None = None
+) -> Track:
     require_one_source(media_id, stream_url)
     with edit_site(site=site, actor=actor, topic=Topic.MUSIC, action="track_created", subject=title):
         if site.tracks.count() >= MAX_TRACK_COUNT:

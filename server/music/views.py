@@ -23,7 +23,9 @@ class TrackListView(SiteEditorView):
     @idempotent
     def post(self, request: Request, site_id: UUID) -> Response:
         fields = validate_input(TrackInputSerializer, request.data)
-        return Response(TrackSerializer(services.create_track(site=self.site, actor=self.user, **fields)).data, status=201)
+        return Response(
+            TrackSerializer(services.create_track(site=self.site, actor=self.user, **fields)).data, status=201
+        )
 
 
 class TrackOrderView(SiteEditorView):

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,8 +10,10 @@ from core.errors import NotFoundError
 from core.formatting import format_money, get_regional_locale
 from layouts.registry import DEFAULT_LAYOUT_ID, LAYOUTS, Layout
 from sites.countries import CURRENCY_EXPONENTS
-from sites.models import Site, SiteStatus, SlugClaim
+from sites.models import DomainStatus, Site, SiteStatus, SlugClaim
 from sites.slugs import find_slug_format_error
+
+DOMAIN_VERIFICATION_TIMEOUT = timedelta(hours=72)
 
 
 def list_owned_sites(*, user: User) -> QuerySet[Site]:
@@ -50,6 +52,13 @@ def get_local_date(time_zone: str) -> date:
 
 def is_rsvp_open(site: Site) -> bool:
     return get_local_date(site.time_zone) < site.wedding_date
+
+
+def get_domain_status(site: Site) -> str:
+    """A pending domain has failed once its time is up, whether or not the sweep has recorded that."""
+    requested_at = site.domain_requested_at
+    is_overdue = requested_at is not None and timezone.now() - requested_at >= DOMAIN_VERIFICATION_TIMEOUT
+    return DomainStatus.FAILED if site.domain_status == DomainStatus.PENDING and is_overdue else site.domain_status
 
 
 def has_premium(site: Site) -> bool:

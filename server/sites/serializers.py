@@ -9,7 +9,7 @@ from core.models import Locale
 from core.serializers import ModelOutputSerializer, SingleLineField
 from sites import links, selectors
 from sites.countries import COUNTRIES, CURRENCY_EXPONENTS
-from sites.models import Event, Site
+from sites.models import DomainStatus, Event, Site
 
 TIME_ZONES = available_timezones()
 EARLIEST_DATE = date(2000, 1, 1)
@@ -52,6 +52,7 @@ class SiteSerializer(ModelOutputSerializer):
     url = serializers.SerializerMethodField()
     preview_url = serializers.SerializerMethodField()
     effective_layout_id = serializers.SerializerMethodField()
+    domain_status = serializers.SerializerMethodField()
     has_premium = serializers.SerializerMethodField()
     publish_blockers = serializers.SerializerMethodField()
 
@@ -75,6 +76,10 @@ class SiteSerializer(ModelOutputSerializer):
 
     def get_effective_layout_id(self, site: Site) -> str:
         return selectors.get_effective_layout(site).id
+
+    @extend_schema_field(serializers.ChoiceField(DomainStatus.choices))
+    def get_domain_status(self, site: Site) -> str:
+        return selectors.get_domain_status(site)
 
     def get_has_premium(self, site: Site) -> bool:
         return selectors.has_premium(site)

@@ -11,7 +11,7 @@ STORY_HTML = (
 )
 TIPS = {
     "Traje": "<p><b>Esporte fino</b>, com tecidos leves. O chão é de pedra: prefira saltos grossos.</p>",
-    "Onde ficar": "<p>No Sítio Histórico dá para fazer tudo a pé.</p><ul><li>Rua do Amparo</li><li>Alto da Sé</li></ul>",
+    "Onde ficar": "<p>No Sítio Histórico tudo fica perto.</p><ul><li>Rua do Amparo</li><li>Alto da Sé</li></ul>",
     "Como chegar": "<p>O aeroporto do Recife fica a 40 minutos. Haverá vans da igreja até a festa.</p>",
 }
 MESSAGES = [
@@ -33,4 +33,6 @@ def seed_content(site: Site, owner: User) -> None:
         if is_approved:
             set_message_approval(message=message, actor=owner, approved=True)
     for index, (title, artist) in enumerate(TRACKS):
-        create_track(site=site, actor=owner, title=title, artist=artist, stream_url=f"https://example.com/track/{index}")
+        create_track(
+            site=site, actor=owner, title=title, artist=artist, stream_url=f"https://example.com/track/{index}"
+        )

@@ -20,4 +20,6 @@ def get_messages_content(site: Site) -> dict[str, Any]:
     return {"items": items[:HOME_MESSAGE_COUNT], "has_more": len(items) > HOME_MESSAGE_COUNT}
 
 
-MESSAGES_SECTION = Section("messages", get_messages_content, MessagesSectionSerializer, stylesheets=("guest_site/messages.css",))
+MESSAGES_SECTION = Section(
+    "messages", get_messages_content, MessagesSectionSerializer, stylesheets=("guest_site/messages.css",)
+)

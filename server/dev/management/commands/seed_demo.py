@@ -6,6 +6,7 @@ from django.db import transaction
 
 from accounts.models import User
 from dev.demo.albums import seed_albums
+from dev.demo.content import seed_content
 from dev.demo.gifts import seed_gifts
 from dev.demo.guests import seed_guests
 from dev.demo.payments import seed_payments
@@ -14,6 +15,7 @@ from dev.demo.wedding import DEMO_EMAIL, create_demo_wedding
 from sites.models import Site
 
 SEEDERS: list[Callable[[Site, User], None]] = [
+    seed_content,
     seed_guests,
     seed_albums,
     seed_gifts,

@@ -1,9 +1,60 @@
-.player { position: fixed; right: 1rem; bottom: calc(1rem + env(safe-area-inset-bottom)); z-index: 20; display: flex; gap: 0.5rem; }
-.player-button { display: grid; place-items: center; width: 3rem; height: 3rem; padding: 0; border: 1px solid var(--color-border); border-radius: 50%; background: var(--color-surface); color: var(--color-ink); font: inherit; box-shadow: 0 2px 12px rgb(0 0 0 / 18%); list-style: none; cursor: pointer; }
-.player-button::-webkit-details-marker { display: none; }
-.player-button.primary { background: var(--color-button); color: var(--color-on-button); }
-.player-panel { position: absolute; right: 0; bottom: 3.75rem; width: min(22rem, 100vw - 2rem); max-height: 60svh; padding: 1.25rem 0.75rem 0.75rem; overflow-y: auto; box-shadow: 0 8px 32px rgb(0 0 0 / 20%); }
-.player-panel h2 { margin: 0 0.75rem 0.5rem; }
-.player-track { display: flex; align-items: center; gap: 0.75rem; min-height: 3.25rem; padding: 0.5rem 0.75rem; border-radius: var(--field-radius); font-size: 1rem; line-height: 1.3; text-decoration: none; }
-.player-track > span { display: grid; }
-.player-track[aria-current='true'] { background: var(--color-tint); }
+.player {
+  position: fixed;
+  right: 1rem;
+  bottom: calc(1rem + env(safe-area-inset-bottom));
+  z-index: 20;
+  display: flex;
+  gap: 0.5rem;
+}
+.player-button {
+  display: grid;
+  place-items: center;
+  width: 3rem;
+  height: 3rem;
+  padding: 0;
+  border: 1px solid var(--color-border);
+  border-radius: 50%;
+  background: var(--color-surface);
+  color: var(--color-ink);
+  font: inherit;
+  box-shadow: 0 2px 12px rgb(0 0 0 / 18%);
+  list-style: none;
+  cursor: pointer;
+}
+.player-button::-webkit-details-marker {
+  display: none;
+}
+.player-button.primary {
+  background: var(--color-button);
+  color: var(--color-on-button);
+}
+.player-panel {
+  position: absolute;
+  right: 0;
+  bottom: 3.75rem;
+  width: min(22rem, 100vw - 2rem);
+  max-height: 60svh;
+  padding: 1.25rem 0.75rem 0.75rem;
+  overflow-y: auto;
+  box-shadow: 0 8px 32px rgb(0 0 0 / 20%);
+}
+.player-panel h2 {
+  margin: 0 0.75rem 0.5rem;
+}
+.player-track {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 3.25rem;
+  padding: 0.5rem 0.75rem;
+  border-radius: var(--field-radius);
+  font-size: 1rem;
+  line-height: 1.3;
+  text-decoration: none;
+}
+.player-track > span {
+  display: grid;
+}
+.player-track[aria-current='true'] {
+  background: var(--color-tint);
+}

@@ -10,7 +10,10 @@ audio.preload = 'none'
 
 // The position survives a visit to another page, such as checkout, and so does the guest's choice to pause.
 const savedState = JSON.parse(sessionStorage.getItem(STATE_KEY))
-let trackIndex = Math.max(trackLinks.findIndex((link) => link.href === savedState?.url), 0)
+let trackIndex = Math.max(
+  trackLinks.findIndex((link) => link.href === savedState?.url),
+  0,
+)
 let shouldPlay = savedState?.shouldPlay ?? 'autoplay' in player.dataset
 
 function loadTrack(index) {
@@ -60,7 +63,9 @@ if (trackLinks.length > 0) {
     }),
   )
   document.addEventListener('intro:tap', () => shouldPlay && startPlayback())
-  addEventListener('pagehide', () => sessionStorage.setItem(STATE_KEY, JSON.stringify({ url: audio.src, seconds: audio.currentTime, shouldPlay })))
+  addEventListener('pagehide', () =>
+    sessionStorage.setItem(STATE_KEY, JSON.stringify({ url: audio.src, seconds: audio.currentTime, shouldPlay })),
+  )
 
   // Opening the page alone never contacts another host.
   if (shouldPlay && trackLinks[trackIndex].origin === location.origin) startPlayback()
