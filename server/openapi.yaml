@@ -933,6 +933,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /guest/messages:
+    post:
+      operationId: post_guest_message
+      description: Base for routes that need no account.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - guest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicMessage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /guest/payments:
     post:
       operationId: post_guest_payment_list
@@ -1056,6 +1088,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PublicPhotoPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /guest/sites/{slug}/messages:
+    get:
+      operationId: get_message_wall
+      description: Base for routes that need no account.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - guest
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicMessagePage'
           description: ''
         default:
           description: Error
@@ -2304,6 +2372,181 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/cover:
+    get:
+      operationId: get_cover
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cover'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: put_cover
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoverInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cover'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/domain:
+    get:
+      operationId: get_domain
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Domain'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: put_domain
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DomainInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Domain'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_domain
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/domain/check:
+    post:
+      operationId: post_domain_check
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DomainCheck'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/events:
     get:
       operationId: get_event_list
@@ -3514,6 +3757,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/messages:
+    get:
+      operationId: get_message_list
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/messages/{message_id}:
+    patch:
+      operationId: patch_message
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMessageApprovalRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_message
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/messages/read:
+    post:
+      operationId: post_read_messages
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMessagesRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/music-autoplay:
+    put:
+      operationId: put_autoplay
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AutoplayRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/owners:
     get:
       operationId: get_ownership
@@ -4099,6 +4508,97 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sites/{site_id}/story:
+    get:
+      operationId: get_story
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: put_story
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/summary:
+    get:
+      operationId: get_site_summary
+      description: Open to the site's owners. Handlers reach every row through `self.site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sites/{site_id}/takeover:
     post:
       operationId: post_site_takeover
@@ -4121,6 +4621,360 @@ paths:
               schema:
                 $ref: '#/components/schemas/Site'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tips:
+    get:
+      operationId: get_tip_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TipPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_tip_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TipInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tips/{tip_id}:
+    patch:
+      operationId: patch_tip
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTipInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_tip
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tip_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tips/order:
+    put:
+      operationId: put_tip_order
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tracks:
+    get:
+      operationId: get_track_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+        description: At most 5000.
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrackPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: post_track_list
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrackInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Track'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tracks/{track_id}:
+    patch:
+      operationId: patch_track
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: track_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTrackDetailsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Track'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_track
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: track_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sites/{site_id}/tracks/order:
+    put:
+      operationId: put_track_order
+      description: Also open to staff while the site grants assisted setup. Its services
+        write through `edit_site`.
+      parameters:
+      - in: path
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -5015,6 +5869,13 @@ components:
           description: The latest job, ended or not.
       required:
       - job
+    AutoplayRequest:
+      type: object
+      properties:
+        music_autoplay:
+          type: boolean
+      required:
+      - music_autoplay
     Balance:
       type: object
       description: The app caches it, so it holds no bank details.
@@ -5516,6 +6377,24 @@ components:
       required:
       - code
       - email
+    Cover:
+      type: object
+      properties:
+        cover_photo:
+          allOf:
+          - $ref: '#/components/schemas/Image'
+          nullable: true
+      required:
+      - cover_photo
+    CoverInputRequest:
+      type: object
+      properties:
+        media_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - media_id
     Crop:
       type: object
       description: Fractions of the rotated image.
@@ -5574,6 +6453,43 @@ components:
       - width
       - x
       - y
+    Dashboard:
+      type: object
+      properties:
+        rsvp_counts:
+          $ref: '#/components/schemas/RsvpCounts'
+        gift_total_cents:
+          type: integer
+        unread_message_count:
+          type: integer
+        event_count:
+          type: integer
+        tip_count:
+          type: integer
+        track_count:
+          type: integer
+        photo_count:
+          type: integer
+        gift_item_count:
+          type: integer
+        invited_count:
+          type: integer
+        has_story:
+          type: boolean
+        has_cover_photo:
+          type: boolean
+      required:
+      - event_count
+      - gift_item_count
+      - gift_total_cents
+      - has_cover_photo
+      - has_story
+      - invited_count
+      - photo_count
+      - rsvp_counts
+      - tip_count
+      - track_count
+      - unread_message_count
     DataExport:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -5807,6 +6723,78 @@ components:
       - count
       - next
       - results
+    DnsRecord:
+      type: object
+      properties:
+        type:
+          enum:
+          - CNAME
+          - TXT
+          type: string
+          x-spec-enum-id: 7062231f9e7d04e9
+        name:
+          type: string
+        value:
+          type: string
+      required:
+      - name
+      - type
+      - value
+    Domain:
+      type: object
+      properties:
+        domain:
+          type: string
+        status:
+          enum:
+          - none
+          - pending
+          - active
+          - failed
+          type: string
+          x-spec-enum-id: 4682a3cc8e23fec2
+          readOnly: true
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/DnsRecord'
+          readOnly: true
+        server_address:
+          type: string
+          readOnly: true
+          description: For a root domain's A record; empty when unset.
+        subdomain_url:
+          type: string
+          readOnly: true
+      required:
+      - domain
+      - records
+      - server_address
+      - status
+      - subdomain_url
+    DomainCheck:
+      type: object
+      properties:
+        missing_record_types:
+          type: array
+          items:
+            enum:
+            - CNAME
+            - TXT
+            type: string
+            x-spec-enum-id: 7062231f9e7d04e9
+      required:
+      - missing_record_types
+    DomainInputRequest:
+      type: object
+      properties:
+        domain:
+          type: string
+          minLength: 1
+          description: A host name, or a URL that holds one.
+          maxLength: 240
+      required:
+      - domain
     Entitlement:
       type: object
       description: Base for responses built from a model. Read-only fields are all
@@ -7401,6 +8389,38 @@ components:
       - count
       - next
       - results
+    Message:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        approved:
+          type: boolean
+          readOnly: true
+        is_read:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - approved
+      - author
+      - body
+      - created_at
+      - id
+      - is_read
     MessageColors:
       type: object
       properties:
@@ -7420,6 +8440,25 @@ components:
       - ink
       - on_button
       - surface
+    MessageInputRequest:
+      type: object
+      properties:
+        author:
+          type: string
+          minLength: 1
+          maxLength: 80
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - author
+      - body
+      - slug
     MessageKindRequest:
       type: object
       properties:
@@ -7432,6 +8471,47 @@ components:
           x-spec-enum-id: 15c06a19183229e4
       required:
       - kind
+    MessagePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+      required:
+      - count
+      - next
+      - results
+    MessagesSection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicMessage'
+          description: The latest 6.
+        has_more:
+          type: boolean
+      required:
+      - has_more
+      - items
+    MusicSection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicTrack'
+        autoplay:
+          type: boolean
+      required:
+      - autoplay
+      - items
     OrderRequest:
       type: object
       properties:
@@ -7671,6 +8751,11 @@ components:
             type: string
             maxLength: 120
           maxItems: 10
+    PatchedMessageApprovalRequest:
+      type: object
+      properties:
+        approved:
+          type: boolean
     PatchedProfileRequest:
       type: object
       properties:
@@ -7780,6 +8865,34 @@ components:
       properties:
         is_thanked:
           type: boolean
+    PatchedTipInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        body_html:
+          type: string
+          minLength: 1
+          maxLength: 20000
+    PatchedTrackDetailsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        artist:
+          type: string
+          maxLength: 120
+        stream_url:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
     PaymentInputRequest:
       type: object
       properties:
@@ -8310,6 +9423,41 @@ components:
       - time_text
       - venue
       - waze_url
+    PublicMessage:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+      required:
+      - author
+      - body
+      - id
+    PublicMessagePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicMessage'
+      required:
+      - count
+      - next
+      - results
     PublicPhoto:
       type: object
       properties:
@@ -8382,10 +9530,20 @@ components:
           allOf:
           - $ref: '#/components/schemas/AlbumSection'
           nullable: true
+        messages:
+          allOf:
+          - $ref: '#/components/schemas/MessagesSection'
+          nullable: true
+        music:
+          allOf:
+          - $ref: '#/components/schemas/MusicSection'
+          nullable: true
       required:
       - album
       - events
       - gifts
+      - messages
+      - music
       - rsvp
       - story
       - tips
@@ -8486,6 +9644,28 @@ components:
       - body_html
       - id
       - title
+    PublicTrack:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        artist:
+          type: string
+        stream_url:
+          type: string
+        audio_url:
+          type: string
+          nullable: true
+          description: Null for a streaming page, which opens outside.
+      required:
+      - artist
+      - audio_url
+      - id
+      - stream_url
+      - title
     PurchaseInputRequest:
       type: object
       properties:
@@ -8500,6 +9680,17 @@ components:
       required:
       - product_id
       - store_tx_id
+    ReadMessagesRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+      required:
+      - ids
     ReceivedGift:
       type: object
       description: It omits giver_email, which the giver typed for a receipt only.
@@ -9235,7 +10426,6 @@ components:
         custom_domain:
           type: string
           readOnly: true
-          default: ''
         domain_status:
           enum:
           - none
@@ -9245,7 +10435,6 @@ components:
           type: string
           x-spec-enum-id: 4682a3cc8e23fec2
           readOnly: true
-          default: none
         assist_granted:
           type: boolean
           readOnly: true
@@ -9901,6 +11090,22 @@ components:
           maxLength: 40
       required:
       - starter_list_id
+    Story:
+      type: object
+      properties:
+        story_html:
+          type: string
+          maxLength: 20000
+      required:
+      - story_html
+    StoryRequest:
+      type: object
+      properties:
+        story_html:
+          type: string
+          maxLength: 20000
+      required:
+      - story_html
     StorySection:
       type: object
       properties:
@@ -10183,6 +11388,60 @@ components:
       - site_id
       - status
       - subject
+    Tip:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body_html:
+          type: string
+          readOnly: true
+          description: Sanitized on write.
+        order:
+          type: integer
+          readOnly: true
+      required:
+      - body_html
+      - id
+      - order
+      - title
+    TipInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        body_html:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - body_html
+      - title
+    TipPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tip'
+      required:
+      - count
+      - next
+      - results
     TipsSection:
       type: object
       properties:
@@ -10202,6 +11461,83 @@ components:
       required:
       - access
       - refresh
+    Track:
+      type: object
+      description: Base for responses built from a model. Read-only fields are all
+        `required` in the OpenAPI schema.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        artist:
+          type: string
+          readOnly: true
+        file_url:
+          type: string
+          readOnly: true
+          nullable: true
+        stream_url:
+          type: string
+          format: uri
+          readOnly: true
+        audio_url:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null for a streaming page.
+        order:
+          type: integer
+          readOnly: true
+      required:
+      - artist
+      - audio_url
+      - file_url
+      - id
+      - order
+      - stream_url
+      - title
+    TrackInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        artist:
+          type: string
+          maxLength: 120
+        stream_url:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        media_id:
+          type: string
+          format: uuid
+      required:
+      - title
+    TrackPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Track'
+      required:
+      - count
+      - next
+      - results
     TransferConfirmationRequest:
       type: object
       properties:

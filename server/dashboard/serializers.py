@@ -3,7 +3,7 @@ from rest_framework import serializers
 from guests.serializers.guests import RsvpCountsSerializer
 
 
-class SiteSummarySerializer(serializers.Serializer):
+class DashboardSerializer(serializers.Serializer):
     rsvp_counts = RsvpCountsSerializer()
     gift_total_cents = serializers.IntegerField()
     unread_message_count = serializers.IntegerField()

@@ -5,11 +5,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from dashboard.selectors import get_site_summary
-from dashboard.serializers import SiteSummarySerializer
+from dashboard.serializers import DashboardSerializer
 from sites.access import SiteOwnerView
 
 
 class SiteSummaryView(SiteOwnerView):
-    @extend_schema(responses=SiteSummarySerializer)
+    @extend_schema(responses=DashboardSerializer)
     def get(self, request: Request, site_id: UUID) -> Response:
-        return Response(SiteSummarySerializer(get_site_summary(site=self.site)).data)
+        return Response(DashboardSerializer(get_site_summary(site=self.site)).data)
