@@ -89,7 +89,7 @@ DESIGN = Design(
         Layer(create_artwork(44, 44, draw_scale_pattern), repeat="both"),
         *create_corner_layers(Layer(create_artwork(106, 106, draw_corner), "top-left", "panel", is_in_front=True)),
         *add_opposite_layers(
-            Layer(CREST, "top", "text", "bottom", scale=0.88, is_in_front=True, only="portrait"),
+            Layer(CREST, "top", "text", "bottom", dy=-8, scale=0.88, is_in_front=True, only="portrait"),
             Layer(CREST, "top", "text", "bottom", scale=0.64, is_in_front=True, only="landscape"),
         ),
     ),

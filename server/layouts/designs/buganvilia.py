@@ -126,5 +126,5 @@ DESIGN = Design(
     divider=create_ruled_divider(
         lambda drawing: move_shape(drawing.mirror_shape(*draw_vines(drawing, ("0,0 36,0 72,0", 12))), scale=0.58), 56
     ),
-    footer=create_footer(lambda drawing: draw_vines(drawing, ("6,0 80,10 156,-8", 22), ("-6,0 -80,10 -156,-8", 22))),
+    footer=create_footer(lambda drawing: draw_vines(drawing, ("-20,4 80,10 156,-8", 22), ("20,4 -80,10 -156,-8", 22))),
 )

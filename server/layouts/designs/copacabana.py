@@ -92,7 +92,7 @@ DESIGN = Design(
     palettes=select_palettes("teal charcoal cobalt jade clay rose plum ruby"),
     layers=(
         Layer(PAVEMENT, "top", "panel", "bottom", dy=22, repeat="x", is_in_front=True, only="portrait"),
-        Layer(PAVEMENT, "bottom", repeat="x", is_in_front=True, only="landscape"),
+        Layer(PAVEMENT, "bottom", scale=0.8, repeat="x", is_in_front=True, only="landscape"),
     ),
     photo_fallback=create_artwork(500, 500, draw_bay),
     divider=create_divider(draw_divider),

@@ -1,6 +1,5 @@
 """A woodcut of the sertão, as on the cover of a cordel booklet."""
 
-import math
 from collections.abc import Iterator
 
 from layouts.artwork.curves import build_blob, build_polygon, build_star
@@ -14,7 +13,6 @@ from layouts.artwork.svg import (
     draw_circle,
     draw_line,
     draw_path,
-    flip_shape,
     move_shape,
     transpose_shape,
 )
@@ -81,28 +79,24 @@ def draw_house(drawing: Drawing) -> str:
 
 
 def draw_village(drawing: Drawing) -> Iterator[str]:
+    """The chapel is at the centre of 780 units, so that one is in view on a wide screen."""
     palette, random = drawing.palette, drawing.random
     cactus = draw_columnar_cactus(palette.heading, palette.background, "9 3 2 3")
     cactus += drawing.scatter_shape(draw_path(build_star(7, 100, 50), palette.tertiary), "0,-102,8 -21,-74,6")
-    yield move_shape(cactus, 54 + 96j, scale=0.84) + move_shape(flip_shape(cactus), 338 + 96j, scale=0.84)
-    yield move_shape(draw_house(drawing), 128 + 90j) + move_shape(draw_house(drawing), 270 + 92j, scale=0.9)
-    yield move_shape(draw_chapel(drawing), 190 + 86j)
-    yield drawing.repeat_linearly(
-        move_shape(draw_prickly_pear(drawing, palette.heading, palette.background, palette.tertiary), scale=0.3),
-        2,
-        214,
-        88 + 95j,
-    )
-    yield draw_ridge("-10,94 0,94 60,94 130,89 195,85 260,89 330,94 390,94 400,94", palette.heading, 121)
-    for row in range(3):
-        for column in range(11):
-            start = complex(
-                column * 35 + random.uniform(0, 12),
-                99 + row * 7 - 5 * math.sin(math.pi * column / 10) + random.uniform(-1, 1),
-            )
-            yield move_shape(
-                draw_flat_leaf(palette.background, 4.5), start, random.uniform(-5, 5), random.uniform(0.16, 0.29)
-            )
+    house, pear = draw_house(drawing), draw_prickly_pear(drawing, palette.heading, palette.background, palette.tertiary)
+    fence = draw_line("M0-6H56M0-13H56" + "".join(f"M{x} 0V-19" for x in range(4, 56, 8)), palette.heading, 2)
+    placements = (
+        (house, 70 + 91j, 0.95), (pear, 108 + 95j, 0.3), (cactus, 142 + 96j, 0.84), (fence, 196 + 96j, 1),
+        (house, 272 + 96j, 1.1), (pear, 326 + 97j, 0.5), (cactus, 366 + 97j, 0.56),
+    )  # fmt: skip
+    wings = drawing.mirror_shape(*(move_shape(shape, point, scale=scale) for shape, point, scale in placements))
+    yield move_shape(wings + move_shape(draw_chapel(drawing), -5 + 86j), 390)
+    yield draw_ridge("-10,94 0,94 250,94 325,89 390,85 455,89 530,94 780,94 790,94", palette.heading, 121)
+    cut = drawing.define_shape(draw_flat_leaf(palette.background, 4.5))
+    for y in (99, 106, 113):
+        for x in range(0, 750, 34):
+            start = complex(x + random.uniform(0, 12), y + random.uniform(-1, 1))
+            yield move_shape(cut, start, random.uniform(-5, 5), random.uniform(0.16, 0.29))
 
 
 def draw_edge(drawing: Drawing) -> Iterator[str]:
@@ -125,7 +119,7 @@ def draw_divider(drawing: Drawing) -> Iterator[str]:
 
 
 HEAVENS = create_artwork(330, 112, draw_heavens, is_centered=True)
-VILLAGE = create_artwork(390, 120, draw_village)
+VILLAGE = create_artwork(780, 120, draw_village)
 
 DESIGN = Design(
     id="cordel",

@@ -99,7 +99,7 @@ DESIGN = Design(
     intro="sunrise",
     typography=Typography(display="dm-serif", accent="sacramento", body="jost"),
     palettes=select_palettes("terracotta peach sand blush coral mauve marsala cocoa"),
-    layers=add_landscape_layer(Layer(GARDEN, "bottom", "photo", is_in_front=True), 1.16),
+    layers=add_landscape_layer(Layer(GARDEN, "bottom", "photo", is_in_front=True), 1.08),
     photo_fallback=create_artwork(500, 500, draw_desert),
     divider=create_ruled_divider(lambda drawing: move_shape(draw_agave(drawing), 13j, scale=0.28), 28),
     footer=create_artwork(390, 120, draw_footer),

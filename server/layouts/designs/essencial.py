@@ -32,6 +32,17 @@ def draw_footer(drawing: Drawing) -> Iterator[str]:
     yield draw_ink_branch(drawing, "-70,22 -10,8 50,-14", 28)
 
 
+def draw_stems(drawing: Drawing) -> Iterator[str]:
+    palette = drawing.palette
+    yield draw_path("M70 420V190a110 110 0 0 1 220 0V420Z", palette.secondary, opacity=0.6)
+    yield draw_circle(250 + 92j, 50, palette.primary, 0.45)
+    yield draw_line("M58 420V190a122 122 0 0 1 122-122", palette.line, 0.8)
+    yield draw_ink_branch(drawing, "186,424 176,260 150,96", 56)
+    yield draw_ink_branch(drawing, "186,424 214,310 262,216", 42) + draw_ink_branch(
+        drawing, "184,424 140,342 76,294", 38
+    )
+
+
 CORNER = create_artwork(230, 170, draw_corner)
 
 DESIGN = Design(
@@ -43,8 +54,8 @@ DESIGN = Design(
     typography=Typography(display="bodoni", accent="playfair-italic", body="jost", uses_ampersand=True),
     palettes=select_palettes("sand porcelain blush sage sky terracotta mauve onyx"),
     layers=(
-        *add_landscape_layer(Layer(CORNER, "top-right"), 1.9),
-        Layer(CORNER, "bottom-right", scale=0.6, flip_y=True),
+        Layer(CORNER, "top-right", only="portrait"),
+        *add_landscape_layer(Layer(create_artwork(320, 420, draw_stems), "bottom-right", scale=0.32), 3.3),
     ),
     divider=create_divider(lambda drawing: [draw_ink_branch(drawing, "-50,2 -6,1 36,-1", 16)]),
     footer=create_footer(draw_footer),

@@ -83,9 +83,9 @@ def draw_swans(drawing: Drawing) -> Iterator[str]:
 
 def draw_hedge(drawing: Drawing) -> Iterator[str]:
     leaves = draw_leaves(drawing, LeafShape(31, 0.8, vein_count=5))
-    fans = "".join(draw_leaf_fan(drawing, leaves, complex(x, 84), (-150, -95, -35), 44) for x in (0, 98, 195, 292))
+    fans = "".join(draw_leaf_fan(drawing, leaves, complex(x, 70), (-150, -95, -35), 44) for x in (0, 98, 195, 292))
     yield drawing.wrap_shape(
-        fans + draw_heads(drawing, "0,80,42 130,88,35 260,88,35", "66,92,33 195,90,38 324,92,33"), 390
+        fans + draw_heads(drawing, "0,66,42 130,74,37 260,74,37", "66,80,34 195,74,38 324,80,34"), 390
     )
 
 

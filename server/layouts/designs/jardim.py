@@ -65,7 +65,12 @@ DESIGN = Design(
     palettes=select_palettes("blush peach marsala lavender sky coral champagne wine"),
     layers=(
         *add_landscape_layer(Layer(SPRAY, "top-left", "panel", "center", 66, 26, rotation=-30, is_in_front=True), 1.2),
-        Layer(SPRAY, "bottom-right", "panel", "center", 0, 2, 0.85, rotation=135, is_in_front=True),
+        Layer(SPRAY, "bottom-right", "panel", "center", 0, 2, 0.85, rotation=135, is_in_front=True, only="portrait"),
+        Layer(
+            SPRAY, "bottom-right", "panel", "center", 22, -50, 1.15, rotation=116, is_in_front=True, only="landscape"
+        ),
+        Layer(SPRAY, "top-right", pivot="center", dx=-24, dy=22, scale=1.25, rotation=-138, only="landscape"),
+        Layer(SPRAY, "bottom-left", pivot="center", dx=24, dy=-22, scale=1.25, rotation=42, only="landscape"),
     ),
     panel_fill="surface",
     borders=(Border(0, 1.2), Border(6, 0.6)),

@@ -17,9 +17,9 @@ def draw_orchid(drawing: Drawing) -> str:
     palette = drawing.palette
     color = mix_colors(palette.primary, palette.secondary, 0.5)
     fill = drawing.define_radial_fill(
-        shade_color(palette.primary, 1.3), shade_color(color, 0.7), shade_color(color, 0.25)
+        shade_color(palette.primary, 1.1), shade_color(color, 0.4), shade_color(color, 0.12)
     )
-    edge = shade_color(color, 0.9)
+    edge = shade_color(color, 0.7)
 
     def draw_veins(spread: float) -> str:
         return draw_line(
@@ -47,7 +47,7 @@ def draw_orchid(drawing: Drawing) -> str:
 def draw_stem(drawing: Drawing, points: str, radius: float, count: int) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
     curve, orchid = Curve(points), draw_orchid(drawing)
-    bud = draw_berry(drawing, mix_colors(palette.foliage_light, palette.primary, 0.3))
+    bud = draw_berry(drawing, palette.foliage_light)
     yield draw_stroke(curve, palette.foliage, (3.4, 3, 2.6, 2.2, 1.8, 1.4, 1))
     for index, position in enumerate((0.84, 0.92, 1)):
         point = curve.get_offset_point(position, (9, -8, 0)[index])
@@ -88,8 +88,8 @@ DESIGN = Design(
     typography=Typography(display="italiana", accent="allura", body="jost"),
     palettes=select_palettes("fuchsia mauve lavender champagne peach aubergine emerald onyx"),
     layers=(
-        *add_landscape_layer(Layer(create_artwork(330, 270, draw_upper_stems), "top-right"), 1.45),
-        *add_landscape_layer(Layer(create_artwork(220, 210, draw_lower_stem), "bottom-right", scale=0.74), 1.5),
+        *add_landscape_layer(Layer(create_artwork(330, 270, draw_upper_stems), "top-right"), 1.4),
+        *add_landscape_layer(Layer(create_artwork(220, 210, draw_lower_stem), "bottom-right", scale=0.74), 1.2),
     ),
     divider=create_ruled_divider(lambda drawing: move_shape(draw_orchid(drawing), scale=0.16)),
     footer=create_footer(lambda drawing: draw_stem(drawing, "-130,24 -50,-6 50,-6 140,18", 36, 4)),

@@ -113,6 +113,7 @@ DESIGN = Design(
             "top",
             "text",
             "bottom",
+            dy=-10,
             scale=1.2,
             is_in_front=True,
         ),

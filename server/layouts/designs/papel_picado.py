@@ -76,22 +76,25 @@ def draw_garlands(drawing: Drawing) -> Iterator[str]:
 def draw_flower_bed(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     leaves = draw_leaves(drawing, OVATE)
+    marigold = draw_marigold(drawing, palette.highlight)
     stems = ("40,110 34,60 18,22", "110,120 118,80 136,50", "280,120 272,80 254,52", "345,110 356,60 372,24")
     parts = [draw_branches(drawing, draw_leaves(drawing, LANCEOLATE), 22, *stems, spacing=0.3)]
     parts += [
         draw_leaf_fan(drawing, leaves, complex(x, y), (-150, -95, -35), 38)
-        for x, y in ((0, 84), (70, 96), (195, 116), (320, 96))
+        for x, y in ((70, 96), (195, 116), (320, 96))
     ]
+    parts.append(drawing.repeat_linearly(draw_leaf_fan(drawing, leaves, 84j, (-150, -95, -35), 38), 2, 390))
     parts += [
         drawing.scatter_shape(draw_marigold(drawing, palette.secondary), "128,108,29 262,108,29"),
         drawing.scatter_shape(draw_dahlia(drawing, shade_color(palette.primary, 0.85)), "68,98,37 322,98,37"),
-        drawing.scatter_shape(draw_marigold(drawing, palette.highlight), "0,88,42 195,116,40"),
+        drawing.repeat_linearly(move_shape(marigold, scale=0.42), 2, 390, 88j),
+        move_shape(marigold, 195 + 116j, scale=0.4),
         drawing.scatter_shape(
             draw_blossom(drawing, shade_color(palette.tertiary, 0.8), 6),
             "48,60,12 342,62,12 158,88,11 232,88,11 100,76,9 292,76,9",
         ),
     ]
-    yield drawing.wrap_shape("".join(parts), 390)
+    yield from parts
 
 
 def draw_divider(drawing: Drawing) -> Iterator[str]:

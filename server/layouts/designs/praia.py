@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator
 
 from layouts.artwork.colors import BLACK, WHITE, shade_color
-from layouts.artwork.curves import Curve, build_blob, build_spline
+from layouts.artwork.curves import Curve, build_blob, build_spline, format_points, get_polar_point
 from layouts.artwork.foliage import draw_berry, draw_flat_leaf
 from layouts.artwork.layers import add_landscape_layer, create_ruled_divider
 from layouts.artwork.ornaments import draw_dots
@@ -87,17 +87,33 @@ def draw_sand_dollar(drawing: Drawing) -> str:
     )
 
 
+def draw_coral(drawing: Drawing, start: complex, length: float, angle: float, depth: int) -> str:
+    """Draw a limb that forks `depth` more times."""
+    random = drawing.random
+    end = start + get_polar_point(length, angle)
+    control = (start + end) / 2 + get_polar_point(random.uniform(-4, 4), angle + 90)
+    color = shade_color(drawing.palette.primary, 0.9 - 0.1 * (4 - depth))
+    limb = draw_line(f"M{format_points(start)}Q{format_points(control, end)}", color, 1.6 + depth * 0.7)
+    sides = (-1, 1) if depth else ()
+    return limb + "".join(
+        draw_coral(drawing, end, length * random.uniform(0.55, 0.8), angle + side * random.uniform(16, 36), depth - 1)
+        for side in sides
+    )
+
+
 def draw_shore(drawing: Drawing) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
     grains = [complex(random.uniform(0, 390), 130 - random.expovariate(0.03)) for _ in range(260)]
     yield draw_rectangle(-1, 0, 392, 131, drawing.define_fade(palette.highlight, 0, 0.42)) + draw_dots(
         grains, palette.line, 1.2, 0.6
     )
-    yield drawing.scatter_shape(draw_scallop(drawing, palette.tertiary), "104,94,24 338,62,20")
-    yield drawing.scatter_shape(draw_scallop(drawing, palette.secondary), "232,104,15")
-    yield drawing.scatter_shape(draw_starfish(drawing, shade_color(palette.tertiary, 1.2)), "48,70,36")
-    yield drawing.scatter_shape(draw_starfish(drawing, palette.highlight), "290,96,23")
-    yield drawing.scatter_shape(draw_sand_dollar(drawing), "168,106,15 362,106,12")
+    for start, length, angle in ((92 + 128j, 34, -84), (322 + 130j, 38, -98)):
+        yield draw_coral(drawing, start, length, angle, 4)
+    yield drawing.scatter_shape(draw_scallop(drawing, palette.tertiary), "112,100,27 334,100,25")
+    yield drawing.scatter_shape(draw_scallop(drawing, palette.secondary), "226,106,19")
+    yield drawing.scatter_shape(draw_starfish(drawing, shade_color(palette.tertiary, 1.2)), "44,82,40")
+    yield drawing.scatter_shape(draw_starfish(drawing, palette.highlight), "280,98,26")
+    yield drawing.scatter_shape(draw_sand_dollar(drawing), "172,108,17 372,112,12")
     yield drawing.scatter_shape(
         move_shape(draw_berry(drawing, shade_color(palette.line, 0.5)), scale=100),
         "138,114,4 200,96,3 258,118,3 20,114,4 326,108,3",

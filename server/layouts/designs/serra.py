@@ -7,7 +7,7 @@ from layouts.artwork.colors import shade_color
 from layouts.artwork.curves import build_spline
 from layouts.artwork.layers import add_landscape_layer, create_ruled_divider
 from layouts.artwork.ornaments import build_rays
-from layouts.artwork.scenery import draw_cloud, draw_gulls, draw_sun
+from layouts.artwork.scenery import draw_cloud, draw_gulls, draw_ridge, draw_sun
 from layouts.artwork.svg import Drawing, create_artwork, draw_line, draw_path, draw_rectangle, move_shape
 from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
@@ -32,7 +32,7 @@ def draw_araucaria(drawing: Drawing, color: str) -> str:
 def draw_range(drawing: Drawing) -> Iterator[str]:
     palette, random = drawing.palette, drawing.random
     for index, y in enumerate((112, 142, 172, 200)):
-        color = mix_colors(mix_colors(palette.primary, palette.background, 0.55), palette.foliage, (index / 3) ** 1.3)
+        color = mix_colors(mix_colors(palette.primary, palette.background, 0.4), palette.foliage, (index / 3) ** 1.3)
         phase = random.uniform(0, math.tau)
         heights = [
             y + (15 - 3 * index) * math.sin(math.tau * step / 12 + phase) + random.uniform(-5, 5) for step in range(24)
@@ -43,10 +43,10 @@ def draw_range(drawing: Drawing) -> Iterator[str]:
             f"{build_spline(skyline)}V{y + 62}H-50Z", drawing.define_linear_fill(color, mist, is_vertical=True)
         )
         tree = draw_araucaria(drawing, color)
-        steps = ((), (2, 3, 9, 10, 11, 17, 22), (1, 4, 9, 14, 15, 20), (2, 6, 7, 17, 18, 22))[index]
+        steps = ((), (2, 3, 9, 10, 11, 17, 22), (1, 4, 9, 14, 15, 20), (3, 6, 18, 21))[index]
         for step in steps:
             yield move_shape(
-                tree, skyline[step + 2] + 3j, scale=(0, 0.26, 0.52, 1.2)[index] * random.uniform(0.7, 1.15)
+                tree, skyline[step + 2] + 3j, scale=(0, 0.26, 0.48, 0.7)[index] * random.uniform(0.7, 1.15)
             )
 
 
@@ -59,7 +59,7 @@ def draw_dawn(drawing: Drawing) -> Iterator[str]:
 
 def draw_haze(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
-    stops = [(0, palette.primary, 0.7), (0.55, shade_color(palette.highlight, 0.7), 0.34), (1, palette.background, 0)]
+    stops = [(0, palette.primary, 0.7), (0.5, palette.primary, 0.24), (1, palette.primary, 0)]
     yield draw_rectangle(-1, 0, 42, 190, drawing.define_gradient("linearGradient", stops, x2=0, y2=1))
 
 
@@ -67,6 +67,15 @@ def draw_emblem(drawing: Drawing) -> str:
     return move_shape(draw_araucaria(drawing, drawing.palette.heading), 15j, scale=0.29)
 
 
+def draw_grove(drawing: Drawing) -> Iterator[str]:
+    color = shade_color(drawing.palette.foliage, 1.25)
+    tree = draw_araucaria(drawing, color)
+    yield move_shape(draw_araucaria(drawing, drawing.palette.foliage), 74 + 196j, 2, 1.05)
+    yield move_shape(tree, 20 + 190j, -1, 1.7)
+    yield draw_ridge("-10,176 40,182 110,194 170,202", color, 202)
+
+
+GROVE = create_artwork(170, 200, draw_grove)
 RANGE = create_artwork(RANGE_WIDTH, 220, draw_range)
 
 DESIGN = Design(
@@ -84,7 +93,9 @@ DESIGN = Design(
             repeat="x",
         ),
         Layer(create_artwork(240, 124, draw_dawn, is_centered=True), "top", "text", "bottom", dy=10),
-        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.6),
+        *add_landscape_layer(Layer(RANGE, "bottom", repeat="x"), 0.76),
+        *add_landscape_layer(Layer(GROVE, "bottom-left", scale=0.88), 1.85),
+        *add_landscape_layer(Layer(GROVE, "bottom-right", scale=0.8, flip_x=True), 1.7),
     ),
     divider=create_ruled_divider(draw_emblem),
     footer=create_artwork(
