@@ -132,14 +132,17 @@ def list_starter_items(*, starter_list_id: str, locale: str, currency_code: str)
     return [CatalogItem(idea, NO_VARIANTS, locale, currency_code) for idea in ideas]
 
 
-def list_picture_ids(*, category: str = "") -> list[str]:
-    """Return the pictures of `category`, default first. Without a category, and for `other`, return them all."""
-    is_unfiltered = category in ("", Category.OTHER)
-    default_ids = [
-        style.default_picture_id for key, style in reversed(CATEGORY_STYLES.items()) if is_unfiltered or key == category
-    ]
-    idea_ids = [idea.picture_id for idea in load_ideas().values() if is_unfiltered or idea.category == category]
-    return list(dict.fromkeys([*default_ids, *idea_ids]))
+def list_category_picture_ids(*, category: str) -> list[str]:
+    """Return the pictures of `category`, default first. `other` has no ideas, so it offers each category's default."""
+    if category == Category.OTHER:
+        picture_ids = [style.default_picture_id for style in CATEGORY_STYLES.values()]
+    else:
+        picture_ids = [idea.picture_id for idea in load_ideas().values() if idea.category == category]
+    return list(dict.fromkeys([CATEGORY_STYLES[category].default_picture_id, *picture_ids]))
+
+
+def list_picture_ids() -> set[str]:
+    return {picture_id for category in Category.values for picture_id in list_category_picture_ids(category=category)}
 
 
 def describe_catalog(*, locale: str, currency_code: str) -> dict[str, Any]:

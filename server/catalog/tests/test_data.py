@@ -58,7 +58,7 @@ def test_each_idea_lists_its_variant_sets_in_title_order():
 def test_the_picture_files_are_those_that_the_catalogue_names():
     file_stems = {path.stem for path in Path(finders.find("catalog/pictures")).glob("*.webp")}
 
-    assert file_stems == set(list_picture_ids())
+    assert file_stems == list_picture_ids()
 
 
 @pytest.mark.parametrize(("currency_code", "exponent"), CURRENCY_EXPONENTS.items())

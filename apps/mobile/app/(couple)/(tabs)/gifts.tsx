@@ -1,0 +1,5 @@
+import GiftListScreen from '@/components/gifts/GiftListScreen'
+
+export default function GiftsRoute() {
+  return <GiftListScreen kind="tab" showsMoney />
+}

@@ -1,0 +1,74 @@
+import type { FlashListProps } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import ListScreen from '@/components/screen/ListScreen'
+import type { ScreenFrameProps } from '@/components/screen/ScreenFrame'
+import Skeleton from '@/components/screen/Skeleton'
+import Column from '@/components/ui/Column'
+import Row from '@/components/ui/Row'
+import type { ScreenQuery } from '@/hooks/useScreenQuery'
+import { spacing } from '@/theme'
+
+// In points at the default font size. A narrower screen, or larger text, gets one column.
+const MIN_TWO_COLUMN_WIDTH = 280
+
+/** What the gift list's sections share: the title bar, and the chips that switch between them. */
+export interface GiftSectionProps {
+  frame: ScreenFrameProps
+  header?: ReactNode
+}
+
+interface GiftGridScreenProps<Item> extends GiftSectionProps {
+  query: ScreenQuery<unknown>
+  items: Item[] | undefined
+  renderTile(item: Item): ReactElement
+  emptyState: ReactNode
+  list?: Pick<FlashListProps<Item>, 'ListFooterComponent' | 'onEndReached'>
+}
+
+export default function GiftGridScreen<Item extends { id: string }>({
+  frame,
+  items,
+  renderTile,
+  list,
+  ...screen
+}: GiftGridScreenProps<Item>) {
+  const { width, fontScale } = useWindowDimensions()
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH
+
+  const skeleton = [0, 1].map((rowIndex) => (
+    <Row key={rowIndex}>
+      {[0, 1].map((columnIndex) => (
+        <Column key={columnIndex} isFlexible>
+          <Skeleton height={204} />
+        </Column>
+      ))}
+    </Row>
+  ))
+
+  return (
+    <ListScreen
+      {...frame}
+      {...screen}
+      skeleton={skeleton}
+      list={{
+        ...list,
+        data: items,
+        numColumns: hasTwoColumns ? 2 : 1,
+        keyExtractor: (item) => item.id,
+        renderItem: ({ item, index }) => (
+          <View style={[styles.cell, hasTwoColumns && (index % 2 === 0 ? styles.leftCell : styles.rightCell)]}>
+            {renderTile(item)}
+          </View>
+        ),
+      }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, paddingBottom: spacing.gap },
+  leftCell: { paddingRight: spacing.gap / 2 },
+  rightCell: { paddingLeft: spacing.gap / 2 },
+})

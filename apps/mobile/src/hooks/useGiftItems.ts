@@ -1,0 +1,99 @@
+import { useQuery } from '@tanstack/react-query'
+
+import {
+  addStarterList,
+  buildGiftItemsQuery,
+  createGiftItem,
+  deleteGiftItem,
+  type GiftItem,
+  type GiftItemInput,
+  MAX_GIFT_ITEM_COUNT,
+  reorderGiftItems,
+  updateGiftItem,
+} from '@/lib/api/gifts'
+import { showErrorToast } from '@/lib/feedback'
+import { buildGiftFormSchema, type GiftDraft, toGiftFormValues } from '@/lib/giftForm'
+import { invalidateTopics, queryClient } from '@/lib/queryClient'
+
+import { useApiForm } from './useApiForm'
+import { useApiMutation } from './useApiMutation'
+import { useFormatters } from './useFormatters'
+import { useSite } from './useSite'
+
+function useSelectedGiftItems<Data>(select: (items: GiftItem[]) => Data) {
+  return useQuery({ ...buildGiftItemsQuery(useSite().id), select })
+}
+
+export function useActiveGiftItems() {
+  return useSelectedGiftItems((items) => items.filter((item) => !item.archived))
+}
+
+export function useArchivedGiftItems() {
+  return useSelectedGiftItems((items) => items.filter((item) => item.archived))
+}
+
+export function useGiftItem(itemId: string) {
+  return useSelectedGiftItems((items) => items.find((item) => item.id === itemId) ?? null)
+}
+
+export function useIsGiftListFull(): boolean {
+  return useSelectedGiftItems((items) => items.length >= MAX_GIFT_ITEM_COUNT).data ?? false
+}
+
+export function useCreateGiftItem() {
+  const site = useSite()
+  return useApiMutation(['gifts'], (input: GiftItemInput, key) => createGiftItem(site.id, input, key))
+}
+
+export function useUpdateGiftItem() {
+  const site = useSite()
+  return useApiMutation(['gifts'], ({ id, ...changes }: Partial<GiftItemInput> & { id: string }) =>
+    updateGiftItem(site.id, id, changes),
+  )
+}
+
+export function useDeleteGiftItem() {
+  const site = useSite()
+  return useApiMutation(['gifts'], (itemId: string) => deleteGiftItem(site.id, itemId))
+}
+
+export function useAddStarterList() {
+  const site = useSite()
+  return useApiMutation(['gifts'], (starterListId: string) => addStarterList(site.id, starterListId))
+}
+
+/** Shows the new order at once, and returns to the server's if saving fails. */
+export function useReorderGiftItems() {
+  const site = useSite()
+  const reordering = useApiMutation(['gifts'], (ids: string[]) => reorderGiftItems(site.id, ids))
+
+  return async function saveOrder(activeItems: GiftItem[]): Promise<void> {
+    const { queryKey } = buildGiftItemsQuery(site.id)
+    const previousItems = queryClient.getQueryData(queryKey) ?? []
+    queryClient.setQueryData(queryKey, [...activeItems, ...previousItems.filter((item) => item.archived)])
+    try {
+      await reordering.mutateAsync(activeItems.map((item) => item.id))
+    } catch (error) {
+      queryClient.setQueryData(queryKey, previousItems)
+      showErrorToast(error)
+      await invalidateTopics(['gifts'])
+    }
+  }
+}
+
+export function useGiftItemForm(draft: GiftDraft, onSaved: () => void) {
+  const { currency_code } = useSite()
+  const { locale } = useFormatters()
+  const creation = useCreateGiftItem()
+  const update = useUpdateGiftItem()
+
+  return useApiForm({
+    schema: buildGiftFormSchema(currency_code, locale, draft.shares_taken),
+    defaultValues: toGiftFormValues(draft, currency_code, locale),
+    save: (values, changes) =>
+      draft.id
+        ? update.mutateAsync({ id: draft.id, ...changes })
+        : creation.mutateAsync({ ...values, catalog_id: draft.catalog_id }),
+    onSaved,
+  })
+}
