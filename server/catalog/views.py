@@ -61,5 +61,7 @@ class CatalogPictureListView(PublicView):
     )
     def get(self, request: Request) -> Response:
         category = validate_input(serializers.PictureQuerySerializer, request.query_params)["category"]
-        pictures = [get_picture(picture_id, category) for picture_id in selectors.list_category_picture_ids(category=category)]
+        pictures = [
+            get_picture(picture_id, category) for picture_id in selectors.list_category_picture_ids(category=category)
+        ]
         return build_page_response(request, pictures, serializers.PictureSerializer)

@@ -11,6 +11,7 @@ from core.tests.concurrency import run_concurrently
 from gifts.models import GiftItem
 from gifts.services import MAX_ITEM_COUNT
 from gifts.tests.factories import GiftItemFactory
+from payments.tests.helpers import give_gift, start_payment
 from uploads.tests.factories import MediaFileFactory
 
 
@@ -170,3 +171,23 @@ def test_staff_see_no_received_amount(site, assisting_client):
     GiftItemFactory(site=site, received_cents=5000)
 
     assert list_items(assisting_client, site)[0]["received_cents"] is None
+
+
+@pytest.mark.parametrize("add_payment", [start_payment, give_gift])
+def test_an_item_with_a_payment_is_archived_instead_of_deleted(site, owner_client, add_payment):
+    item = GiftItemFactory(site=site)
+    add_payment(item)
+
+    response = owner_client.delete(get_item_url(item))
+
+    assert (response.status_code, [row["archived"] for row in list_items(owner_client, site)]) == (200, [True])
+
+
+def test_an_archived_item_leaves_the_guest_site(site, owner_client, anonymous_client):
+    item = GiftItemFactory(site=site, title="Rede")
+    GiftItemFactory(site=site, title="Bule")
+
+    owner_client.patch(get_item_url(item), {"archived": True})
+
+    document = anonymous_client.get(f"/api/guest/sites/{site.slug}").json()
+    assert [row["title"] for row in document["sections"]["gifts"]["items"]] == ["Bule"]

@@ -19,7 +19,13 @@ interface CatalogFilterSheetProps {
 }
 
 /** A choice applies at once, and pressing it again removes it. */
-export default function CatalogFilterSheet({ isOpen, filters, resultCount, onChange, onClose }: CatalogFilterSheetProps) {
+export default function CatalogFilterSheet({
+  isOpen,
+  filters,
+  resultCount,
+  onChange,
+  onClose,
+}: CatalogFilterSheetProps) {
   const { t } = useTranslation()
   const { describePriceRange } = useGiftLabels()
   const catalogQuery = useCatalog()

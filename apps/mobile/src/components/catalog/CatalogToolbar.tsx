@@ -75,7 +75,10 @@ export default function CatalogToolbar({
       {catalog && resultCount ? (
         <Typography variant="caption" color="textSecondary" aria-live="polite">
           {resultCount === catalog.idea_count
-            ? t('gifts.catalog.summary', { ideaCount: resultCount, itemCount: catalog.item_count.toLocaleString(locale) })
+            ? t('gifts.catalog.summary', {
+                ideaCount: resultCount,
+                itemCount: catalog.item_count.toLocaleString(locale),
+              })
             : t('gifts.catalog.resultCount', { count: resultCount })}
         </Typography>
       ) : null}

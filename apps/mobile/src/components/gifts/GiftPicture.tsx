@@ -25,7 +25,11 @@ export default function GiftPicture({ picture, photo, height = 108, style }: Gif
     <View aria-hidden style={[styles.frame, { height, backgroundColor: picture?.tint ?? colors.muted }, style]}>
       {photo && <Photo image={photo} displayWidth={height * WIDTH_TO_HEIGHT_RATIO} style={StyleSheet.absoluteFill} />}
       {!photo && picture && (
-        <Image source={{ uri: resolveUrl(picture.url) }} recyclingKey={picture.id} style={{ width: size, height: size }} />
+        <Image
+          source={{ uri: resolveUrl(picture.url) }}
+          recyclingKey={picture.id}
+          style={{ width: size, height: size }}
+        />
       )}
     </View>
   )
