@@ -1,4 +1,5 @@
 import { startTranslations } from '@/i18n/translations'
+import { sendQueuedUploads } from '@/lib/api/uploadWorker'
 import { watchConnectivity } from '@/lib/connectivity'
 import { restorePersistentStates } from '@/lib/persistentState'
 import { installServices, type Services } from '@/lib/services'
@@ -11,4 +12,5 @@ export function startApp(services: Services): void {
   restoreSession()
   startTranslations()
   watchConnectivity()
+  services.scheduleBackgroundTask(sendQueuedUploads)
 }

@@ -9,7 +9,7 @@ export function createBrowserFiles(): FileServices {
   function chooseFiles(accept: string, multiple: boolean): Promise<LocalFile[]> {
     return new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple })
-      input.onchange = () => resolve([...(input.files ?? [])].map((file) => addFile(file, file.name)))
+      input.onchange = () => resolve(Array.from(input.files ?? [], (file) => addFile(file, file.name)))
       input.oncancel = () => resolve([])
       input.click()
     })

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 
 import { useServerConnection } from '@/hooks/useConnection'
+import { useUploadScheduler } from '@/hooks/useUploadQueue'
 import { useIsSignedIn } from '@/hooks/useUser'
 
 import { stackOptions } from './stackOptions'
@@ -9,6 +10,7 @@ import { stackOptions } from './stackOptions'
 export default function RootStack() {
   const isSignedIn = useIsSignedIn()
   useServerConnection()
+  useUploadScheduler()
 
   return (
     <Stack screenOptions={stackOptions}>

@@ -1,0 +1,5 @@
+import AlbumEditor from '@/components/albums/AlbumEditor'
+
+export default function NewAlbumScreen() {
+  return <AlbumEditor />
+}

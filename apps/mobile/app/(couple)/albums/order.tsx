@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import StyleSketch from '@/components/albums/StyleSketch'
+import Photo from '@/components/media/Photo'
+import Screen from '@/components/screen/Screen'
+import ListItem from '@/components/ui/ListItem'
+import SortableList from '@/components/ui/SortableList'
+import { useAlbums, useReorderAlbums } from '@/hooks/useAlbums'
+import { showErrorToast } from '@/lib/feedback'
+import { radii } from '@/theme'
+
+const COVER_EDGE = 56
+
+export default function AlbumOrderScreen() {
+  const { t } = useTranslation()
+  const reordering = useReorderAlbums()
+
+  return (
+    <Screen title={t('albums.order.albumsTitle')} subtitle={t('albums.order.albumsHint')} query={useAlbums()}>
+      {(albums) => (
+        <SortableList
+          items={reordering.isPending ? reordering.variables : albums}
+          getLabel={({ title }) => title}
+          onReorder={(reorderedAlbums) => reordering.mutate(reorderedAlbums, { onError: showErrorToast })}
+          renderItem={({ title, photo_count: count, cover, style }) => (
+            <ListItem
+              title={title}
+              subtitle={count > 0 ? t('guest.album.photoCount', { count }) : undefined}
+              leading={
+                cover ? (
+                  <Photo image={cover} displayWidth={COVER_EDGE} style={styles.cover} />
+                ) : (
+                  <StyleSketch albumStyle={style} width={COVER_EDGE} />
+                )
+              }
+            />
+          )}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ cover: { width: COVER_EDGE, height: COVER_EDGE, borderRadius: radii.small } })

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next'
+import { Linking, StyleSheet, View } from 'react-native'
+
+import Screen from '@/components/screen/Screen'
+import Button from '@/components/ui/Button'
+import Column from '@/components/ui/Column'
+import ListGroup from '@/components/ui/ListGroup'
+import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import { colors, radii, spacing } from '@/theme'
+
+const EXPORT_PAGE_URL = 'https://accountscenter.instagram.com/info_and_permissions/dyi/'
+const STEPS = ['request', 'options', 'download'] as const
+
+interface InstagramGuideProps {
+  problem?: 'damaged' | 'noPhotos' | 'onlyVideos'
+  isOpening: boolean
+  onPickArchive(): void
+}
+
+export default function InstagramGuide({ problem, isOpening, onPickArchive }: InstagramGuideProps) {
+  const { t } = useTranslation()
+
+  return (
+    <Screen
+      title={t('albums.instagram.title')}
+      subtitle={t('albums.instagram.intro')}
+      footer={
+        <Column gap="small">
+          {problem && <Notice tone="danger" message={t(`albums.instagram.${problem}`)} />}
+          <Button
+            icon="document-attach-outline"
+            label={t('albums.instagram.pick')}
+            isLoading={isOpening}
+            onPress={onPickArchive}
+          />
+        </Column>
+      }
+    >
+      <ListGroup>
+        {STEPS.map((step, index) => (
+          <Row key={step} style={styles.step}>
+            <View style={styles.number}>
+              <Typography variant="label" color="goldText" maxFontSizeMultiplier={1.3}>
+                {index + 1}
+              </Typography>
+            </View>
+            <Column isFlexible gap="tiny">
+              <Typography variant="bodyStrong">{t(`albums.instagram.steps.${step}.title`)}</Typography>
+              <Typography variant="caption" color="textSecondary">
+                {t(`albums.instagram.steps.${step}.body`)}
+              </Typography>
+            </Column>
+          </Row>
+        ))}
+      </ListGroup>
+      <Button
+        variant="secondary"
+        icon="logo-instagram"
+        label={t('albums.instagram.open')}
+        onPress={() => void Linking.openURL(EXPORT_PAGE_URL)}
+      />
+      <Notice icon="lock-closed-outline" message={t('albums.instagram.privacy')} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start', padding: spacing.cardPadding },
+  number: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.muted,
+  },
+})
