@@ -218,11 +218,13 @@
   border-radius: var(--field-radius);
 }
 
-.field .pix-code {
+.pix-code {
+  padding: 0.75rem;
+  border-radius: var(--field-radius);
+  background: var(--color-tint);
   font:
     0.8125rem/1.4 ui-monospace,
     monospace;
   word-break: break-all;
-  resize: none;
   user-select: all;
 }

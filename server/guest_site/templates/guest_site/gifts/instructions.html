@@ -2,10 +2,10 @@
 {% if instructions.pix_code %}
 <img class="pix-qr" src="{{ pix_qr_url }}" width="220" height="220" alt="{% text 'payment.pix.qrLabel' %}">
 <div class="field">
-  <label for="pix-code">{% text "payment.pix.codeLabel" %}</label>
-  <textarea class="pix-code" id="pix-code" rows="4" readonly>{{ instructions.pix_code }}</textarea>
+  <p class="field-hint">{% text "payment.pix.codeLabel" %}</p>
+  <p class="pix-code">{{ instructions.pix_code }}</p>
 </div>
-{% include "guest_site/gifts/copy_button.html" with button_classes="block" copied_value=instructions.pix_code label_key="payment.pix.copy" %}
+{% include "guest_site/gifts/copy_button.html" with copied_value=instructions.pix_code label_key="payment.pix.copy" %}
 <p class="field-hint">{% text "payment.pix.holderNotice" holder=instructions.holder %}</p>
 {% else %}
 <dl class="payment-details">
@@ -15,8 +15,6 @@
   <div><dt>{% text "payment.transfer.account" %}</dt><dd>{{ instructions.account }}</dd></div>
   <div><dt>{% text "payment.reference" %}</dt><dd>{{ payment.reference }}</dd></div>
 </dl>
-<div class="button-row">
-  {% include "guest_site/gifts/copy_button.html" with button_classes="compact" copied_value=instructions.account label_key="payment.transfer.copyAccount" %}
-  {% include "guest_site/gifts/copy_button.html" with button_classes="compact" copied_value=payment.reference label_key="payment.transfer.copyReference" %}
-</div>
+{% include "guest_site/gifts/copy_button.html" with copied_value=instructions.account label_key="payment.transfer.copyAccount" %}
+{% include "guest_site/gifts/copy_button.html" with copied_value=payment.reference label_key="payment.transfer.copyReference" %}
 {% endif %}

@@ -1,0 +1,108 @@
+import { createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import {
+  createHoneymoonItem,
+  endPayoutHold,
+  FINANCE_LOGIN,
+  giveGift,
+  saveBankAccount,
+} from '../../apps/mobile/dev/testServer/payments'
+import { getText, test } from './fixtures'
+
+test('payouts of the demo wedding', async ({ preview, page }) => {
+  await preview.open('/payouts', await signInWithPassword())
+  await page.getByText('Bruno e Carla').waitFor()
+  await preview.capture('payouts/statement', 1150)
+
+  await preview.pressButton('payouts.history.title')
+  await preview.capture('payouts/history', 1000)
+
+  await preview.pressButton('payouts.statement.title')
+  await page.getByText('Bruno e Carla').click()
+  await preview.capture('payouts/gift', 900)
+
+  await preview.pressButton('common.back')
+  await page.getByText('Otávio Nunes').click()
+  await preview.capture('payouts/gift-refunded')
+
+  await preview.pressButton('common.back')
+  await preview.goOffline()
+  await preview.capture('payouts/offline')
+})
+
+test('payouts from empty to on hold', async ({ preview, page }) => {
+  await preview.open('/payouts', await createPublishedSite())
+  await preview.waitForText('payouts.statement.empty.title')
+  await preview.capture('payouts/empty', 1050)
+
+  await preview.pressButton('payouts.bank.add')
+  await preview.fillField('payouts.bank.holder', 'Ana Souza')
+  await preview.fillField('payouts.bank.taxIds.cpf_cnpj', '52998224726')
+  await page.getByRole('button', { name: 'Nubank' }).click()
+  await preview.fillField('payouts.bank.branch', '0001')
+  await preview.fillField('payouts.bank.accounts.branch_account', '98765432')
+  await preview.pressButton('common.continue')
+  await preview.waitForText('payouts.errors.tax_id_invalid')
+  await preview.capture('payouts/bank-invalid', 1080)
+
+  await preview.fillField('payouts.bank.taxIds.cpf_cnpj', '52998224725')
+  await preview.pressButton('common.continue')
+  await preview.waitForText('auth.code.title')
+  await preview.capture('payouts/bank-code')
+
+  await preview.fillField('auth.code.label', '000000')
+  await preview.waitForText('payouts.blockers.payouts_on_hold')
+  await preview.capture('payouts/on-hold')
+})
+
+test('payouts with a negative balance', async ({ preview }) => {
+  const couple = await createPublishedSite()
+  const payment = await giveGift(couple, (await createHoneymoonItem(couple)).id)
+  await saveBankAccount(couple)
+  await endPayoutHold(couple)
+  await couple.api.post(`/sites/${couple.site.id}/payouts`)
+  await couple.api.post(`/sites/${couple.site.id}/received-gifts/${payment.id}/refund`)
+
+  await preview.open('/payouts', couple)
+  await preview.waitForText('payouts.blockers.balance_negative')
+  await preview.capture('payouts/negative')
+})
+
+test('payouts bank form in Mexico', async ({ preview }) => {
+  const couple = await createPublishedSite({ country_code: 'MX', time_zone: 'America/Mexico_City' })
+  await preview.open('/payouts/bank-account', couple)
+  await preview.waitForText('payouts.bank.holder')
+  await preview.capture('payouts/bank-mexico')
+})
+
+test('payouts while loading', async ({ preview, page }) => {
+  preview.api.stall('get', '/sites/{site_id}/balance')
+  await preview.open('/payouts', await signInWithPassword())
+  await page.getByRole('heading', { name: getText('payouts.title') }).waitFor()
+  await preview.capture('payouts/loading')
+})
+
+test('finance queues', async ({ preview, page }) => {
+  await preview.open('/staff/finance', await signInWithPassword(FINANCE_LOGIN))
+  await preview.waitForText('finance.transfers.title')
+  await preview.fillField('finance.transfers.search', 'c')
+  await page.getByText('Lúcia Ferraz').waitFor()
+  await preview.capture('finance/transfers')
+
+  await page.getByText('Lúcia Ferraz').click()
+  await preview.fillField('finance.transfers.amountLabel', '36')
+  await preview.capture('finance/transfer-mismatch', 950)
+})
+
+test('finance payouts and refunds', async ({ preview }) => {
+  await preview.open('/staff/finance', await signInWithPassword(FINANCE_LOGIN))
+  await preview.pressButton('finance.refunds.title')
+  await preview.waitForText('finance.refunds.complete')
+  await preview.capture('finance/refunds', 1000)
+
+  await preview.pressButton('finance.payouts.title')
+  await preview.waitForText('finance.payouts.markSent')
+  await preview.capture('finance/payouts')
+
+  await preview.pressButton('finance.payouts.markFailed')
+  await preview.capture('finance/payout-failure')
+})

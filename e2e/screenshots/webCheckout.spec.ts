@@ -1,0 +1,63 @@
+import { test } from '@playwright/test'
+
+import { anonymousApi, createPublishedSite, DEMO_SLUG, SERVER_URL } from '../../apps/mobile/dev/testServer/api'
+import {
+  createHoneymoonItem,
+  expirePayment,
+  giveGift,
+  pressSandboxButton,
+  startPayment,
+} from '../../apps/mobile/dev/testServer/payments'
+import { captureScreen } from './fixtures'
+
+test('web gift list', async ({ page }) => {
+  const siteUrl = `${SERVER_URL}/s/${DEMO_SLUG}`
+  const { data: site } = await anonymousApi.get(`/guest/sites/${DEMO_SLUG}`)
+
+  await page.goto(`${siteUrl}/gifts`)
+  await captureScreen(page, 'web-gifts/list', 1100)
+  await page.goto(`${siteUrl}/gifts/${site.sections.gifts.items[0].id}`)
+  await captureScreen(page, 'web-gifts/checkout', 1100)
+
+  await page.setViewportSize({ width: 1200, height: 1100 })
+  await page.goto(`${siteUrl}#gifts`)
+  await captureScreen(page, 'web-gifts/desktop')
+})
+
+test('web payment states', async ({ page }) => {
+  const couple = await createPublishedSite()
+  const item = await createHoneymoonItem(couple, { shares: 3 })
+  async function capturePayment({ id, token }: { id: string; token: string }, name: string, height?: number) {
+    await page.goto(`${couple.site.url}/gifts/payments/${id}?token=${token}`)
+    await captureScreen(page, `web-gifts/payment-${name}`, height)
+  }
+
+  const transfer = await startPayment(couple, item.id, { payment_method: 'bank_transfer' })
+  await capturePayment(transfer, 'pix', 1200)
+  await expirePayment(transfer.id)
+  await capturePayment(transfer, 'expired')
+
+  const cardPayment = await startPayment(couple, item.id)
+  await capturePayment(cardPayment, 'waiting')
+  await pressSandboxButton(cardPayment.payment_url ?? '', 'failed')
+  await capturePayment(cardPayment, 'failed')
+
+  await page.goto(`${couple.site.url}/gifts/${item.id}`)
+  await page.getByLabel('Seu nome').fill('Davi Rocha')
+  await couple.api.patch(`/sites/${couple.site.id}/gift-items/${item.id}`, { unit_price_cents: 22_000 })
+  await page.getByRole('button', { name: 'Ir para o pagamento' }).click()
+  await captureScreen(page, 'web-gifts/checkout-price-changed')
+
+  await capturePayment(await giveGift(couple, item.id, { shares_bought: 3, giver_email: 'davi@example.com' }), 'paid')
+  await page.goto(`${couple.site.url}/gifts/${item.id}`)
+  await captureScreen(page, 'web-gifts/checkout-given')
+})
+
+test('web bank transfer in Mexico', async ({ page }) => {
+  const couple = await createPublishedSite({ country_code: 'MX', city: 'Oaxaca', time_zone: 'America/Mexico_City' })
+  const item = await createHoneymoonItem(couple, { title: 'Noches en Tulum', unit_price_cents: 150_000 })
+  const payment = await startPayment(couple, item.id, { payment_method: 'bank_transfer' })
+
+  await page.goto(`${couple.site.url}/gifts/payments/${payment.id}?token=${payment.token}`)
+  await captureScreen(page, 'web-gifts/payment-transfer', 1000)
+})
