@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import GiftPicture from '@/components/gifts/GiftPicture'
+import Column from '@/components/ui/Column'
+import Row from '@/components/ui/Row'
+import { useGuestNavigation, useGuestTheme } from '@/hooks/useGuestSite'
+import type { GiftOffer } from '@/lib/api/checkout'
+import { radii, sizes, spacing } from '@/theme'
+
+import GuestCard from '../ui/GuestCard'
+import GuestIcon from '../ui/GuestIcon'
+import GuestText from '../ui/GuestText'
+import GiftPrice from './GiftPrice'
+
+export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffer; isCheckoutOpen: boolean }) {
+  const { t } = useTranslation()
+  const { colors, buttonRadius } = useGuestTheme()
+  const { openPage } = useGuestNavigation()
+  const isGiven = item.available_share_count === 0
+  const canGive = isCheckoutOpen && !isGiven
+
+  return (
+    <GuestCard isFlush onPress={canGive ? () => openPage(`gifts/${item.id}`) : undefined} style={styles.card}>
+      <GiftPicture photo={item.photo} picture={item.picture} />
+      <View style={styles.body}>
+        <Column gap="tiny" style={styles.texts}>
+          <GuestText variant="strong" numberOfLines={4} style={styles.title}>
+            {item.title}
+          </GuestText>
+          <GiftPrice item={item} />
+        </Column>
+        {item.shares > 1 && !isGiven && (
+          <Column gap="tiny">
+            <View aria-hidden style={[styles.track, { backgroundColor: colors.border }]}>
+              <View style={{ width: `${(100 * item.shares_taken) / item.shares}%`, backgroundColor: colors.button }} />
+            </View>
+            <GuestText variant="caption" color="muted">
+              {t('guest.gifts.sharesLeft', { count: item.available_share_count })}
+            </GuestText>
+          </Column>
+        )}
+        {(canGive || isGiven) && (
+          <Row
+            gap="tiny"
+            style={[styles.action, { borderRadius: buttonRadius, backgroundColor: colors[isGiven ? 'tint' : 'button'] }]}
+          >
+            {isGiven && <GuestIcon name="checkmark" size={16} />}
+            <GuestText variant="strong" color={isGiven ? 'ink' : 'on_button'} align="center" style={styles.actionLabel}>
+              {t(isGiven ? 'guest.gifts.given' : 'guest.gifts.give')}
+            </GuestText>
+          </Row>
+        )}
+      </View>
+    </GuestCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: spacing.small, padding: spacing.gap },
+  texts: { flexGrow: 1 },
+  title: { fontSize: 16, lineHeight: 21 },
+  track: { height: 6, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.pill },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.tiny },
+  actionLabel: { flexShrink: 1, fontSize: 15 },
+})

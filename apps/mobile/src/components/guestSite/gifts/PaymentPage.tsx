@@ -1,0 +1,51 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
+
+import { usePayment } from '@/hooks/useCheckout'
+import { useGuestTheme } from '@/hooks/useGuestSite'
+import { useScreenStatus } from '@/hooks/useScreenQuery'
+import { translateErrorCode } from '@/i18n/errors'
+import { getErrorCode } from '@/lib/apiError'
+
+import GuestButton from '../ui/GuestButton'
+import GuestNotice from '../ui/GuestNotice'
+import GuestPage from '../ui/GuestPage'
+import CheckoutPage from './CheckoutPage'
+import PaymentNotice from './PaymentNotice'
+
+export default function PaymentPage({ paymentId, token }: { paymentId: string; token: string }) {
+  const { t } = useTranslation()
+  const { colors } = useGuestTheme()
+  const paymentQuery = usePayment(paymentId, token)
+  const status = useScreenStatus(paymentQuery)
+  const [isRetrying, setIsRetrying] = useState(false)
+  const payment = paymentQuery.data
+
+  // If the expired payment's money arrives during the retry, the thank-you replaces the form.
+  if (payment && isRetrying && payment.checkout_state !== 'paid') {
+    return <CheckoutPage itemId={payment.gift_item_id} previousPayment={payment} />
+  }
+  return (
+    <GuestPage>
+      {payment && <PaymentNotice payment={payment} onRetry={() => setIsRetrying(true)} />}
+      {status === 'loading' && <ActivityIndicator size="large" color={colors.ink} aria-label={t('common.loading')} />}
+      {status === 'offline' && (
+        <GuestNotice
+          icon="cloud-offline-outline"
+          title={t('guest.payment.pageTitle')}
+          message={t('guest.payment.offline')}
+        />
+      )}
+      {status === 'error' && (
+        <GuestNotice
+          icon="alert"
+          title={t('common.loadFailed')}
+          message={translateErrorCode(getErrorCode(paymentQuery.error), t)}
+        >
+          <GuestButton label={t('guest.payment.checkAgain')} onPress={() => void paymentQuery.refetch()} />
+        </GuestNotice>
+      )}
+    </GuestPage>
+  )
+}
