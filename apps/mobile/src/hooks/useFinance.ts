@@ -1,5 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { z } from 'zod'
 
+import limits from '@/generated/limits.json'
 import {
   buildFinanceCountsQuery,
   buildFinancePayoutsQuery,
@@ -7,6 +9,7 @@ import {
   buildTransfersQuery,
   completeRefund,
   confirmTransfer,
+  type FinancePayment,
   markPayoutFailed,
   markPayoutSent,
   markReceiptReturned,
@@ -15,9 +18,12 @@ import {
   type PayoutFilter,
   type Refund,
 } from '@/lib/api/finance'
+import { buildMoneySchema } from '@/lib/money'
 
+import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
 import { useDebouncedValue } from './useDebouncedValue'
+import { useFormatters } from './useFormatters'
 import { useUser } from './useUser'
 
 export function useFinanceCounts() {
@@ -35,8 +41,17 @@ export function useTransfer(reference: string) {
   })
 }
 
-export function useConfirmTransfer(paymentId: string) {
-  return useApiMutation(['finance'], (amountCents: number) => confirmTransfer(paymentId, amountCents))
+export function useTransferConfirmationForm(transfer: FinancePayment, onSaved: (receipt: PaymentReceipt) => void) {
+  const { locale } = useFormatters()
+  const confirmation = useApiMutation(['finance'], (amountCents: number) => confirmTransfer(transfer.id, amountCents))
+  const amountLimits = limits.TransferConfirmationRequest.amount_cents
+  return useApiForm({
+    schema: z.object({ amount_cents: buildMoneySchema(transfer.currency_code, locale, amountLimits) }),
+    // Blank, so that the amount is read from the statement and not accepted unseen.
+    defaultValues: { amount_cents: '' },
+    save: (values) => confirmation.mutateAsync(values.amount_cents),
+    onSaved,
+  })
 }
 
 export function useFinancePayouts(status: PayoutFilter) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import ActionButton from '@/components/ui/ActionButton'
 import Badge from '@/components/ui/Badge'
 import Button from '@/components/ui/Button'
 import Notice from '@/components/ui/Notice'
@@ -7,7 +8,7 @@ import { useMarkPayoutSent } from '@/hooks/useFinance'
 import { useFormatters } from '@/hooks/useFormatters'
 import type { FinancePayout } from '@/lib/api/finance'
 import { formatBankNumber, getBankFormats } from '@/lib/bankFormats'
-import { confirmAction, showErrorToast, showToast } from '@/lib/feedback'
+import { showToast } from '@/lib/feedback'
 
 import CopyRow from './CopyRow'
 import QueueCard from './QueueCard'
@@ -20,17 +21,6 @@ export default function PayoutQueueCard({ payout, onFail }: { payout: FinancePay
   const amount = formatMoney(payout.amount_cents, payout.currency_code)
   const isRequested = payout.status === 'requested'
   const accountType = formats.hasAccountType ? ` · ${t(`payouts.bank.accountTypes.${payout.account_type}`)}` : ''
-
-  async function confirmSent(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('finance.payouts.sentTitle', { amount }),
-      message: t('finance.payouts.sentMessage', { couple: payout.couple_names }),
-      confirmLabel: t('finance.payouts.markSent'),
-      isDestructive: false,
-    })
-    if (!isConfirmed) return
-    await markSent.mutateAsync(payout.id).then(() => showToast(t('finance.payouts.sent')), showErrorToast)
-  }
 
   return (
     <QueueCard
@@ -60,11 +50,16 @@ export default function PayoutQueueCard({ payout, onFail }: { payout: FinancePay
         value={formatBankNumber(payout.account, formats.account)}
       />
       {isRequested && (
-        <Button
-          label={t('finance.payouts.markSent')}
-          isLoading={markSent.isPending && markSent.variables === payout.id}
-          needsConnection
-          onPress={confirmSent}
+        <ActionButton
+ key={payout.id}
+ label={t('finance.payouts.markSent')}
+          confirmation={{
+      title: t('finance.payouts.sentTitle', { amount }),
+      message: t('finance.payouts.sentMessage', { couple: payout.couple_names }),
+      confirmLabel: t('finance.payouts.markSent'),
+      isDestructive: false,
+    }}
+    onAction={() => markSent.mutateAsync(payout.id).then(() => showToast(t('finance.payouts.sent')))}
         />
       )}
       <Button variant="danger" isCompact label={t('finance.payouts.markFailed')} needsConnection onPress={onFail} />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
+import ActionButton from '@/components/ui/ActionButton'
 import Badge from '@/components/ui/Badge'
-import Button from '@/components/ui/Button'
 import { useCompleteReturn } from '@/hooks/useFinance'
 import { useFormatters } from '@/hooks/useFormatters'
 import type { PaymentReceipt, Refund } from '@/lib/api/finance'
-import { confirmAction, showErrorToast, showToast } from '@/lib/feedback'
+import { showToast } from '@/lib/feedback'
 import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
 import CopyRow from './CopyRow'
@@ -25,17 +25,6 @@ export default function RefundQueueCard({ entry }: { entry: Refund | PaymentRece
     formatDate(entry.created_at, 'dateTime'),
   ]
 
-  async function confirmReturn(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('finance.refunds.confirmTitle', { amount }),
-      message: t('finance.refunds.confirmMessage'),
-      confirmLabel: t('finance.refunds.complete'),
-      isDestructive: false,
-    })
-    if (!isConfirmed) return
-    await completion.mutateAsync(entry).then(() => showToast(t('finance.refunds.completed')), showErrorToast)
-  }
-
   return (
     <QueueCard
       amountText={amount}
@@ -51,11 +40,16 @@ export default function RefundQueueCard({ entry }: { entry: Refund | PaymentRece
       {isReceipt && <CopyRow label={t('finance.transaction')} value={entry.transaction_id} />}
       <CopyRow label={t('finance.giver')} value={entry.payment?.giver_name ?? ''} />
       <CopyRow label={t('finance.email')} value={entry.payment?.giver_email ?? ''} />
-      <Button
+      <ActionButton
+ key={entry.id}
         label={t('finance.refunds.complete')}
-        isLoading={completion.isPending && completion.variables.id === entry.id}
-        needsConnection
-        onPress={confirmReturn}
+        confirmation={{
+      title: t('finance.refunds.confirmTitle', { amount }),
+      message: t('finance.refunds.confirmMessage'),
+      confirmLabel: t('finance.refunds.complete'),
+      isDestructive: false,
+    }}
+    onAction={() => completion.mutateAsync(entry).then(() => showToast(t('finance.refunds.completed')))}
       />
     </QueueCard>
   )

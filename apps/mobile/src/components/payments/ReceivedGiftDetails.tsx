@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import Button from '@/components/ui/Button'
+import ActionButton from '@/components/ui/ActionButton'
 import Card from '@/components/ui/Card'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters'
 import { useBalance } from '@/hooks/usePayouts'
 import { useRefundGift, useThankedMark, useThankYouShare } from '@/hooks/useReceivedGifts'
 import type { ReceivedGift } from '@/lib/api/payments'
-import { confirmAction, showErrorToast, showToast } from '@/lib/feedback'
+import { showToast } from '@/lib/feedback'
 import { formatFeeRate } from '@/lib/fees'
 import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
@@ -27,17 +27,7 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
   const refund = useRefundGift()
   const balance = useBalance().data
   const values = { giver: gift.giver_name, amount: formatMoney(gift.amount_cents), net: formatMoney(gift.net_cents) }
-
-  async function confirmRefund(): Promise<void> {
-    const exceedsBalance = balance !== undefined && balance.balance_cents < gift.net_cents
-    const isConfirmed = await confirmAction({
-      title: t('payouts.refund.confirmTitle', values),
-      message: t(exceedsBalance ? 'payouts.refund.confirmNegativeMessage' : 'payouts.refund.confirmMessage', values),
-      confirmLabel: t('payouts.refund.confirmLabel'),
-    })
-    if (!isConfirmed) return
-    await refund.mutateAsync(gift.id).then(() => showToast(t('payouts.refund.requested')), showErrorToast)
-  }
+  const exceedsBalance = balance !== undefined && balance.balance_cents < gift.net_cents
 
   return (
     <>
@@ -83,13 +73,16 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
               onChange={(isThanked) => markThanked(gift, isThanked)}
             />
           </ListGroup>
-          <Button
+          <ActionButton
             variant="danger"
             icon="arrow-undo-outline"
             label={t('payouts.refund.action')}
-            isLoading={refund.isPending}
-            needsConnection
-            onPress={confirmRefund}
+            confirmation={{
+      title: t('payouts.refund.confirmTitle', values),
+      message: t(`payouts.refund.${exceedsBalance ? 'confirmNegativeMessage' : 'confirmMessage'}`, values),
+      confirmLabel: t('payouts.refund.confirmLabel'),
+    }}
+    onAction={() => refund.mutateAsync(gift.id).then(() => showToast(t('payouts.refund.requested')))}
           />
         </>
       )}

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import GiftPicture from '@/components/gifts/GiftPicture'
 import Column from '@/components/ui/Column'
@@ -22,6 +22,8 @@ import GuestTextField from '../ui/GuestTextField'
 import GiftPrice from './GiftPrice'
 import PaymentDetail from './PaymentDetail'
 import ShareStepper from './ShareStepper'
+
+const PICTURE_SIZE = 80
 
 interface CheckoutFormProps {
   section: GiftsSection
@@ -46,9 +48,7 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
     <GuestPage title={t('guest.checkout.title')}>
       <GuestCard>
         <Row>
-          <View style={[styles.picture, { borderRadius: fieldRadius }]}>
-            <GiftPicture photo={item.photo} picture={item.picture} />
-          </View>
+          <GiftPicture photo={item.photo} picture={item.picture} height={PICTURE_SIZE} style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }} />
           <Column isFlexible gap="none">
             <GuestText variant="strong">{item.title}</GuestText>
             <GiftPrice item={item} />
@@ -121,6 +121,5 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 96, overflow: 'hidden' },
   label: { fontSize: 15 },
 })
