@@ -2,10 +2,14 @@ import { Redirect } from 'expo-router'
 
 import StartRedirect from '@/components/navigation/StartRedirect'
 import UserGate from '@/components/navigation/UserGate'
+import { useInterruptedPaymentPath } from '@/hooks/useCheckout'
 import { useIsSignedIn } from '@/hooks/useUser'
 
 export default function StartRoute() {
-  if (!useIsSignedIn()) return <Redirect href="/welcome" />
+  const isSignedIn = useIsSignedIn()
+  const paymentPath = useInterruptedPaymentPath()
+  if (paymentPath) return <Redirect href={paymentPath} withAnchor />
+  if (!isSignedIn) return <Redirect href="/welcome" />
   return (
     <UserGate>
       <StartRedirect />

@@ -48,6 +48,7 @@ export function createBrowserServices(): Services {
       const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }))
       Object.assign(document.createElement('a'), { href, download: name }).click()
     },
+    paymentBrowser: { open: async (url) => void window.open(url), close: () => {} },
     files: createBrowserFiles(),
     scheduleBackgroundTask: () => {},
     DateTimePicker: BrowserDateTimePicker,

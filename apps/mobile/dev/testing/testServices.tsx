@@ -46,6 +46,7 @@ export function createTestDevice({ httpAdapter = getAdapter('http'), ...override
       listener(state.isConnected)
     },
     confirmAction: jest.fn(async () => true),
+    paymentBrowser: { open: jest.fn(async () => {}), close: jest.fn() },
     shareFile: jest.fn(async () => {}),
     files: createTestFiles(),
     scheduleBackgroundTask: jest.fn(),

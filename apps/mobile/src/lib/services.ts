@@ -64,6 +64,12 @@ export interface Push {
   onMessage(listener: (message: PushMessage) => void): () => void
 }
 
+/** The in-app browser that shows a payment page. */
+export interface PaymentBrowser {
+  open(url: string): Promise<void>
+  close(): void
+}
+
 export interface Services {
   apiOrigin: string
   /** Replaces the network under axios. */
@@ -77,6 +83,7 @@ export interface Services {
   subscribeToNetwork(listener: (isConnected: boolean) => void): void
   confirmAction(confirmation: Confirmation): Promise<boolean>
   shareFile(file: SharedFile): Promise<void>
+  paymentBrowser: PaymentBrowser
   files: FileServices
   /** Asks the system to call `runTask` now and then while the app is not in front. */
   scheduleBackgroundTask(runTask: () => Promise<void>): void

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react'
 import type { SectionName, SectionProps } from '@/lib/api/guestSite'
 
 import EventsSection from './EventsSection'
+import GiftsSection from './gifts/GiftsSection'
 import RsvpSection from './rsvp/RsvpSection'
 import StorySection from './StorySection'
 import TipsSection from './TipsSection'
@@ -12,6 +13,7 @@ export const SECTION_COMPONENTS = {
   story: StorySection,
   events: EventsSection,
   rsvp: RsvpSection,
+  gifts: GiftsSection,
   tips: TipsSection,
 } satisfies { [Name in SectionName]?: ComponentType<SectionProps<Name>> }
 

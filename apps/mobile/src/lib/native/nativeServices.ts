@@ -9,6 +9,7 @@ import type { Confirmation, Services, SharedFile } from '@/lib/services'
 import { scheduleBackgroundTask } from './nativeBackgroundTask'
 import NativeDateTimePicker from './NativeDateTimePicker'
 import { nativeFiles } from './nativeFiles'
+import { nativePaymentBrowser } from './nativePaymentBrowser'
 import NativePinMap from './NativePinMap'
 import { openEncryptedStorage, secureStorage } from './nativeStorage'
 
@@ -55,6 +56,7 @@ export function createNativeServices(): Services {
     subscribeToNetwork: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     confirmAction: showConfirmation,
     shareFile,
+    paymentBrowser: nativePaymentBrowser,
     files: nativeFiles,
     scheduleBackgroundTask,
     DateTimePicker: NativeDateTimePicker,

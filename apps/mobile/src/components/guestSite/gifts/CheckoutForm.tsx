@@ -48,7 +48,12 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
     <GuestPage title={t('guest.checkout.title')}>
       <GuestCard>
         <Row>
-          <GiftPicture photo={item.photo} picture={item.picture} height={PICTURE_SIZE} style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }} />
+          <GiftPicture
+            photo={item.photo}
+            picture={item.picture}
+            height={PICTURE_SIZE}
+            style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }}
+          />
           <Column isFlexible gap="none">
             <GuestText variant="strong">{item.title}</GuestText>
             <GiftPrice item={item} />

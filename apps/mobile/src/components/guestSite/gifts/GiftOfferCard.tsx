@@ -43,7 +43,10 @@ export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffe
         {(canGive || isGiven) && (
           <Row
             gap="tiny"
-            style={[styles.action, { borderRadius: buttonRadius, backgroundColor: colors[isGiven ? 'tint' : 'button'] }]}
+            style={[
+              styles.action,
+              { borderRadius: buttonRadius, backgroundColor: colors[isGiven ? 'tint' : 'button'] },
+            ]}
           >
             {isGiven && <GuestIcon name="checkmark" size={16} />}
             <GuestText variant="strong" color={isGiven ? 'ink' : 'on_button'} align="center" style={styles.actionLabel}>
