@@ -71,12 +71,14 @@ def draw_image(node: Node, element_id: str, size: tuple[float, float], outline: 
     if node.tile_size:
         tile_width, tile_height = node.tile_size
         # A cell that is larger than the node keeps a band's opposite edge from bleeding into it.
+        # The inner <svg> clips the tile, because resvg paints what an image draws outside its own box.
         cell_width = tile_width + (BLEED_MARGIN if width <= tile_width else 0)
         cell_height = tile_height + (BLEED_MARGIN if height <= tile_height else 0)
         return (
             f'<pattern id="{element_id}" patternUnits="userSpaceOnUse" x="{(width - tile_width) / 2}" '
             f'y="{(height - tile_height) / 2}" width="{cell_width}" height="{cell_height}">'
-            f'<image href="{source}" width="{tile_width}" height="{tile_height}"/></pattern>'
+            f'<svg width="{tile_width}" height="{tile_height}">'
+            f'<image href="{source}" width="{tile_width}" height="{tile_height}"/></svg></pattern>'
             f'<path d="{outline}" fill="url(#{element_id})"/>'
         )
     aspect_rule = "xMidYMid slice" if node.is_cropped else "none"

@@ -10,7 +10,6 @@ OPPOSITE_ANCHORS: dict[Anchor, Anchor] = {
     "top-left": "bottom-right", "top": "bottom", "top-right": "bottom-left", "left": "right", "center": "center",
     "right": "left", "bottom-left": "top-right", "bottom": "top", "bottom-right": "top-left",
 }  # fmt: skip
-CORNERS: tuple[Anchor, ...] = ("top-left", "top-right", "bottom-left", "bottom-right")
 
 
 def add_opposite_layers(*layers: Layer) -> tuple[Layer, ...]:

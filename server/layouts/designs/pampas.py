@@ -16,7 +16,7 @@ from layouts.artwork.foliage import (
     draw_leaves,
     draw_sprig,
 )
-from layouts.artwork.layers import create_footer, create_ruled_divider
+from layouts.artwork.layers import create_divider, create_footer
 from layouts.artwork.ornaments import build_rays
 from layouts.artwork.svg import Drawing, create_artwork, draw_line, draw_path, move_shape
 from layouts.colors import mix_colors
@@ -89,6 +89,11 @@ def draw_sun_emblem(drawing: Drawing) -> Iterator[str]:
     )
 
 
+def draw_divider(drawing: Drawing) -> Iterator[str]:
+    yield from draw_sun_emblem(drawing)
+    yield draw_line("M-88 13H88", drawing.palette.line)
+
+
 def draw_footer(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     plume = draw_plume(drawing, mix_colors(palette.secondary, palette.line, 0.45))
@@ -146,6 +151,6 @@ DESIGN = Design(
     ),
     panel_fill="surface",
     borders=(Border(-9, 9, "secondary"), Border(-15, 1, "primary")),
-    divider=create_ruled_divider(lambda drawing: "".join(draw_sun_emblem(drawing)), 42),
+    divider=create_divider(draw_divider),
     footer=create_footer(draw_footer),
 )

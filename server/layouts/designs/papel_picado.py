@@ -65,7 +65,9 @@ def draw_garland(drawing: Drawing, first_index: int = 0) -> Iterator[str]:
     yield draw_line(string.data, drawing.palette.muted, 0.8)
     for index in range(5):
         position = (index + 0.5) / 5
-        yield move_shape(flags[(index + first_index) % 5], string.get_point(position), string.get_angle(position), 0.95)
+        yield move_shape(
+            flags[(index + first_index) % 5], string.get_point(position), string.get_angle(position) * 0.7, 0.93
+        )
 
 
 def draw_garlands(drawing: Drawing) -> Iterator[str]:

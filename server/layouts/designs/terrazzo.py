@@ -60,11 +60,11 @@ def draw_slab(drawing: Drawing, height: float = TILE_SIZE) -> Iterator[str]:
 def draw_chips(drawing: Drawing) -> str:
     palette = drawing.palette
     chips = (
-        (-28, 5, palette.highlight),
-        (-14, 8, palette.foliage),
-        (4, 12, palette.primary),
+        (-38, 4, palette.highlight),
+        (-22, 7, palette.foliage),
+        (0, 10, palette.primary),
         (22, 7, palette.secondary),
-        (33, 3, palette.tertiary),
+        (38, 4, palette.tertiary),
     )
     return "".join(draw_chip(drawing, x, radius, color) for x, radius, color in chips)
 
@@ -80,7 +80,7 @@ DESIGN = Design(
     layers=(Layer(create_artwork(TILE_SIZE, TILE_SIZE, draw_slab), repeat="both"),),
     panel_fill="surface",
     borders=(Border(0, 1.5),),
-    divider=create_ruled_divider(draw_chips, 44),
+    divider=create_ruled_divider(draw_chips, 50),
     footer=create_artwork(TILE_SIZE, 100, partial(draw_slab, height=100)),
     is_footer_repeated=True,
     button_shape="rounded",
