@@ -27,11 +27,9 @@ def count_remaining_emails(*, site: Site) -> int:
 
 
 def list_default_recipients(*, site: Site, kind: str) -> QuerySet[Guest]:
-    """The guests who have not had this kind of message. Reminders go only to invited guests who have not answered."""
-    guests = list_guests(site=site).filter(**{SENT_AT_FIELDS[kind]: None})
-    if kind == MessageKind.REMINDER:
-        return guests.filter(rsvp=Rsvp.PENDING, invited_at__isnull=False)
-    return guests
+    """The guests who have neither answered nor had this kind of message. Only invited guests get a reminder."""
+    guests = list_guests(site=site).filter(rsvp=Rsvp.PENDING, **{SENT_AT_FIELDS[kind]: None})
+    return guests.exclude(invited_at=None) if kind == MessageKind.REMINDER else guests
 
 
 def list_deliveries(*, site: Site) -> QuerySet[Delivery]:

@@ -41,10 +41,9 @@ class DeliverySerializer(ModelOutputSerializer):
 class UnsentDeliverySerializer(DeliverySerializer):
     guest_id = serializers.UUIDField()
     guest_name = serializers.CharField(source="guest.name")
-    guest_phone = serializers.CharField(source="guest.phone")
 
     class Meta(DeliverySerializer.Meta):
-        fields = ["status", "skip_reason", "guest_id", "guest_name", "guest_phone"]
+        fields = ["status", "skip_reason", "guest_id", "guest_name"]
 
 
 class DeliveryCountsSerializer(serializers.Serializer):

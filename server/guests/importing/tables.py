@@ -69,7 +69,7 @@ def read_pasted_text(text: str) -> Table:
 
 def require_size_within_limit(size: int, max_size: int = MAX_FILE_SIZE) -> None:
     if size > max_size:
-        raise PayloadTooLargeError("file_too_large", f"file holds {size} bytes; the limit is {max_size}.", field="file")
+        raise PayloadTooLargeError("list_too_large", f"file holds {size} bytes; the limit is {max_size}.", field="file")
 
 
 def build_format_error() -> DomainError:

@@ -15,7 +15,7 @@ def require_sendable(site: Site) -> None:
     if site.status != SiteStatus.PUBLISHED:
         raise ConflictError("site_not_published", f"Site {site.id} is a draft, so its personal links open nothing.")
     if not is_rsvp_open(site):
-        raise ConflictError("rsvp_closed", f"RSVP closed on {site.wedding_date} in {site.time_zone}.")
+        raise ConflictError("sending_closed", f"RSVP closed on {site.wedding_date} in {site.time_zone}.")
 
 
 def refresh_sent_times(deliveries: Sequence[Delivery]) -> None:

@@ -1,0 +1,5 @@
+import GuestEditor from '@/components/guests/GuestEditor'
+
+export default function NewGuestRoute() {
+  return <GuestEditor />
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+
+import Button from '@/components/ui/Button'
+import Column from '@/components/ui/Column'
+import Row from '@/components/ui/Row'
+import Typography from '@/components/ui/Typography'
+import type { WhatsappQueue } from '@/hooks/useInvitations'
+
+/** WhatsApp does not report whether a message left, so the couple can take the last mark back. */
+export default function WhatsappUndo({ queue }: { queue: WhatsappQueue }) {
+  const { t } = useTranslation()
+  const { lastStep, undoing } = queue
+  if (!lastStep) return null
+
+  return (
+    <Row>
+      <Column isFlexible>
+        <Typography variant="caption" color="textSecondary" aria-live="polite">
+          {t(lastStep.deliveryId ? 'invitations.whatsapp.marked' : 'invitations.whatsapp.skipped', {
+            name: lastStep.guest.name,
+          })}
+        </Typography>
+      </Column>
+      <Button
+        variant="text"
+        isCompact
+        needsConnection
+        label={t('invitations.whatsapp.undo')}
+        isDisabled={queue.sending.isPending}
+        isLoading={undoing.isPending}
+        onPress={() => undoing.mutate(lastStep)}
+      />
+    </Row>
+  )
+}
