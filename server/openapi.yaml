@@ -11601,12 +11601,9 @@ components:
           format: uuid
         guest_name:
           type: string
-        guest_phone:
-          type: string
       required:
       - guest_id
       - guest_name
-      - guest_phone
       - skip_reason
       - status
     UploadInputRequest:

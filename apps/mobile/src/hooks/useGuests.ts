@@ -101,7 +101,11 @@ export function useGuestExport() {
   const site = useSite()
   return useMutation({
     mutationFn: (query: GuestExport) =>
-      shareGuestExport(site.id, query, `${t(`guests.export.${query.kind}.fileName`)}-${site.slug}.${query.file_format}`),
+      shareGuestExport(
+        site.id,
+        query,
+        `${t(`guests.export.${query.kind}.fileName`)}-${site.slug}.${query.file_format}`,
+      ),
     onError: showErrorToast,
   })
 }

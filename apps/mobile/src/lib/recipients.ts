@@ -24,7 +24,8 @@ export function parseMessageKind(text: string | undefined): MessageKind {
 
 /** A reminder is for invited guests who have not answered. A guest who has answered is due nothing. */
 export function listRecipients(guests: Guest[], kind: MessageKind, audience: Exclude<Audience, 'selected'>): Guest[] {
-  const candidates = kind === 'reminder' ? guests.filter((guest) => guest.rsvp === 'pending' && guest.invited_at) : guests
+  const candidates =
+    kind === 'reminder' ? guests.filter((guest) => guest.rsvp === 'pending' && guest.invited_at) : guests
   return audience === 'everyone'
     ? candidates
     : candidates.filter((guest) => guest.rsvp === 'pending' && !guest[SENT_AT_FIELDS[kind]])

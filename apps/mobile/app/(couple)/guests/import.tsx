@@ -16,7 +16,9 @@ export default function ImportRoute() {
 
   return (
     <Screen title={t('guests.import.title')}>
-      {picker.error && <Notice tone="danger" title={t('guests.import.failed')} message={translateError(picker.error)} />}
+      {picker.error && (
+        <Notice tone="danger" title={t('guests.import.failed')} message={translateError(picker.error)} />
+      )}
       <EmptyState
         icon="document-text-outline"
         title={t('guests.import.heading')}

@@ -15,7 +15,11 @@ export default function SendRoute() {
     <SendingGate title={title}>
       <LoadedScreen title={title} query={useGuests()}>
         {(guests) => (
-          <SendForm guests={guests} selectedGuests={selectGuests(guests, guestIds)} initialKind={parseMessageKind(kind)} />
+          <SendForm
+            guests={guests}
+            selectedGuests={selectGuests(guests, guestIds)}
+            initialKind={parseMessageKind(kind)}
+          />
         )}
       </LoadedScreen>
     </SendingGate>

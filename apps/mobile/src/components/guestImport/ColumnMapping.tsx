@@ -67,7 +67,10 @@ export default function ColumnMapping({ review }: { review: ImportReview }) {
                 subtitle={sample}
                 trailing={
                   <Row gap="tiny">
-                    <Badge tone={field === 'ignored' ? 'neutral' : 'success'} label={t(`guests.import.fields.${field}`)} />
+                    <Badge
+                      tone={field === 'ignored' ? 'neutral' : 'success'}
+                      label={t(`guests.import.fields.${field}`)}
+                    />
                     <Icon name="chevron-down" size={16} color="textSecondary" />
                   </Row>
                 }

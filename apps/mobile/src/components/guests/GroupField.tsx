@@ -28,7 +28,12 @@ export default function GroupField<Values extends FieldValues>(props: FieldProps
       <TextField {...props} />
       <ChipRow>
         {groups.map((group) => (
-          <FilterChip key={group} label={group} isSelected={field.value === group} onPress={() => field.onChange(group)} />
+          <FilterChip
+            key={group}
+            label={group}
+            isSelected={field.value === group}
+            onPress={() => field.onChange(group)}
+          />
         ))}
       </ChipRow>
     </Column>

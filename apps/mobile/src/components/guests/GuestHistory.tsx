@@ -27,14 +27,15 @@ export default function GuestHistory({ guestId }: { guestId: string }) {
     id: record.id,
     time: record.created_at,
     leading: <IconCircle icon={RSVP_ICONS[record.rsvp]} tone={RSVP_TONES[record.rsvp]} />,
-    title:
-      record.rsvp === 'yes' ? t('guests.history.yes', { count: record.seats_confirmed }) : t('guests.history.no'),
+    title: record.rsvp === 'yes' ? t('guests.history.yes', { count: record.seats_confirmed }) : t('guests.history.no'),
     detail: t(`guests.source.${record.source}`),
   })
   const describeDelivery = (delivery: Delivery) => ({
     id: delivery.id,
     time: delivery.sent_at ?? delivery.created_at,
-    leading: <IconCircle icon={CHANNEL_ICONS[delivery.channel]} tone={delivery.status === 'failed' ? 'danger' : 'gold'} />,
+    leading: (
+      <IconCircle icon={CHANNEL_ICONS[delivery.channel]} tone={delivery.status === 'failed' ? 'danger' : 'gold'} />
+    ),
     title: t(`invitations.kinds.${delivery.kind}`),
     detail: t(delivery.channel === 'whatsapp' ? 'guests.history.whatsapp' : `guests.history.email.${delivery.status}`),
   })

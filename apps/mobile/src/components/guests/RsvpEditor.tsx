@@ -16,7 +16,11 @@ export default function RsvpEditor({ guest }: { guest: Guest }) {
   })
 
   return (
-    <FormScreen title={t('guests.answer.title')} subtitle={t('guests.answer.subtitle', { name: guest.name })} form={form}>
+    <FormScreen
+      title={t('guests.answer.title')}
+      subtitle={t('guests.answer.subtitle', { name: guest.name })}
+      form={form}
+    >
       <SeatAnswersFields control={form.control} guestName={guest.name} />
     </FormScreen>
   )

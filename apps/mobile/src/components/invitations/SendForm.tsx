@@ -81,7 +81,10 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
           label={t('invitations.send.byWhatsapp', { number: phoneRecipients.length })}
           isDisabled={phoneRecipients.length === 0}
           onPress={() =>
-            router.push({ pathname: '/guests/whatsapp', params: { kind, guestIds: buildGuestIdsParam(phoneRecipients) } })
+            router.push({
+              pathname: '/guests/whatsapp',
+              params: { kind, guestIds: buildGuestIdsParam(phoneRecipients) },
+            })
           }
         />
       }
@@ -97,7 +100,7 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
             />
           ))}
         </ChipRow>
-        <OptionList options={audiences.map(describeAudience)} value={audience} onChange={setAudience} />
+        <OptionList<Audience> options={audiences.map(describeAudience)} value={audience} onChange={setAudience} />
         {recipients.length === 0 && <Notice message={t('invitations.errors.no_recipients')} />}
         {deferredCount > 0 && <Notice tone="warning" message={t('invitations.deferred', { count: deferredCount })} />}
         <SectionHeading title={t('invitations.send.preview')} />
