@@ -38,7 +38,7 @@ def serve_artwork_svg(request: HttpRequest, version: str, layout_id: str, artwor
 @require_safe
 def serve_artwork_webp(request: HttpRequest, version: str, layout_id: str, artwork_name: str) -> HttpResponse:
     require_artwork(layout_id, artwork_name)
-    content = assets.render_artwork_webp(layout_id, artwork_name)
+    content = assets.get_cached_raster(assets.render_artwork_webp, layout_id, artwork_name)
     return build_asset_response(content, "image/webp", is_current=version == assets.get_asset_version())
 
 
@@ -54,5 +54,5 @@ def serve_font(request: HttpRequest, version: str, typeface_id: str, extension: 
 def serve_thumbnail(request: HttpRequest, version: str, layout_id: str, locale: str) -> HttpResponse:
     if layout_id not in LAYOUTS or locale not in Locale.values:
         raise Http404
-    content = assets.render_thumbnail(layout_id, locale)
+    content = assets.get_cached_raster(assets.render_thumbnail, layout_id, locale)
     return build_asset_response(content, "image/webp", is_current=version == assets.get_asset_version())

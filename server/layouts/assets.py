@@ -1,8 +1,12 @@
 """The files that pages and the app load for a layout. Their paths hold a version, so they can be cached for good."""
 
 import hashlib
+from collections.abc import Callable
 from functools import cache, lru_cache
 from pathlib import Path
+from typing import cast
+
+from django.core.cache import caches
 
 from layouts.content import get_sample_content
 from layouts.raster import encode_image, rasterize_svg, render_hero_image
@@ -45,7 +49,12 @@ def render_artwork_svg(layout_id: str, artwork_name: str) -> bytes:
     return draw_artwork(list_artworks(layout.design)[artwork_name], layout.palette).encode()
 
 
-@lru_cache(maxsize=64)
+def get_cached_raster(render: Callable[[str, str], bytes], layout_id: str, variant: str) -> bytes:
+    """Return `render(layout_id, variant)`. A raster takes up to a second, so the workers of a host share it on disk."""
+    key = f"{get_asset_version()}/{render.__name__}/{layout_id}/{variant}"
+    return cast(bytes, caches["layout_rasters"].get_or_set(key, lambda: render(layout_id, variant)))
+
+
 def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
     """The app draws rasters, because the phones' SVG decoders differ in what they support."""
     layout = LAYOUTS[layout_id]
@@ -56,7 +65,6 @@ def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
     return encode_image(image, "WEBP", quality=88, method=2)
 
 
-@lru_cache(maxsize=256)
 def render_thumbnail(layout_id: str, locale: str) -> bytes:
     image = render_hero_image(LAYOUTS[layout_id], get_sample_content(locale), THUMBNAIL_SIZE)
     return encode_image(image, "WEBP", quality=82, method=2)

@@ -10,6 +10,8 @@ from layouts.intros.props import PROPS
 from layouts.nodes import Node, NodeRole
 from layouts.typesetting import typeset_area
 
+PHOTO_FALLBACK_NAME = "photo-fallback"
+
 
 def build_scene(layout: Layout, orientation: Orientation, content: HeroContent, *, has_cover: bool) -> list[Node]:
     design, palette = layout.design, layout.palette
@@ -21,7 +23,7 @@ def build_scene(layout: Layout, orientation: Orientation, content: HeroContent, 
         nodes.append(Node("shape", "panel", arrangement.panel, fill=palette.get_color(design.panel_fill)))
     if arrangement.photo:
         photo = Node("photo", "photo", arrangement.photo, is_cropped=True)
-        nodes.append(photo if has_cover else replace(photo, kind="artwork", artwork_name="photo-fallback"))
+        nodes.append(photo if has_cover else replace(photo, kind="artwork", artwork_name=PHOTO_FALLBACK_NAME))
     # A panel that lies on the photo is painted after it.
     if arrangement.photo == CANVAS:
         nodes.sort(key=lambda node: node.role == "panel")
@@ -40,7 +42,7 @@ def list_artworks(design: Design) -> dict[str, Artwork]:
     """Return every drawing that a scene or a page of `design` can refer to, by name."""
     artworks = {get_artwork_name(design, layer.artwork): layer.artwork for layer in design.layers}
     if design.photo_fallback:
-        artworks["photo-fallback"] = design.photo_fallback
+        artworks[PHOTO_FALLBACK_NAME] = design.photo_fallback
     return {**artworks, "divider": design.divider, "footer": design.footer, **PROPS}
 
 

@@ -1,14 +1,16 @@
 """Draws artworks and scenes as SVG documents."""
 
+import re
 from base64 import b64encode
 from html import escape
 
 from layouts.definitions import Artwork, Layout, Palette
 from layouts.nodes import Node, Text
-from layouts.scene import list_artworks
+from layouts.scene import PHOTO_FALLBACK_NAME, list_artworks
 from layouts.typefaces import TYPEFACES
 
 BLEED_MARGIN = 8
+ID_REFERENCE_PATTERN = re.compile(r' id="|href="#|url\(#')
 TEXT_ANCHORS = {"left": ("start", 0), "center": ("middle", 0.5), "right": ("end", 1)}
 
 
@@ -23,36 +25,39 @@ def draw_artwork(artwork: Artwork, palette: Palette) -> str:
     return wrap_svg(artwork.width, artwork.height, artwork.draw(palette))
 
 
-def encode_data_uri(content: bytes, content_type: str) -> str:
-    return f"data:{content_type};base64,{b64encode(content).decode()}"
-
-
 def draw_scene(layout: Layout, nodes: list[Node], canvas_size: tuple[float, float], cover_jpeg: bytes | None) -> str:
     """Return the SVG elements of `nodes` on a canvas of `canvas_size` units."""
     artworks = list_artworks(layout.design)
-    # Each artwork is a document of its own, so the ids of two artworks cannot collide.
-    sources = {
-        name: encode_data_uri(draw_artwork(artworks[name], layout.palette).encode(), "image/svg+xml")
-        for name in {node.artwork_name for node in nodes if node.artwork_name}
-    }
-    cover_source = encode_data_uri(cover_jpeg, "image/jpeg") if cover_jpeg else ""
-    elements = [
-        draw_node(node, f"node-{index}", canvas_size, sources[node.artwork_name] if node.artwork_name else cover_source)
-        for index, node in enumerate(nodes)
-    ]
+    names = sorted({node.artwork_name for node in nodes if node.artwork_name})
+    symbols = "".join(define_symbol(name, artworks[name], layout.palette) for name in names)
+    elements = [draw_node(node, f"node-{index}", canvas_size, cover_jpeg) for index, node in enumerate(nodes)]
     width, height = canvas_size
-    return f'<rect width="{width}" height="{height}" fill="{layout.palette.background}"/>{"".join(elements)}'
+    return f'{symbols}<rect width="{width}" height="{height}" fill="{layout.palette.background}"/>{"".join(elements)}'
 
 
-def draw_node(node: Node, element_id: str, canvas_size: tuple[float, float], image_source: str) -> str:
+def define_symbol(name: str, artwork: Artwork, palette: Palette) -> str:
+    """The artwork's own ids get `name` as a prefix, so that the ids of two artworks cannot collide."""
+    body = ID_REFERENCE_PATTERN.sub(rf"\g<0>{name}-", artwork.draw(palette))
+    aspect_rule = "xMidYMid slice" if name == PHOTO_FALLBACK_NAME else "none"
+    view_box = f"0 0 {artwork.width} {artwork.height}"
+    return f'<symbol id="{name}" viewBox="{view_box}" preserveAspectRatio="{aspect_rule}">{body}</symbol>'
+
+
+def draw_node(node: Node, element_id: str, canvas_size: tuple[float, float], cover_jpeg: bytes | None) -> str:
     box = node.box
     x, width = box.x.resolve(canvas_size[0]), box.width.resolve(canvas_size[0])
     y, height = box.y.resolve(canvas_size[1]), box.height.resolve(canvas_size[1])
     outline = trace_outline(node, width, height)
 
     body = ""
-    if node.kind in ("artwork", "photo"):
-        body = draw_image(node, element_id, (width, height), outline, image_source)
+    if node.tile_size:
+        body = draw_pattern(node, element_id, (width, height), node.tile_size)
+        body += f'<path d="{outline}" fill="url(#{element_id})"/>'
+    elif node.kind in ("artwork", "photo"):
+        body = draw_picture(node, (width, height), cover_jpeg)
+        if box.top_radius or box.bottom_radius:
+            clip_path = f'<clipPath id="{element_id}"><path d="{outline}"/></clipPath>'
+            body = f'{clip_path}<g clip-path="url(#{element_id})">{body}</g>'
     elif node.fill or node.stroke:
         paint = f'fill="{node.fill or "none"}" stroke="{node.stroke or "none"}" stroke-width="{node.stroke_width}"'
         body = f'<path d="{outline}" {paint}/>'
@@ -66,25 +71,23 @@ def draw_node(node: Node, element_id: str, canvas_size: tuple[float, float], ima
     return f'<g transform="{transform}">{body}</g>'
 
 
-def draw_image(node: Node, element_id: str, size: tuple[float, float], outline: str, source: str) -> str:
-    width, height = size
-    if node.tile_size:
-        tile_width, tile_height = node.tile_size
-        # A cell that is larger than the node keeps a band's opposite edge from bleeding into it.
-        # The inner <svg> clips the tile, because resvg paints what an image draws outside its own box.
-        cell_width = tile_width + (BLEED_MARGIN if width <= tile_width else 0)
-        cell_height = tile_height + (BLEED_MARGIN if height <= tile_height else 0)
-        return (
-            f'<pattern id="{element_id}" patternUnits="userSpaceOnUse" x="{(width - tile_width) / 2}" '
-            f'y="{(height - tile_height) / 2}" width="{cell_width}" height="{cell_height}">'
-            f'<svg width="{tile_width}" height="{tile_height}">'
-            f'<image href="{source}" width="{tile_width}" height="{tile_height}"/></svg></pattern>'
-            f'<path d="{outline}" fill="url(#{element_id})"/>'
-        )
-    aspect_rule = "xMidYMid slice" if node.is_cropped else "none"
+def draw_picture(node: Node, size: tuple[float, float], cover_jpeg: bytes | None) -> str:
+    dimensions = f'width="{size[0]}" height="{size[1]}"'
+    if node.kind == "photo" and cover_jpeg:
+        source = f"data:image/jpeg;base64,{b64encode(cover_jpeg).decode()}"
+        return f'<image href="{source}" {dimensions} preserveAspectRatio="xMidYMid slice"/>'
+    return f'<use href="#{node.artwork_name}" {dimensions}/>'
+
+
+def draw_pattern(node: Node, element_id: str, size: tuple[float, float], tile_size: tuple[float, float]) -> str:
+    (width, height), (tile_width, tile_height) = size, tile_size
+    # A cell that is larger than the node keeps a band's opposite edge from bleeding into it.
+    cell_width = tile_width + (BLEED_MARGIN if width <= tile_width else 0)
+    cell_height = tile_height + (BLEED_MARGIN if height <= tile_height else 0)
     return (
-        f'<clipPath id="{element_id}"><path d="{outline}"/></clipPath><g clip-path="url(#{element_id})">'
-        f'<image href="{source}" width="{width}" height="{height}" preserveAspectRatio="{aspect_rule}"/></g>'
+        f'<pattern id="{element_id}" patternUnits="userSpaceOnUse" x="{(width - tile_width) / 2}" '
+        f'y="{(height - tile_height) / 2}" width="{cell_width}" height="{cell_height}">'
+        f"{draw_picture(node, tile_size, None)}</pattern>"
     )
 
 

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image'
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native'
 
+import Photo from '@/components/media/Photo'
 import type { SceneNode } from '@/lib/api/layouts'
 import type { Schema } from '@/lib/api/types'
 import type { Frame } from '@/lib/layoutScene'
-import { resolveUrl } from '@/lib/urls'
 
 import TiledArtwork from './TiledArtwork'
 
@@ -33,7 +33,7 @@ export default function NodePaint({ node, frame, unit, artworkUri, fontFamily, c
 
   return (
     <View style={[StyleSheet.absoluteFill, text ? styles.line : styles.picture, shape]}>
-      {node.kind === 'photo' && cover && <Image source={resolveUrl(cover.url)} style={StyleSheet.absoluteFill} />}
+      {node.kind === 'photo' && cover && <Photo image={cover} displayWidth={frame.width} style={StyleSheet.absoluteFill} />}
       {artworkUri && tileSize && (
         <TiledArtwork uri={artworkUri} {...frame} tileWidth={tileSize[0] * unit} tileHeight={tileSize[1] * unit} />
       )}
