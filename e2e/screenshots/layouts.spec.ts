@@ -12,7 +12,8 @@ async function setBillingOutcome(page: Page, outcome: string): Promise<void> {
 /** The server renders artwork on first use, and the preview loads images lazily. */
 async function waitForImages(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const isOnScreen = (image: HTMLImageElement) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight
+    const isOnScreen = (image: HTMLImageElement) =>
+      image.checkVisibility() && image.getBoundingClientRect().top < innerHeight
     const images = [...document.images].filter(isOnScreen)
     return images.length > 0 && images.every((image) => image.complete)
   })
@@ -54,7 +55,7 @@ test('layout preview', async ({ preview, page }) => {
 
 test('layout intro', async ({ preview, page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' })
-  await preview.open('/layouts/postal-sky', await signInWithPassword())
+  await preview.open('/layouts/postal-cobalt', await signInWithPassword())
   await waitForImages(page)
   await preview.pressButton('layouts.preview.replay')
   await preview.capture('layouts/intro')

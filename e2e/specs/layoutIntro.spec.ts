@@ -13,7 +13,9 @@ function countIntroAnimations(page: Page): Promise<number> {
 test('a tap skips the intro', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' })
   await openSite(page)
-  await page.evaluate(() => document.getAnimations().forEach((animation) => Object.assign(animation, { currentTime: 0 }).pause()))
+  await page.evaluate(() =>
+    document.getAnimations().forEach((animation) => Object.assign(animation, { currentTime: 0 }).pause()),
+  )
   expect(await countIntroAnimations(page)).toBeGreaterThan(0)
 
   await page.getByText('Pular abertura').click()

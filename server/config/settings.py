@@ -85,6 +85,15 @@ MEDIA_ROOT = DATA_DIRECTORY / "media"
 MEDIA_URL = "/media/"
 STATIC_ROOT = DATA_DIRECTORY / "static"
 STATIC_URL = "/static/"
+CACHES = {
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+    "layout_rasters": {
+        "BACKEND": "django.core.cache.backends.filebased.FileBasedCache",
+        "LOCATION": DATA_DIRECTORY / "layout-rasters",
+        "TIMEOUT": None,
+        "OPTIONS": {"MAX_ENTRIES": 4000},
+    },
+}
 
 MEDIA_QUOTA_BYTES = env.int("MEDIA_QUOTA_MEGABYTES", default=10 * 1024) * 1024 * 1024
 STORAGES: dict[str, dict[str, Any]] = {

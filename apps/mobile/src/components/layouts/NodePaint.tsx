@@ -33,7 +33,9 @@ export default function NodePaint({ node, frame, unit, artworkUri, fontFamily, c
 
   return (
     <View style={[StyleSheet.absoluteFill, text ? styles.line : styles.picture, shape]}>
-      {node.kind === 'photo' && cover && <Photo image={cover} displayWidth={frame.width} style={StyleSheet.absoluteFill} />}
+      {node.kind === 'photo' && cover && (
+        <Photo image={cover} displayWidth={frame.width} style={StyleSheet.absoluteFill} />
+      )}
       {artworkUri && tileSize && (
         <TiledArtwork uri={artworkUri} {...frame} tileWidth={tileSize[0] * unit} tileHeight={tileSize[1] * unit} />
       )}
