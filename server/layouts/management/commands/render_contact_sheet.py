@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFont, ImageOps
 
 from core.translations import translate
 from layouts.content import HeroContent, get_sample_content
@@ -31,6 +31,7 @@ class Command(BaseCommand):
         parser.add_argument("design_ids", nargs="*", help="By default, every design.")
         parser.add_argument("--output", type=Path, required=True)
         parser.add_argument("--width", type=int, default=2050, help="The sheet's width in pixels.")
+        parser.add_argument("--scale", type=float, default=1, help="A factor that resizes the finished sheet.")
         parser.add_argument("--cover", type=Path, help="A photo for the compositions that have one.")
         mode = parser.add_mutually_exclusive_group()
         mode.add_argument("--palettes", action="store_true", help="Render every palette.")
@@ -43,7 +44,8 @@ class Command(BaseCommand):
         render = render_formats if options["formats"] else render_palettes if options["palettes"] else render_phone
         designs = [DESIGNS[design_id] for design_id in options["design_ids"] or DESIGNS]
         images = [image for design in designs for image in render(design, cover)]
-        compose_sheet(images, options["width"]).save(options["output"])
+        sheet = ImageOps.scale(compose_sheet(images, options["width"]), options["scale"], Image.Resampling.LANCZOS)
+        sheet.save(options["output"])
 
 
 def get_hero_content() -> HeroContent:
