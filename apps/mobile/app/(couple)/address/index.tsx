@@ -1,0 +1,44 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import CustomDomain from '@/components/address/CustomDomain'
+import Screen from '@/components/screen/Screen'
+import Skeleton from '@/components/screen/Skeleton'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import Notice from '@/components/ui/Notice'
+import QrCode from '@/components/ui/QrCode'
+import SectionHeading from '@/components/ui/SectionHeading'
+import Typography from '@/components/ui/Typography'
+import { useDomain } from '@/hooks/useDomain'
+import { useShareSite } from '@/hooks/useShareSite'
+import { useSite } from '@/hooks/useSite'
+import { copyText } from '@/lib/feedback'
+import { removeScheme } from '@/lib/urls'
+
+export default function AddressRoute() {
+  const { t } = useTranslation()
+  const site = useSite()
+  const shareSite = useShareSite()
+
+  return (
+    <Screen title={t('address.title')} query={useDomain()} skeleton={<Skeleton height={420} />}>
+      {(domain) => (
+        <>
+          {site.status === 'draft' && <Notice tone="warning" message={t('address.draft')} />}
+          <Card>
+            <QrCode value={site.url} label={t('address.qrCode')} size={150} />
+            <Typography variant="bodyStrong" align="center" selectable>
+              {removeScheme(site.url)}
+            </Typography>
+            <Button icon="share-outline" label={t('common.share')} onPress={shareSite} />
+            <Button variant="muted" icon="copy-outline" label={t('address.copy')} onPress={() => copyText(site.url)} />
+            <Button variant="text" isCompact label={t('address.change')} needsConnection onPress={() => router.push('/site-details')} />
+          </Card>
+          <SectionHeading title={t('address.domain.title')} />
+          <CustomDomain domain={domain} />
+        </>
+      )}
+    </Screen>
+  )
+}

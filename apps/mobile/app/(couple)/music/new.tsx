@@ -1,0 +1,5 @@
+import TrackEditor from '@/components/music/TrackEditor'
+
+export default function NewTrackRoute() {
+  return <TrackEditor />
+}

@@ -1,0 +1,55 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio'
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import type { Schema } from '@/lib/api/types'
+import { openExternalUrl } from '@/lib/externalLinks'
+import { resolveUrl } from '@/lib/urls'
+
+type PlaylistTrack = Schema<'PublicTrack'>
+
+/** Plays the tracks that have audio, in order and in a loop. A link to a streaming page opens outside. */
+export function usePlaylist(tracks: PlaylistTrack[]) {
+  const player = useAudioPlayer()
+  const status = useAudioPlayerStatus(player)
+  const [currentId, setCurrentId] = useState<string>()
+  const playableTracks = tracks.filter((track) => track.audio_url)
+  const currentIndex = playableTracks.findIndex(({ id }) => id === currentId)
+
+  function startTrack({ id, audio_url: audioUrl, stream_url: streamUrl }: PlaylistTrack): void {
+    if (!audioUrl) {
+      player.pause()
+      void openExternalUrl(streamUrl)
+      return
+    }
+    setCurrentId(id)
+    player.replace({ uri: resolveUrl(audioUrl) })
+    player.play()
+  }
+
+  function toggleTrack(track: PlaylistTrack): void {
+    // A tap asks for sound, so it overrides the silent switch. Autoplay does not.
+    void setAudioModeAsync({ playsInSilentMode: true })
+    if (track.id !== currentId || status.error) startTrack(track)
+    else if (status.playing) player.pause()
+    else player.play()
+  }
+
+  const startNextTrack = useEffectEvent(() => {
+    if (playableTracks.length > 0) startTrack(playableTracks[(currentIndex + 1) % playableTracks.length])
+  })
+  useEffect(() => {
+    const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && startNextTrack())
+    return () => subscription.remove()
+  }, [player])
+
+  return {
+    /** The track that the play button starts or resumes. */
+    currentTrack: playableTracks.at(Math.max(currentIndex, 0)),
+    playingId: status.playing ? currentId : undefined,
+    failedId: status.error ? currentId : undefined,
+    startTrack,
+    toggleTrack,
+  }
+}
+
+export type Playlist = ReturnType<typeof usePlaylist>
