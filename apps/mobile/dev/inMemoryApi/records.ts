@@ -89,3 +89,21 @@ export function createInMemoryApi({
   api.respond('get', '/sites/slug-available', () => ({ available: true, reason: null }))
   return api
 }
+
+export function buildSummary(fields: Partial<Schema<'Dashboard'>> = {}): Schema<'Dashboard'> {
+  const noAnswers = { total: 0, yes: 0, no: 0, pending: 0 }
+  return {
+    rsvp_counts: { invitations: noAnswers, people: noAnswers },
+    gift_total_cents: 0,
+    unread_message_count: 0,
+    event_count: 1,
+    tip_count: 0,
+    track_count: 0,
+    photo_count: 0,
+    gift_item_count: 0,
+    invited_count: 0,
+    has_story: false,
+    has_cover_photo: false,
+    ...fields,
+  }
+}
