@@ -1,4 +1,9 @@
-import { createDraftSite, createPublishedSite, DEMO_SLUG, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import {
+  createDraftSite,
+  createPublishedSite,
+  DEMO_SLUG,
+  signInWithPassword,
+} from '../../apps/mobile/dev/testServer/api'
 import { getText, test } from './fixtures'
 
 test('My Site and its editors', async ({ preview, page }) => {

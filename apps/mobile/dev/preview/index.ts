@@ -2,6 +2,7 @@ import '@expo/metro-runtime'
 
 import { registerApp } from '@/registerApp'
 
+import { createFakePush } from '../push/fakePush'
 import { createBrowserServices } from './browserServices'
 
-registerApp({ ...createBrowserServices() })
+registerApp({ ...createBrowserServices(), push: createFakePush() })

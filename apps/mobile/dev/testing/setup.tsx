@@ -34,7 +34,24 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 70 }),
   }
 })
-jest.mock('react-native-enriched-html', () => ({ EnrichedText: jest.requireActual('react-native').Text }))
+jest.mock('react-native-enriched-html', () => {
+  const { Text, View } = jest.requireActual('react-native')
+  return { EnrichedText: Text, EnrichedTextInput: View }
+})
+jest.mock('expo-audio', () => {
+  const { useState } = jest.requireActual('react')
+  function useAudioPlayer() {
+    const [playing, setPlaying] = useState(false)
+    const [player] = useState({
+      play: () => setPlaying(true),
+      pause: () => setPlaying(false),
+      replace: () => {},
+      addListener: () => ({ remove: () => {} }),
+    })
+    return { ...player, playing }
+  }
+  return { useAudioPlayer, useAudioPlayerStatus: ({ playing }) => ({ playing }), setAudioModeAsync: async () => {} }
+})
 jest.mock('react-native-sortables', () => {
   const { View } = jest.requireActual('react-native')
   const Grid = ({ data, renderItem }) =>

@@ -45,13 +45,18 @@ export function useTips() {
 }
 
 export function useTip(tipId: string) {
-  return useQuery({ ...api.buildTipsQuery(useSite().id), select: (tips) => tips.find(({ id }) => id === tipId) ?? null })
+  return useQuery({
+    ...api.buildTipsQuery(useSite().id),
+    select: (tips) => tips.find(({ id }) => id === tipId) ?? null,
+  })
 }
 
 export function useTipForm(tip: api.Tip | undefined, initialTitle: string, onSaved: () => void) {
   const site = useSite()
   const creation = useApiMutation(['tips'], (input: api.TipInput, key) => api.createTip(site.id, input, key))
-  const update = useApiMutation(['tips'], ({ id, ...changes }: Partial<api.TipInput> & { id: string }) => api.updateTip(site.id, id, changes))
+  const update = useApiMutation(['tips'], ({ id, ...changes }: Partial<api.TipInput> & { id: string }) =>
+    api.updateTip(site.id, id, changes),
+  )
   return useApiForm({
     schema: tipSchema,
     defaultValues: { title: tip?.title ?? initialTitle, body_html: tip?.body_html ?? '' },

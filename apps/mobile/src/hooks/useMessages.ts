@@ -52,7 +52,9 @@ export function useMessageWall() {
 
 export function useGuestMessageForm(onSaved: () => void) {
   const { slug } = useGuestSite()
-  const creation = useApiMutation([], (message: z.infer<typeof messageSchema>, key) => api.leaveMessage({ slug, ...message }, key))
+  const creation = useApiMutation([], (message: z.infer<typeof messageSchema>, key) =>
+    api.leaveMessage({ slug, ...message }, key),
+  )
   return useApiForm({
     schema: messageSchema,
     defaultValues: { author: '', body: '' },

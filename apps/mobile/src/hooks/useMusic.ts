@@ -28,17 +28,23 @@ export function useTracks() {
 }
 
 export function useTrack(trackId: string) {
-  return useQuery({ ...api.buildTracksQuery(useSite().id), select: (tracks) => tracks.find(({ id }) => id === trackId) ?? null })
+  return useQuery({
+    ...api.buildTracksQuery(useSite().id),
+    select: (tracks) => tracks.find(({ id }) => id === trackId) ?? null,
+  })
 }
 
 export function useTrackForm(track: api.Track | undefined, onSaved: () => void) {
   const site = useSite()
   const creation = useApiMutation(['music'], (input: api.TrackInput, key) => api.createTrack(site.id, input, key))
-  const update = useApiMutation(['music'], ({ id, ...changes }: Partial<api.TrackInput> & { id: string }) => api.updateTrack(site.id, id, changes))
+  const update = useApiMutation(['music'], ({ id, ...changes }: Partial<api.TrackInput> & { id: string }) =>
+    api.updateTrack(site.id, id, changes),
+  )
   return useApiForm({
     schema: trackSchema,
     defaultValues: { title: track?.title ?? '', artist: track?.artist ?? '', stream_url: track?.stream_url ?? '' },
-    save: (values, changes) => (track ? update.mutateAsync({ id: track.id, ...changes }) : creation.mutateAsync(values)),
+    save: (values, changes) =>
+      track ? update.mutateAsync({ id: track.id, ...changes }) : creation.mutateAsync(values),
     onSaved,
   })
 }
@@ -69,7 +75,11 @@ export function useAudioImport() {
     showProgress(0)
     const media = await uploadMedia(site.id, file, { onProgress: showProgress })
     const title = (media.title || file.name.replace(/\.\w+$/, '')).slice(0, trackLimits.title.maxLength)
-    await api.createTrack(site.id, { title, artist: media.artist.slice(0, trackLimits.artist.maxLength), media_id: media.id }, media.id)
+    await api.createTrack(
+      site.id,
+      { title, artist: media.artist.slice(0, trackLimits.artist.maxLength), media_id: media.id },
+      media.id,
+    )
     await invalidateTopics(['music'])
   }
 
@@ -78,7 +88,9 @@ export function useAudioImport() {
     const pickedFiles = await files.pickDocuments({ mimeTypes: ['audio/*'], allowsMultiple: true })
     setFailures([])
     for (const file of pickedFiles) {
-      await importFile(file).catch((error) => setFailures((earlier) => [...earlier, { fileName: file.name, code: getErrorCode(error) }]))
+      await importFile(file).catch((error) =>
+        setFailures((earlier) => [...earlier, { fileName: file.name, code: getErrorCode(error) }]),
+      )
       files.deleteFile(file)
     }
     setCurrent(null)

@@ -54,8 +54,15 @@ export function useOfflineCopy(): void {
 
   useEffect(() => {
     if (!isOnline) return
-    const queries = [...SITE_QUERY_BUILDERS.map((buildQuery) => buildQuery(siteId)), buildSupportContactsQuery(), buildDesignsQuery(getLanguage())]
-    const timer = setTimeout(() => queries.forEach((query) => void queryClient.prefetchQuery(query as FetchQueryOptions)), START_DELAY_MS)
+    const queries = [
+      ...SITE_QUERY_BUILDERS.map((buildQuery) => buildQuery(siteId)),
+      buildSupportContactsQuery(),
+      buildDesignsQuery(getLanguage()),
+    ]
+    const timer = setTimeout(
+      () => queries.forEach((query) => void queryClient.prefetchQuery(query as FetchQueryOptions)),
+      START_DELAY_MS,
+    )
     return () => clearTimeout(timer)
   }, [siteId, isOnline, queryClient])
 }

@@ -38,7 +38,10 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     if (playableTracks.length > 0) startTrack(playableTracks[(currentIndex + 1) % playableTracks.length])
   })
   useEffect(() => {
-    const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && startNextTrack())
+    const subscription = player.addListener(
+      'playbackStatusUpdate',
+      ({ didJustFinish }) => didJustFinish && startNextTrack(),
+    )
     return () => subscription.remove()
   }, [player])
 

@@ -12,9 +12,15 @@ export function usePublishing() {
   const mutation = useApiMutation(['site'], (isPublished: boolean) => setSitePublished(site.id, isPublished))
 
   async function setPublished(isPublished: boolean): Promise<void> {
-    const confirmation = { title: t('site.unpublish.title'), message: t('site.unpublish.message'), confirmLabel: t('site.unpublish.confirm') }
+    const confirmation = {
+      title: t('site.unpublish.title'),
+      message: t('site.unpublish.message'),
+      confirmLabel: t('site.unpublish.confirm'),
+    }
     if (!isPublished && !(await confirmAction(confirmation))) return
-    await mutation.mutateAsync(isPublished).then(() => showToast(t(isPublished ? 'site.published' : 'site.unpublish.done')), showErrorToast)
+    await mutation
+      .mutateAsync(isPublished)
+      .then(() => showToast(t(isPublished ? 'site.published' : 'site.unpublish.done')), showErrorToast)
   }
 
   return {

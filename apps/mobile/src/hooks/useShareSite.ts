@@ -9,5 +9,6 @@ import { useSite } from './useSite'
 export function useShareSite(): () => void {
   const { t } = useTranslation()
   const site = useSite()
-  return () => void Share.share({ message: t('site.shareMessage', { lng: site.locale, url: site.url }) }).catch(showErrorToast)
+  return () =>
+    void Share.share({ message: t('site.shareMessage', { lng: site.locale, url: site.url }) }).catch(showErrorToast)
 }

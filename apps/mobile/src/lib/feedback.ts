@@ -11,6 +11,7 @@ import { type Confirmation, getServices } from './services'
 export interface Toast {
   text: string
   isError: boolean
+  onPress?(): void
 }
 
 export const toast$ = observable<{ current: Toast | null }>({ current: null })
@@ -20,9 +21,9 @@ function publishToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.text)
 }
 
-export function showToast(text: string): void {
+export function showToast(text: string, onPress?: () => void): void {
   playSuccessHaptic()
-  publishToast({ text, isError: false })
+  publishToast({ text, isError: false, onPress })
 }
 
 /** Reports a failed action that has no form to show its error in. */

@@ -5,7 +5,10 @@ type Schemas = components['schemas']
 export type SetupStep = 'event' | 'premium' | 'publish' | 'guests' | 'gifts' | 'invite'
 
 /** The way from a new site to sent invitations. Publishing comes as early as its rules allow. */
-export function listSetupSteps(site: Schemas['Site'], summary: Schemas['Dashboard']): { step: SetupStep; isDone: boolean }[] {
+export function listSetupSteps(
+  site: Schemas['Site'],
+  summary: Schemas['Dashboard'],
+): { step: SetupStep; isDone: boolean }[] {
   const isPublished = site.status === 'published'
   const needsPremium = !isPublished && site.publish_blockers.includes('premium_required')
   return [

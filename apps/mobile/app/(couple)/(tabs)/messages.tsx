@@ -39,18 +39,27 @@ export default function MessagesRoute() {
         all.length > 0 && (
           <ChipRow>
             {FILTERS.map((name) => (
-              <FilterChip key={name} label={`${t(`messages.filters.${name}`)} ${messagesByFilter[name].length}`} isSelected={name === filter} onPress={() => setFilter(name)} />
+              <FilterChip
+                key={name}
+                label={`${t(`messages.filters.${name}`)} ${messagesByFilter[name].length}`}
+                isSelected={name === filter}
+                onPress={() => setFilter(name)}
+              />
             ))}
           </ChipRow>
         )
       }
-      skeleton={[0, 1, 2].map((index) => <Skeleton key={index} height={190} />)}
+      skeleton={[0, 1, 2].map((index) => (
+        <Skeleton key={index} height={190} />
+      ))}
       emptyState={
         <EmptyState
           icon="chatbubble-ellipses-outline"
           title={t(`messages.empty.${emptyFilter}.title`)}
           message={t(`messages.empty.${emptyFilter}.message`)}
-          action={canShare ? { label: t('messages.empty.action'), icon: 'share-outline', onPress: shareSite } : undefined}
+          action={
+            canShare ? { label: t('messages.empty.action'), icon: 'share-outline', onPress: shareSite } : undefined
+          }
         />
       }
       list={{

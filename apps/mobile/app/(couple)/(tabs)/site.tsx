@@ -30,7 +30,12 @@ export default function MySiteRoute() {
 
   const actions = (
     <>
-      <IconButton icon="eye-outline" label={t('site.preview')} needsConnection onPress={() => openBrowserAsync(resolveUrl(site.preview_url))} />
+      <IconButton
+        icon="eye-outline"
+        label={t('site.preview')}
+        needsConnection
+        onPress={() => openBrowserAsync(resolveUrl(site.preview_url))}
+      />
       {isPublished && <IconButton icon="share-outline" label={t('common.share')} onPress={shareSite} />}
     </>
   )
@@ -54,10 +59,20 @@ export default function MySiteRoute() {
             </Notice>
           )}
           <SetupChecklist summary={summary} />
-          {summary.rsvp_counts.invitations.total > 0 && <RsvpSummaryCard counts={summary.rsvp_counts} onPress={() => router.navigate('/guests')} />}
+          {summary.rsvp_counts.invitations.total > 0 && (
+            <RsvpSummaryCard counts={summary.rsvp_counts} onPress={() => router.navigate('/guests')} />
+          )}
           <Row canWrap>
-            <FigureCard label={t('site.figures.gifts')} value={formatMoney(summary.gift_total_cents)} onPress={() => router.push('/payouts')} />
-            <FigureCard label={t('site.figures.messages')} value={String(summary.unread_message_count)} onPress={() => router.navigate('/messages')} />
+            <FigureCard
+              label={t('site.figures.gifts')}
+              value={formatMoney(summary.gift_total_cents)}
+              onPress={() => router.push('/payouts')}
+            />
+            <FigureCard
+              label={t('site.figures.messages')}
+              value={String(summary.unread_message_count)}
+              onPress={() => router.navigate('/messages')}
+            />
           </Row>
           <SiteSections summary={summary} />
         </>

@@ -10,7 +10,12 @@ export default function CustomDomainRoute() {
   const form = useDomainForm(goBack)
 
   return (
-    <FormScreen title={t('address.domain.title')} subtitle={t('address.domain.subtitle')} form={form} submitLabel={t('common.continue')}>
+    <FormScreen
+      title={t('address.domain.title')}
+      subtitle={t('address.domain.subtitle')}
+      form={form}
+      submitLabel={t('common.continue')}
+    >
       <TextField
         control={form.control}
         name="domain"

@@ -33,7 +33,13 @@ export default function AddressRoute() {
             </Typography>
             <Button icon="share-outline" label={t('common.share')} onPress={shareSite} />
             <Button variant="muted" icon="copy-outline" label={t('address.copy')} onPress={() => copyText(site.url)} />
-            <Button variant="text" isCompact label={t('address.change')} needsConnection onPress={() => router.push('/site-details')} />
+            <Button
+              variant="text"
+              isCompact
+              label={t('address.change')}
+              needsConnection
+              onPress={() => router.push('/site-details')}
+            />
           </Card>
           <SectionHeading title={t('address.domain.title')} />
           <CustomDomain domain={domain} />

@@ -23,8 +23,19 @@ export default function MusicRoute() {
 
   const addButtons = (
     <>
-      <ActionButton icon="cloud-upload-outline" label={t('music.addFiles')} isDisabled={current !== null} onAction={pickAndImport} />
-      <Button variant="secondary" icon="link-outline" label={t('music.addLink')} needsConnection onPress={() => router.push('/music/new')} />
+      <ActionButton
+        icon="cloud-upload-outline"
+        label={t('music.addFiles')}
+        isDisabled={current !== null}
+        onAction={pickAndImport}
+      />
+      <Button
+        variant="secondary"
+        icon="link-outline"
+        label={t('music.addLink')}
+        needsConnection
+        onPress={() => router.push('/music/new')}
+      />
     </>
   )
   const footer = isFull ? <Notice message={t('music.errors.track_limit_reached')} /> : addButtons
@@ -43,7 +54,11 @@ export default function MusicRoute() {
             </Card>
           )}
           {tracks.length === 0 ? (
-            <EmptyState icon="musical-notes-outline" title={t('music.empty.title')} message={t('music.empty.message')} />
+            <EmptyState
+              icon="musical-notes-outline"
+              title={t('music.empty.title')}
+              message={t('music.empty.message')}
+            />
           ) : (
             <>
               <AutoplaySwitch />

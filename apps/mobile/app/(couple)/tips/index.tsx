@@ -20,18 +20,34 @@ export default function TipsRoute() {
   const addAction = { label: t('content.tips.add'), needsConnection: true, onPress: () => router.push('/tips/new') }
 
   return (
-    <Screen title={t('content.tips.title')} actions={<IconButton icon="add" variant="primary" isDisabled={isFull} {...addAction} />} query={tipsQuery}>
+    <Screen
+      title={t('content.tips.title')}
+      actions={<IconButton icon="add" variant="primary" isDisabled={isFull} {...addAction} />}
+      query={tipsQuery}
+    >
       {(tips) => (
         <>
           {isFull && <Notice message={t('content.errors.tip_limit_reached')} />}
           {tips.length === 0 ? (
-            <EmptyState icon="bulb-outline" title={t('content.tips.empty.title')} message={t('content.tips.empty.message')} action={{ ...addAction, label: t('content.tips.empty.action') }} />
+            <EmptyState
+              icon="bulb-outline"
+              title={t('content.tips.empty.title')}
+              message={t('content.tips.empty.message')}
+              action={{ ...addAction, label: t('content.tips.empty.action') }}
+            />
           ) : (
             <SortableList
               items={tips}
               getLabel={(tip) => tip.title}
               onReorder={reorderTips}
-              renderItem={(tip) => <ListItem title={tip.title} subtitle={getPlainText(tip.body_html)} trailing={false} onPress={() => router.push(`/tips/${tip.id}`)} />}
+              renderItem={(tip) => (
+                <ListItem
+                  title={tip.title}
+                  subtitle={getPlainText(tip.body_html)}
+                  trailing={false}
+                  onPress={() => router.push(`/tips/${tip.id}`)}
+                />
+              )}
             />
           )}
           {!isFull && <TipIdeas tips={tips} />}

@@ -15,7 +15,11 @@ import DnsRecordCard from './DnsRecordCard'
 
 const STATUS_TONES = { pending: 'warning', active: 'success', failed: 'danger' } as const
 
-export default function CustomDomain({ domain: { domain, status, records, server_address: serverAddress } }: { domain: Domain }) {
+export default function CustomDomain({
+  domain: { domain, status, records, server_address: serverAddress },
+}: {
+  domain: Domain
+}) {
   const { t } = useTranslation()
   const { request, check, removal } = useDomainActions()
 
@@ -23,7 +27,13 @@ export default function CustomDomain({ domain: { domain, status, records, server
     return (
       <Card>
         <Typography color="textSecondary">{t('address.domain.pitch')}</Typography>
-        <Button variant="secondary" icon="globe-outline" label={t('address.domain.connect')} needsConnection onPress={() => router.push('/address/domain')} />
+        <Button
+          variant="secondary"
+          icon="globe-outline"
+          label={t('address.domain.connect')}
+          needsConnection
+          onPress={() => router.push('/address/domain')}
+        />
       </Card>
     )
   }
@@ -31,13 +41,20 @@ export default function CustomDomain({ domain: { domain, status, records, server
   return (
     <>
       <Card isFlush>
-        <ListItem title={domain} trailing={<Badge tone={STATUS_TONES[status]} label={t(`address.status.${status}.label`)} />} />
+        <ListItem
+          title={domain}
+          trailing={<Badge tone={STATUS_TONES[status]} label={t(`address.status.${status}.label`)} />}
+        />
       </Card>
       <Notice tone={STATUS_TONES[status]} message={t(`address.status.${status}.message`)} />
       {status !== 'active' && (
         <>
           {records.map((record) => (
-            <DnsRecordCard key={record.type} record={record} isFound={check.data && !check.data.missing_record_types.includes(record.type)} />
+            <DnsRecordCard
+              key={record.type}
+              record={record}
+              isFound={check.data && !check.data.missing_record_types.includes(record.type)}
+            />
           ))}
           {serverAddress !== '' && <Notice message={t('address.records.rootDomain', { address: serverAddress })} />}
         </>
@@ -47,7 +64,11 @@ export default function CustomDomain({ domain: { domain, status, records, server
       <ActionButton
         variant="danger"
         label={t('address.domain.remove')}
-        confirmation={{ title: t('address.domain.removeTitle', { domain }), message: t('address.domain.removeMessage'), confirmLabel: t('common.remove') }}
+        confirmation={{
+          title: t('address.domain.removeTitle', { domain }),
+          message: t('address.domain.removeMessage'),
+          confirmLabel: t('common.remove'),
+        }}
         onAction={() => removal.mutateAsync().then(check.reset)}
       />
     </>

@@ -21,7 +21,12 @@ export default function DnsRecordCard({ record, isFound }: DnsRecordCardProps) {
     <Card>
       <Row isSpread canWrap>
         <Typography variant="bodyStrong">{t('address.records.title', { type: record.type })}</Typography>
-        {isFound !== undefined && <Badge tone={isFound ? 'success' : 'warning'} label={t(isFound ? 'address.records.found' : 'address.records.missing')} />}
+        {isFound !== undefined && (
+          <Badge
+            tone={isFound ? 'success' : 'warning'}
+            label={t(isFound ? 'address.records.found' : 'address.records.missing')}
+          />
+        )}
       </Row>
       {(['name', 'value'] as const).map((part) => (
         <Row key={part}>
@@ -31,7 +36,11 @@ export default function DnsRecordCard({ record, isFound }: DnsRecordCardProps) {
             </Typography>
             <Typography selectable>{record[part]}</Typography>
           </Column>
-          <IconButton icon="copy-outline" label={`${t('common.copy')}: ${record[part]}`} onPress={() => copyText(record[part])} />
+          <IconButton
+            icon="copy-outline"
+            label={`${t('common.copy')}: ${record[part]}`}
+            onPress={() => copyText(record[part])}
+          />
         </Row>
       ))}
     </Card>

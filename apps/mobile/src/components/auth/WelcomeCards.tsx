@@ -8,9 +8,21 @@ import { radii } from '@/theme'
 
 // Left, right and front, drawn by the server's `render_app_images` command.
 const CARD_IMAGES: Record<Language, number[]> = {
-  'pt-BR': [require('../../../assets/welcome/pt-BR-1.webp'), require('../../../assets/welcome/pt-BR-2.webp'), require('../../../assets/welcome/pt-BR-3.webp')],
-  es: [require('../../../assets/welcome/es-1.webp'), require('../../../assets/welcome/es-2.webp'), require('../../../assets/welcome/es-3.webp')],
-  en: [require('../../../assets/welcome/en-1.webp'), require('../../../assets/welcome/en-2.webp'), require('../../../assets/welcome/en-3.webp')],
+  'pt-BR': [
+    require('../../../assets/welcome/pt-BR-1.webp'),
+    require('../../../assets/welcome/pt-BR-2.webp'),
+    require('../../../assets/welcome/pt-BR-3.webp'),
+  ],
+  es: [
+    require('../../../assets/welcome/es-1.webp'),
+    require('../../../assets/welcome/es-2.webp'),
+    require('../../../assets/welcome/es-3.webp'),
+  ],
+  en: [
+    require('../../../assets/welcome/en-1.webp'),
+    require('../../../assets/welcome/en-2.webp'),
+    require('../../../assets/welcome/en-3.webp'),
+  ],
 }
 const CARD_TRANSFORMS = [
   [{ translateX: '-58%' }, { translateY: '3%' }, { rotate: '-10deg' }, { scale: 0.86 }],
@@ -28,7 +40,10 @@ export default function WelcomeCards() {
   return (
     <View aria-hidden style={styles.stage} onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}>
       {CARD_IMAGES[language].map((source, index) => (
-        <View key={index} style={[styles.card, { height, width: height * CARD_ASPECT_RATIO, transform: [...CARD_TRANSFORMS[index]] }]}>
+        <View
+          key={index}
+          style={[styles.card, { height, width: height * CARD_ASPECT_RATIO, transform: [...CARD_TRANSFORMS[index]] }]}
+        >
           <Image source={source} style={styles.image} />
         </View>
       ))}

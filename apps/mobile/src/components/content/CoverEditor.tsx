@@ -24,7 +24,13 @@ export default function CoverEditor({ photo }: { photo: Schema<'Image'> | null }
     if (media) await cover.mutateAsync(media.id)
   }
 
-  const chooseButton = <ActionButton icon="image-outline" label={t(photo ? 'content.cover.replace' : 'content.cover.choose')} onAction={choosePhoto} />
+  const chooseButton = (
+    <ActionButton
+      icon="image-outline"
+      label={t(photo ? 'content.cover.replace' : 'content.cover.choose')}
+      onAction={choosePhoto}
+    />
+  )
 
   return (
     <>
@@ -33,18 +39,31 @@ export default function CoverEditor({ photo }: { photo: Schema<'Image'> | null }
       {photo ? (
         <>
           <Card isFlush>
-            <Photo image={photo} displayWidth={width} accessibilityLabel={t('content.cover.title')} style={{ aspectRatio: Math.max(photo.width / photo.height, MIN_ASPECT_RATIO) }} />
+            <Photo
+              image={photo}
+              displayWidth={width}
+              accessibilityLabel={t('content.cover.title')}
+              style={{ aspectRatio: Math.max(photo.width / photo.height, MIN_ASPECT_RATIO) }}
+            />
           </Card>
           {chooseButton}
           <ActionButton
             variant="danger"
             label={t('content.cover.remove')}
-            confirmation={{ title: t('content.cover.removeTitle'), message: t('content.cover.removeMessage'), confirmLabel: t('common.remove') }}
+            confirmation={{
+              title: t('content.cover.removeTitle'),
+              message: t('content.cover.removeMessage'),
+              confirmLabel: t('common.remove'),
+            }}
             onAction={() => cover.mutateAsync(null)}
           />
         </>
       ) : (
-        <EmptyState icon="image-outline" title={t('content.cover.emptyTitle')} message={t('content.cover.emptyMessage')}>
+        <EmptyState
+          icon="image-outline"
+          title={t('content.cover.emptyTitle')}
+          message={t('content.cover.emptyMessage')}
+        >
           {chooseButton}
         </EmptyState>
       )}

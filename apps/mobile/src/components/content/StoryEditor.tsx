@@ -10,7 +10,13 @@ export default function StoryEditor({ storyHtml }: { storyHtml: string }) {
   const form = useStoryForm(storyHtml, goBack)
   return (
     <FormScreen title={t('content.story.title')} form={form}>
-      <RichTextField control={form.control} name="story_html" label={t('content.story.label')} placeholder={t('content.story.placeholder')} hint={t('content.story.hint')} />
+      <RichTextField
+        control={form.control}
+        name="story_html"
+        label={t('content.story.label')}
+        placeholder={t('content.story.placeholder')}
+        hint={t('content.story.hint')}
+      />
     </FormScreen>
   )
 }

@@ -16,7 +16,12 @@ export default function TipEditor({ tip, initialTitle = '' }: { tip?: Tip; initi
   return (
     <FormScreen title={t(tip ? 'content.tips.edit' : 'content.tips.new')} form={form}>
       <TextField control={form.control} name="title" label={t('content.tips.titleLabel')} />
-      <RichTextField control={form.control} name="body_html" label={t('content.tips.bodyLabel')} placeholder={t('content.tips.placeholder')} />
+      <RichTextField
+        control={form.control}
+        name="body_html"
+        label={t('content.tips.bodyLabel')}
+        placeholder={t('content.tips.placeholder')}
+      />
       {tip && (
         <DeleteButton
           label={t('content.tips.delete.label')}

@@ -13,7 +13,9 @@ const IDEAS = ['dressCode', 'lodging', 'travel', 'parking', 'children', 'salons'
 export default function TipIdeas({ tips }: { tips: Tip[] }) {
   const { t } = useTranslation()
   const { locale } = useSite()
-  const titles = IDEAS.map((idea) => t(`content.tips.ideas.${idea}`, { lng: locale })).filter((title) => !tips.some((tip) => tip.title === title))
+  const titles = IDEAS.map((idea) => t(`content.tips.ideas.${idea}`, { lng: locale })).filter(
+    (title) => !tips.some((tip) => tip.title === title),
+  )
   if (titles.length === 0) return null
 
   return (
@@ -21,7 +23,12 @@ export default function TipIdeas({ tips }: { tips: Tip[] }) {
       <SectionHeading title={t('content.tips.ideasTitle')} />
       <Row canWrap gap="small">
         {titles.map((title) => (
-          <FilterChip key={title} icon="add" label={title} onPress={() => router.push({ pathname: '/tips/new', params: { title } })} />
+          <FilterChip
+            key={title}
+            icon="add"
+            label={title}
+            onPress={() => router.push({ pathname: '/tips/new', params: { title } })}
+          />
         ))}
       </Row>
     </>

@@ -15,7 +15,9 @@ describe('tips', () => {
     await renderApp('/tips/new?title=Traje', { api })
 
     const editor = await screen.findByLabelText('Text')
-    await act(async () => fireEvent(editor, 'changeHtml', { nativeEvent: { value: '<html><p><b>Fino</b></p></html>' } }))
+    await act(async () =>
+      fireEvent(editor, 'changeHtml', { nativeEvent: { value: '<html><p><b>Fino</b></p></html>' } }),
+    )
     await pressButton('Save')
 
     expect(api.listRequests('post', TIPS_PATH)[0].body).toEqual({ title: 'Traje', body_html: '<p><b>Fino</b></p>' })
@@ -40,7 +42,12 @@ test('checking a domain says which record is missing', async () => {
     { type: 'CNAME', name: 'www.anaeleo.example', value: 'example.com' },
     { type: 'TXT', name: '_convidalia.www.anaeleo.example', value: 'token' },
   ]
-  api.setRecord('/sites/{site_id}/domain', { domain: 'www.anaeleo.example', status: 'pending', records, server_address: '' })
+  api.setRecord('/sites/{site_id}/domain', {
+    domain: 'www.anaeleo.example',
+    status: 'pending',
+    records,
+    server_address: '',
+  })
   api.respond('post', '/sites/{site_id}/domain/check', () => ({ missing_record_types: ['TXT'] }))
   await renderApp('/address', { api })
 
@@ -92,7 +99,14 @@ describe('music', () => {
 
 describe('messages', () => {
   const MESSAGES_PATH = '/sites/{site_id}/messages'
-  const MESSAGE = { id: 'message-1', author: 'Tia Lúcia', body: 'Viva!', approved: false, is_read: false, created_at: '2027-01-05T12:00:00Z' }
+  const MESSAGE = {
+    id: 'message-1',
+    author: 'Tia Lúcia',
+    body: 'Viva!',
+    approved: false,
+    is_read: false,
+    created_at: '2027-01-05T12:00:00Z',
+  }
 
   function createApi() {
     const api = createInMemoryApi()
@@ -106,7 +120,9 @@ describe('messages', () => {
 
     await renderApp('/messages', { api })
 
-    await waitFor(() => expect(api.listRequests('post', `${MESSAGES_PATH}/read`)[0]?.body).toEqual({ ids: ['message-1'] }))
+    await waitFor(() =>
+      expect(api.listRequests('post', `${MESSAGES_PATH}/read`)[0]?.body).toEqual({ ids: ['message-1'] }),
+    )
   })
 
   test('a tapped notification opens the inbox', async () => {

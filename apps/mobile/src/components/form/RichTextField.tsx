@@ -29,7 +29,12 @@ const HTML_STYLE = {
   ul: { bulletColor: colors.goldText, bulletSize: 6 },
 }
 
-export default function RichTextField<Values extends FieldValues>({ control, name, placeholder, ...frame }: FieldProps<Values> & { placeholder: string }) {
+export default function RichTextField<Values extends FieldValues>({
+  control,
+  name,
+  placeholder,
+  ...frame
+}: FieldProps<Values> & { placeholder: string }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name })
   const editor = useRef<EnrichedTextInputInstance>(null)
@@ -54,7 +59,12 @@ export default function RichTextField<Values extends FieldValues>({ control, nam
                 {formatName === 'unorderedList' ? (
                   <Icon name="list" color={color} />
                 ) : (
-                  <Typography variant="bodyStrong" color={color} allowFontScaling={false} style={formatName === 'italic' && styles.italic}>
+                  <Typography
+                    variant="bodyStrong"
+                    color={color}
+                    allowFontScaling={false}
+                    style={formatName === 'italic' && styles.italic}
+                  >
                     {t(`content.formats.${formatName}.symbol`)}
                   </Typography>
                 )}
@@ -81,7 +91,13 @@ export default function RichTextField<Values extends FieldValues>({ control, nam
 const styles = StyleSheet.create({
   box: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingHorizontal: 0, overflow: 'hidden' },
   toolbar: { padding: spacing.tiny, backgroundColor: colors.muted },
-  tool: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
+  tool: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+  },
   activeTool: { backgroundColor: colors.primary },
   italic: { fontFamily: fonts.medium, transform: [{ skewX: '-12deg' }] },
   editor: {

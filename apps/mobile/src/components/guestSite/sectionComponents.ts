@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import MessagesSection from '@/components/messages/MessagesSection'
 import type { SectionName, SectionProps } from '@/lib/api/guestSite'
 
 import EventsSection from './EventsSection'
@@ -15,6 +16,7 @@ export const SECTION_COMPONENTS = {
   rsvp: RsvpSection,
   gifts: GiftsSection,
   tips: TipsSection,
+  messages: MessagesSection,
 } satisfies { [Name in SectionName]?: ComponentType<SectionProps<Name>> }
 
 export type HomeSectionName = keyof typeof SECTION_COMPONENTS

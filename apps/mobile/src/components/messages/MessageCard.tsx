@@ -37,7 +37,11 @@ export default function MessageCard({ message, isNew }: { message: Message; isNe
             {formatDate(message.created_at, 'dateTime')}
           </Typography>
         </Column>
-        {message.approved ? <Badge tone="success" label={t('messages.onWall')} /> : isNew && <Badge tone="warning" label={t('messages.new')} />}
+        {message.approved ? (
+          <Badge tone="success" label={t('messages.onWall')} />
+        ) : (
+          isNew && <Badge tone="warning" label={t('messages.new')} />
+        )}
       </Row>
       <Typography selectable>{message.body}</Typography>
       <Row gap="small">

@@ -20,7 +20,9 @@ export default function MessagesSection({ section }: SectionProps<'messages'>) {
         <PublicMessageCard key={message.id} message={message} />
       ))}
       <GuestButton icon="create-outline" label={t('guest.messages.write')} onPress={() => openPage('messages/new')} />
-      {section.has_more && <GuestButton variant="secondary" label={t('guest.messages.seeAll')} onPress={() => openPage('messages')} />}
+      {section.has_more && (
+        <GuestButton variant="secondary" label={t('guest.messages.seeAll')} onPress={() => openPage('messages')} />
+      )}
     </Column>
   )
 }

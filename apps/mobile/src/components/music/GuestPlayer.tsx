@@ -30,7 +30,12 @@ export default function GuestPlayer({ section }: SectionProps<'music'>) {
   useEffect(() => void startAutoplay(), [])
 
   return (
-    <Row style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom + spacing.tiny }]}>
+    <Row
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom + spacing.tiny },
+      ]}
+    >
       <Touchable aria-label={t('guest.music.playlist')} onPress={() => setIsListOpen(true)} style={styles.listButton}>
         <GuestIcon name="musical-notes-outline" />
         <GuestText variant="caption" numberOfLines={1} style={styles.title}>
@@ -67,5 +72,11 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.screenPadding, paddingTop: spacing.tiny, borderTopWidth: 1 },
   listButton: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   title: { flexShrink: 1 },
-  playButton: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  playButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 })

@@ -15,7 +15,13 @@ export default function TrackEditor({ track }: { track?: Track }) {
   return (
     <FormScreen title={t(track ? 'music.edit' : 'music.new')} form={form}>
       <TextField control={form.control} name="title" label={t('music.form.title')} />
-      <TextField control={form.control} name="artist" label={t('music.form.artist')} isOptional autoCapitalize="words" />
+      <TextField
+        control={form.control}
+        name="artist"
+        label={t('music.form.artist')}
+        isOptional
+        autoCapitalize="words"
+      />
       {!track?.file_url && (
         <TextField
           control={form.control}

@@ -32,7 +32,12 @@ export default function TrackList({ tracks }: { tracks: Track[] }) {
         <Row style={styles.row}>
           <TrackButton track={track} playlist={playlist} />
           <Column isFlexible>
-            <ListItem title={track.title} subtitle={getSubtitle(track)} trailing={false} onPress={() => router.push(`/music/${track.id}`)} />
+            <ListItem
+              title={track.title}
+              subtitle={getSubtitle(track)}
+              trailing={false}
+              onPress={() => router.push(`/music/${track.id}`)}
+            />
           </Column>
         </Row>
       )}

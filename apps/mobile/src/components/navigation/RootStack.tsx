@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 
 import { useServerConnection } from '@/hooks/useConnection'
 import { useUploadScheduler } from '@/hooks/useUploadQueue'
+import { usePush } from '@/hooks/usePush'
 import { useIsSignedIn } from '@/hooks/useUser'
 
 import { stackOptions } from './stackOptions'
@@ -10,6 +11,7 @@ import { stackOptions } from './stackOptions'
 export default function RootStack() {
   const isSignedIn = useIsSignedIn()
   useServerConnection()
+  usePush()
   useUploadScheduler()
 
   return (

@@ -14,7 +14,13 @@ import { useSite } from '@/hooks/useSite'
 import type { Summary } from '@/lib/api/summary'
 import { listSetupSteps, type SetupStep } from '@/lib/setupSteps'
 
-const STEP_ROUTES = { event: '/events/new', premium: '/premium', guests: '/guests', gifts: '/gifts', invite: '/guests/send' }
+const STEP_ROUTES = {
+  event: '/events/new',
+  premium: '/premium',
+  guests: '/guests',
+  gifts: '/gifts',
+  invite: '/guests/send',
+}
 
 export default function SetupChecklist({ summary }: { summary: Summary }) {
   const { t } = useTranslation()
@@ -39,9 +45,16 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
       <ProgressBar segments={[{ fraction: doneCount / steps.length, color: 'gold' }]} />
       {steps.map(({ step, isDone }) => (
         <Row key={step} accessible role="checkbox" aria-checked={isDone} style={styles.step}>
-          <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={22} color={isDone ? 'success' : 'inputBorder'} />
+          <Icon
+            name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+            size={22}
+            color={isDone ? 'success' : 'inputBorder'}
+          />
           <Column isFlexible gap="none">
-            <Typography variant={step === nextStep ? 'bodyStrong' : 'body'} color={step === nextStep ? 'textPrimary' : 'textSecondary'}>
+            <Typography
+              variant={step === nextStep ? 'bodyStrong' : 'body'}
+              color={step === nextStep ? 'textPrimary' : 'textSecondary'}
+            >
               {t(`site.checklist.${step}.title`)}
             </Typography>
             {step === nextStep && (
@@ -52,7 +65,12 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
           </Column>
         </Row>
       ))}
-      <Button label={t(`site.checklist.${nextStep}.action`)} isLoading={isSaving} needsConnection onPress={() => startStep(nextStep)} />
+      <Button
+        label={t(`site.checklist.${nextStep}.action`)}
+        isLoading={isSaving}
+        needsConnection
+        onPress={() => startStep(nextStep)}
+      />
     </Card>
   )
 }

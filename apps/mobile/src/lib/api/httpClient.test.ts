@@ -16,7 +16,9 @@ const NEW_TOKENS = { access: 'access-2', refresh: 'refresh-2' }
 function startWithExpiredToken() {
   const api = createInMemoryApi()
   api.addRoute('get', '/me', ({ headers }) =>
-    headers.Authorization === `Bearer ${NEW_TOKENS.access}` ? { status: 200, body: buildUser() } : buildErrorResponse(401, 'token_not_valid'),
+    headers.Authorization === `Bearer ${NEW_TOKENS.access}`
+      ? { status: 200, body: buildUser() }
+      : buildErrorResponse(401, 'token_not_valid'),
   )
   const { services } = createTestDevice({ httpAdapter: createInMemoryAdapter(api) })
   startApp(services)
@@ -53,7 +55,11 @@ test.each([500, 502, 503])('a refresh that meets status %i keeps the user signed
 })
 
 test('an unreachable server puts the app offline', async () => {
-  startApp(createTestDevice({ httpAdapter: (config) => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)) }).services)
+  startApp(
+    createTestDevice({
+      httpAdapter: (config) => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+    }).services,
+  )
 
   await expect(fetchUser()).rejects.toMatchObject({ code: 'offline' })
 

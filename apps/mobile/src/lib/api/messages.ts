@@ -20,7 +20,9 @@ export function setMessageApproval(siteId: string, messageId: string, approved: 
 }
 
 export function deleteMessage(siteId: string, messageId: string): Promise<void> {
-  return sendRequest('delete', '/sites/{site_id}/messages/{message_id}', { params: { site_id: siteId, message_id: messageId } })
+  return sendRequest('delete', '/sites/{site_id}/messages/{message_id}', {
+    params: { site_id: siteId, message_id: messageId },
+  })
 }
 
 export function markMessagesRead(siteId: string, ids: string[]): Promise<void> {

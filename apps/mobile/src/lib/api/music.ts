@@ -20,7 +20,10 @@ export function createTrack(siteId: string, body: TrackInput, idempotencyKey: st
 }
 
 export function updateTrack(siteId: string, trackId: string, body: Partial<TrackInput>): Promise<Track> {
-  return sendRequest('patch', '/sites/{site_id}/tracks/{track_id}', { params: { site_id: siteId, track_id: trackId }, body })
+  return sendRequest('patch', '/sites/{site_id}/tracks/{track_id}', {
+    params: { site_id: siteId, track_id: trackId },
+    body,
+  })
 }
 
 export function deleteTrack(siteId: string, trackId: string): Promise<void> {
@@ -32,5 +35,8 @@ export function reorderTracks(siteId: string, ids: string[]): Promise<void> {
 }
 
 export function setAutoplay(siteId: string, isEnabled: boolean): Promise<void> {
-  return sendRequest('put', '/sites/{site_id}/music-autoplay', { params: { site_id: siteId }, body: { music_autoplay: isEnabled } })
+  return sendRequest('put', '/sites/{site_id}/music-autoplay', {
+    params: { site_id: siteId },
+    body: { music_autoplay: isEnabled },
+  })
 }

@@ -26,7 +26,13 @@ export default function NewMessageRoute() {
         </GuestNotice>
       ) : (
         <GuestCard>
-          <GuestTextField control={form.control} name="author" label={t('guest.messages.form.author')} autoComplete="name" autoCapitalize="words" />
+          <GuestTextField
+            control={form.control}
+            name="author"
+            label={t('guest.messages.form.author')}
+            autoComplete="name"
+            autoCapitalize="words"
+          />
           <GuestTextField control={form.control} name="body" label={t('guest.messages.form.body')} multiline />
           <GuestSubmit form={form} label={t('guest.messages.form.submit')} />
         </GuestCard>
