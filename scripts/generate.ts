@@ -24,7 +24,8 @@ function collectLimits(schemas: SchemaMap): Record<string, unknown> {
   for (const [schemaName, schema] of Object.entries(schemas)) {
     if (!schemaName.endsWith('Request')) continue
     for (const [fieldName, field] of Object.entries(schema.properties ?? {})) {
-      const entries = Object.entries(field).filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword))
+      // A formatted field that may be blank is described as oneOf its format and the empty string.
+      const entries = Object.entries((field.oneOf as object[] | undefined)?.[0] ?? field).filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword))
       if (entries.length > 0) (limits[schemaName] ??= {})[fieldName] = Object.fromEntries(entries)
     }
   }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import LanguageLinks from '@/components/auth/LanguageLinks'
+import WelcomeCards from '@/components/auth/WelcomeCards'
 import Button from '@/components/ui/Button'
 import Typography from '@/components/ui/Typography'
 import { colors, radii, spacing } from '@/theme'
@@ -18,6 +19,7 @@ export default function WelcomeRoute() {
       style={styles.screen}
       contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
     >
+      <WelcomeCards />
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.gap }]}>
         <Typography variant="wordmark" role="heading" align="center">
           {t('common.appName')}

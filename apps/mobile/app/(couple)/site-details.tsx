@@ -1,19 +1,24 @@
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import FormScreen from '@/components/screen/FormScreen'
 import SiteFields from '@/components/site/SiteFields'
+import Notice from '@/components/ui/Notice'
 import { useSite } from '@/hooks/useSite'
 import { useSiteDetailsForm } from '@/hooks/useSiteForms'
+import { getCountry } from '@/lib/countries'
 import { goBack } from '@/lib/navigation'
 
 export default function SiteDetailsRoute() {
   const { t } = useTranslation()
   const site = useSite()
   const form = useSiteDetailsForm(goBack)
+  const countryCode = useWatch({ control: form.control, name: 'country_code' })
 
   return (
     <FormScreen title={t('site.sections.details')} form={form}>
       <SiteFields form={form} isCountryLocked={site.is_currency_locked} />
+{getCountry(countryCode).currency_code !== site.currency_code && <Notice tone="warning" icon="pricetag-outline" message={t('site.form.checkPrices')} />}
     </FormScreen>
   )
 }

@@ -8,10 +8,11 @@ import { toast$ } from '@/lib/feedback'
 import { colors, radii, spacing } from '@/theme'
 
 import Icon from './Icon'
+import Touchable from './Touchable'
 import Typography from './Typography'
 
-const SUCCESS_DURATION_MS = 2500
-const ERROR_DURATION_MS = 6000
+const SHORT_DURATION_MS = 2500
+const LONG_DURATION_MS = 6000
 
 export default function ToastHost() {
   const toast = useSelector(toast$.current)
@@ -19,16 +20,14 @@ export default function ToastHost() {
 
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(() => toast$.current.set(null), toast.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS)
+    const timer = setTimeout(() => toast$.current.set(null), toast.isError || toast.onPress ? LONG_DURATION_MS : SHORT_DURATION_MS)
     return () => clearTimeout(timer)
   }, [toast])
 
   if (!toast) return null
   return (
-    <Animated.View
-      entering={FadeInUp}
-      style={[styles.toast, toast.isError && styles.error, { top: insets.top + spacing.small }]}
-    >
+    <Animated.View entering={FadeInUp} style={[styles.host, { top: insets.top + spacing.small }, !toast.onPress && styles.passive]}>
+      <Touchable role={toast.onPress ? 'button' : 'status'} onPress={toast.onPress} style={[styles.toast, toast.isError && styles.error]}>
       <Icon
         name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
         color={toast.isError ? 'textOnPrimary' : 'gold'}
@@ -36,22 +35,22 @@ export default function ToastHost() {
       <Typography variant="label" color="textOnPrimary" style={styles.text}>
         {toast.text}
       </Typography>
+{toast.onPress && <Icon name="chevron-forward" color="textOnPrimary" />}
+</Touchable>
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.screenPadding, right: spacing.screenPadding },
+  passive: { pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.screenPadding,
-    right: spacing.screenPadding,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
     padding: spacing.cardPadding,
     borderRadius: radii.input,
     backgroundColor: colors.primary,
-    pointerEvents: 'none',
   },
   error: { backgroundColor: colors.danger },
   text: { flex: 1 },
