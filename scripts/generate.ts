@@ -25,7 +25,9 @@ function collectLimits(schemas: SchemaMap): Record<string, unknown> {
     if (!schemaName.endsWith('Request')) continue
     for (const [fieldName, field] of Object.entries(schema.properties ?? {})) {
       // A formatted field that may be blank is described as oneOf its format and the empty string.
-      const entries = Object.entries((field.oneOf as object[] | undefined)?.[0] ?? field).filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword))
+      const entries = Object.entries((field.oneOf as object[] | undefined)?.[0] ?? field).filter(([keyword]) =>
+        LIMIT_KEYWORDS.includes(keyword),
+      )
       if (entries.length > 0) (limits[schemaName] ??= {})[fieldName] = Object.fromEntries(entries)
     }
   }

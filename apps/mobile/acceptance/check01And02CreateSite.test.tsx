@@ -19,7 +19,7 @@ test('check 1: a new couple creates a site, which is a draft at its subdomain', 
   const slug = createUniqueName(`ana-e-leo-${Platform.OS}`)
 
   await submitNewSite(await createAccount(), slug)
-  await pressButton(/^Skip/)
+  await pressButton('Decide later')
 
   expect(await screen.findByRole('switch', { name: 'Draft' })).not.toBeChecked()
   expect(screen.getAllByText(new RegExp(`^${slug}\\.localhost`))[0]).toBeVisible()

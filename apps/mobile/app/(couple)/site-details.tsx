@@ -18,7 +18,9 @@ export default function SiteDetailsRoute() {
   return (
     <FormScreen title={t('site.sections.details')} form={form}>
       <SiteFields form={form} isCountryLocked={site.is_currency_locked} />
-{getCountry(countryCode).currency_code !== site.currency_code && <Notice tone="warning" icon="pricetag-outline" message={t('site.form.checkPrices')} />}
+      {getCountry(countryCode).currency_code !== site.currency_code && (
+        <Notice tone="warning" icon="pricetag-outline" message={t('site.form.checkPrices')} />
+      )}
     </FormScreen>
   )
 }

@@ -20,23 +20,33 @@ export default function ToastHost() {
 
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(() => toast$.current.set(null), toast.isError || toast.onPress ? LONG_DURATION_MS : SHORT_DURATION_MS)
+    const timer = setTimeout(
+      () => toast$.current.set(null),
+      toast.isError || toast.onPress ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    )
     return () => clearTimeout(timer)
   }, [toast])
 
   if (!toast) return null
   return (
-    <Animated.View entering={FadeInUp} style={[styles.host, { top: insets.top + spacing.small }, !toast.onPress && styles.passive]}>
-      <Touchable role={toast.onPress ? 'button' : 'status'} onPress={toast.onPress} style={[styles.toast, toast.isError && styles.error]}>
-      <Icon
-        name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-        color={toast.isError ? 'textOnPrimary' : 'gold'}
-      />
-      <Typography variant="label" color="textOnPrimary" style={styles.text}>
-        {toast.text}
-      </Typography>
-{toast.onPress && <Icon name="chevron-forward" color="textOnPrimary" />}
-</Touchable>
+    <Animated.View
+      entering={FadeInUp}
+      style={[styles.host, { top: insets.top + spacing.small }, !toast.onPress && styles.passive]}
+    >
+      <Touchable
+        role={toast.onPress ? 'button' : 'status'}
+        onPress={toast.onPress}
+        style={[styles.toast, toast.isError && styles.error]}
+      >
+        <Icon
+          name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+          color={toast.isError ? 'textOnPrimary' : 'gold'}
+        />
+        <Typography variant="label" color="textOnPrimary" style={styles.text}>
+          {toast.text}
+        </Typography>
+        {toast.onPress && <Icon name="chevron-forward" color="textOnPrimary" />}
+      </Touchable>
     </Animated.View>
   )
 }
