@@ -52,6 +52,8 @@ def list_site_tables(*, site: Site) -> dict[str, QuerySet]:
         "ledger": LedgerEntry.objects.filter(site_id=site.id),
         "payouts": list_payouts(site=site),
         "bank_account": BankAccount.objects.filter(site=site),
+        "messages": site.messages.all(),
+        "tracks": site.tracks.all(),
         "albums": site.albums.all(),
         "photos": Photo.objects.filter(album__site=site),
         "media_files": site.media_files.all(),

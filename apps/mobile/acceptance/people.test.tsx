@@ -10,7 +10,7 @@ async function openAssistedEvents() {
   await renderAppOnServer(`/staff/jobs/${data.job.id}`, { account: await signInAsSpecialist() })
   await pressButton('Start the job')
   await pressButton('Events')
-  await screen.findByText('Capela dos Manguinhos')
+  await screen.findByText(/Capela dos Manguinhos/)
   return couple
 }
 
@@ -48,7 +48,7 @@ test("revoking the grant closes the specialist's open editor", async () => {
 
   await act(() => couple.api.delete(`/sites/${couple.site.id}/assisted-setup`))
 
-  await waitFor(() => expect(screen.queryByText('Capela dos Manguinhos')).toBeNull())
+  await waitFor(() => expect(screen.queryByText(/Capela dos Manguinhos/)).toBeNull())
 })
 
 test('an invited user accepts instead of creating a site', async () => {
@@ -65,12 +65,17 @@ test('an invited user accepts instead of creating a site', async () => {
 test("a co-owner sees the other owner's new event without a refresh", async () => {
   const couple = await createPublishedSite()
   await renderAppOnServer('/events', { account: await createCoOwner(couple) })
-  await screen.findByText('Capela dos Manguinhos')
+  await screen.findByText(/Capela dos Manguinhos/)
 
-  const event = { name: 'Festa', starts_at: `${couple.site.wedding_date}T20:00`, venue: 'Casa Rosada', address: 'Recife' }
+  const event = {
+    name: 'Festa',
+    starts_at: `${couple.site.wedding_date}T20:00`,
+    venue: 'Casa Rosada',
+    address: 'Recife',
+  }
   await act(() => couple.api.post(`/sites/${couple.site.id}/events`, event))
 
-  expect(await screen.findByText('Casa Rosada')).toBeVisible()
+  expect(await screen.findByText(/Casa Rosada/)).toBeVisible()
 })
 
 test('a co-owner takes over a site whose owner is leaving', async () => {
@@ -88,7 +93,10 @@ test('a co-owner takes over a site whose owner is leaving', async () => {
 test('a forgotten password is reset with an e-mail code', async () => {
   const account = await createAccount()
   await account.api.put('/me/password', { new_password: 'senha-esquecida' })
-  const { data: tokens } = await anonymousApi.post('/auth/password', { email: account.email, password: 'senha-esquecida' })
+  const { data: tokens } = await anonymousApi.post('/auth/password', {
+    email: account.email,
+    password: 'senha-esquecida',
+  })
   await renderAppOnServer('/profile/password', { account: { ...account, tokens } })
 
   await pressButton('I forgot my password')

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query'
 import { Redirect, router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
@@ -12,10 +13,11 @@ export default function InvitationRoute() {
   const { t } = useTranslation()
   const invitationsQuery = useReceivedInvitations()
   const siteQuery = useSiteQuery()
+  const isAnswering = useIsMutating() > 0
 
   if (siteQuery.data) return <Redirect href="/site" />
   // Accepting empties the list, possibly before the new site has loaded.
-  if (invitationsQuery.data?.length === 0 && !siteQuery.isFetching) return <Redirect href="/" />
+  if (invitationsQuery.data?.length === 0 && !isAnswering && !siteQuery.isFetching) return <Redirect href="/" />
   return (
     <Screen
       kind="root"

@@ -23,8 +23,9 @@ export function getSupportStatus(now: DateTime): SupportStatus {
   return opensAt <= now ? { isOpen: true, changesAt: closesAt } : { isOpen: false, changesAt: opensAt }
 }
 
+/** Portuguese weekdays lose their suffix, as in speech: `segunda`, not `segunda-feira`. */
 export function formatWeekday(time: DateTime, locale: string): string {
-  return time.toLocaleString({ weekday: 'long' }, { locale })
+  return time.toLocaleString({ weekday: 'long' }, { locale }).replace('-feira', '')
 }
 
 /** Support hours read on the 24-hour clock in every language: 8:00, 23:00. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import DeletionNotice from '@/components/account/DeletionNotice'
 import Screen from '@/components/screen/Screen'
 import ActionButton from '@/components/ui/ActionButton'
 import Button from '@/components/ui/Button'
@@ -10,13 +11,33 @@ import ListItem from '@/components/ui/ListItem'
 import { useRequestDeletion } from '@/hooks/useAccount'
 import { useSiteQuery } from '@/hooks/useSite'
 import { useUser } from '@/hooks/useUser'
-import { goBack } from '@/lib/navigation'
+import { SiteContext } from '@/providers/SiteProvider'
 
 export default function DeleteAccountRoute() {
   const { t } = useTranslation()
   const user = useUser()
   const siteQuery = useSiteQuery()
   const deletion = useRequestDeletion()
+
+  const exportButton = (
+    <Button
+      variant="text"
+      icon="download-outline"
+      label={t('account.deletion.exportFirst')}
+      onPress={() => router.push('/profile/export')}
+    />
+  )
+
+  if (user.purge_at) {
+    return (
+      <Screen title={t('account.deletion.title')}>
+        <SiteContext value={siteQuery.data ?? null}>
+          <DeletionNotice />
+        </SiteContext>
+        {exportButton}
+      </Screen>
+    )
+  }
 
   const deleteButton = (
     <ActionButton
@@ -27,7 +48,7 @@ export default function DeleteAccountRoute() {
         message: t('account.deletion.confirm.message'),
         confirmLabel: t('common.delete'),
       }}
-      onAction={() => deletion.mutateAsync().then(goBack)}
+      onAction={() => deletion.mutateAsync()}
     />
   )
 
@@ -63,12 +84,7 @@ export default function DeleteAccountRoute() {
               {site && !deletesSite && renderConsequence('siteStays', 'heart-outline')}
               {renderConsequence('undo', 'arrow-undo-outline')}
             </ListGroup>
-            <Button
-              variant="text"
-              icon="download-outline"
-              label={t('account.deletion.exportFirst')}
-              onPress={() => router.push('/profile/export')}
-            />
+            {exportButton}
           </>
         )
       }}

@@ -92,7 +92,7 @@ export default function AccountScreen({ kind }: Pick<ScreenFrameProps, 'kind'>) 
             onPress={() => router.push('/profile/export')}
           />
         )}
-        {isCouple && !user.purge_at && (
+        {isCouple && (
           <ListItem
             isDestructive
             icon="trash-outline"

@@ -25,7 +25,9 @@ test('choosing a language translates the app', async () => {
 })
 
 test('an active premium shows its end date', async () => {
-  await renderApp('/account', { api: createInMemoryApi({ site: buildSite({ has_premium: true, premium_until: PURGE_AT }) }) })
+  await renderApp('/account', {
+    api: createInMemoryApi({ site: buildSite({ has_premium: true, premium_until: PURGE_AT }) }),
+  })
 
   expect(await screen.findByText('Until February 9, 2027')).toBeVisible()
 })
@@ -52,7 +54,10 @@ test('signing out leads to Welcome', async () => {
 
 test('a deletion is not requested when its confirmation is declined', async () => {
   const api = createInMemoryApi()
-  const { services } = await renderApp('/profile/delete', { api, services: { confirmAction: jest.fn(async () => false) } })
+  const { services } = await renderApp('/profile/delete', {
+    api,
+    services: { confirmAction: jest.fn(async () => false) },
+  })
 
   await pressButton('Delete my account')
 

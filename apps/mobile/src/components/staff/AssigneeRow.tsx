@@ -27,7 +27,7 @@ export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
       <ListItem
         icon="headset-outline"
         title={ticket.assignee?.name ?? t('staff.ticket.unassigned')}
-        subtitle={t('staff.ticket.assignee')}
+        subtitle={t(ticket.assignee ? 'staff.ticket.assignee' : 'staff.ticket.assign')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t('staff.ticket.assignee')} isOpen={isOpen} onClose={() => setIsOpen(false)}>

@@ -81,7 +81,13 @@ test('a sent message leaves the field', async () => {
 
 test('the log of staff edits shows an action that the app does not know', async () => {
   const api = createApi()
-  const entry = { id: 'entry-1', actor_name: 'Paula', action: 'menu_added', subject: '', created_at: TICKET.last_message_at }
+  const entry = {
+    id: 'entry-1',
+    actor_name: 'Paula',
+    action: 'menu_added',
+    subject: '',
+    created_at: TICKET.last_message_at,
+  }
   api.setRecord('/sites/{site_id}/assisted-setup', { job: null })
   api.setRows('/sites/{site_id}/staff-actions', [entry])
   await renderApp('/assisted-setup', { api })
@@ -93,7 +99,10 @@ test.each([
   [true, 1],
   [false, 0],
 ])('with has_finance_permission=%s the console shows %i link to Finance', async (hasPermission, expectedCount) => {
-  const api = createInMemoryApi({ user: buildUser({ role: 'staff', has_finance_permission: hasPermission }), site: null })
+  const api = createInMemoryApi({
+    user: buildUser({ role: 'staff', has_finance_permission: hasPermission }),
+    site: null,
+  })
   api.setRows('/staff/tickets', [])
   api.setRows('/staff/setup-jobs', [])
   await renderApp('/', { api })
