@@ -41,7 +41,7 @@ test('phone RSVP', async ({ preview, page }) => {
 
   await page.getByText('Conceição Araújo').click()
   await preview.pressButton('staff.rsvp.allAttend')
-  await preview.pressButton('staff.rsvp.notAttending')
+  await page.getByRole('radio').last().click()
   await preview.capture('staff/rsvp-form', 1150)
 })
 

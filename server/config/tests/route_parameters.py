@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from django.core.files.base import ContentFile
 from django.utils import timezone
 
 from albums.tests.factories import AlbumFactory, PhotoFactory
@@ -17,6 +18,8 @@ from payouts.tests.factories import BankAccountFactory
 from privacy.services.exports import build_export, request_export
 from sites.tests.factories import EventFactory, get_owner
 from support.services import open_ticket
+from uploads.services.storing import store_upload
+from uploads.tests.samples import create_jpeg
 
 INVITEE_EMAIL = "invitee@example.com"
 
@@ -38,6 +41,10 @@ def create_returnable_receipt(site):
     payment = start_payment(GiftItemFactory(site=site))
     send_callback(payment, amount_cents=1)
     return payment.receipts.get()
+
+
+def create_photo(site):
+    return PhotoFactory(album__site=site, original=store_upload(site=site, file=ContentFile(create_jpeg())))
 
 
 def create_payout(site):
@@ -69,7 +76,7 @@ PARAMETER_FACTORIES = {
     "message_id": lambda site: site.messages.create(author="Davi", body="Felicidades!").id,
     "payment_id": lambda site: give_amount(site, 5000, payment_method="bank_transfer").id,
     "payout_id": lambda site: create_payout(site).id,
-    "photo_id": lambda site: PhotoFactory(album__site=site).id,
+    "photo_id": lambda site: create_photo(site).id,
     "receipt_id": lambda site: create_returnable_receipt(site).id,
     "refund_id": lambda site: Refund.objects.create(payment=give_amount(site, 5000)).id,
     "site_id": lambda site: site.id,

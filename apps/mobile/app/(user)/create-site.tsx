@@ -1,5 +1,5 @@
-import { router } from 'expo-router'
-import { useRef } from 'react'
+import { Redirect, router } from 'expo-router'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import InvitationNotice from '@/components/coOwners/InvitationNotice'
@@ -7,6 +7,7 @@ import FormScreen from '@/components/screen/FormScreen'
 import SiteFields from '@/components/site/SiteFields'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
+import { useSiteQuery } from '@/hooks/useSite'
 import { useCreateSiteForm } from '@/hooks/useSiteForms'
 import { useUser } from '@/hooks/useUser'
 import { signOut } from '@/lib/api/auth'
@@ -17,6 +18,12 @@ export default function CreateSiteRoute() {
   const user = useUser()
   const form = useCreateSiteForm(() => router.replace('/layouts?onboarding=1'))
   const suggestedSlug = useRef('')
+  const ownedSite = useSiteQuery().data
+  const [wasSubmitted, setWasSubmitted] = useState(false)
+  if (form.isSaving && !wasSubmitted) setWasSubmitted(true)
+
+  // The user created or joined a site on another device.
+  if (ownedSite && !wasSubmitted) return <Redirect href="/site" />
 
   /** The slug follows the names until the couple edits it. */
   function updateSuggestedSlug(): void {

@@ -6,6 +6,7 @@ import { ExpoRoot } from 'expo-router'
 import WebSocket from 'ws'
 
 import { queryClient } from '@/lib/queryClient'
+import { assistedSiteId$ } from '@/lib/session'
 import { startApp } from '@/startApp'
 
 import { createInMemoryAdapter } from '../inMemoryApi/adapter'
@@ -25,6 +26,7 @@ const routeContext = Object.assign((key) => jest.requireActual(path.join(ROUTE_D
 
 async function launchApp(device, url) {
   queryClient.clear()
+  assistedSiteId$.set(null)
   startApp(device.services)
   render(<ExpoRoot context={routeContext} location={url} />)
   await act(async () => {})

@@ -10,7 +10,7 @@ import {
   type StaffGuest,
 } from '@/lib/api/staffConsole'
 import type { Schema } from '@/lib/api/types'
-import { phoneRsvpSchema, toSeatAnswers } from '@/lib/phoneRsvpForm'
+import { seatAnswersFormSchema, toSeatAnswersFormValues } from '@/lib/seatAnswersForm'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
@@ -56,9 +56,11 @@ export function usePhoneRsvpForm(siteId: string, guest: StaffGuest, onSaved: () 
     recordPhoneRsvp(siteId, guest.id, body),
   )
   return useApiForm({
-    schema: phoneRsvpSchema,
-    defaultValues: { seats: guest.seat_answers.map((seat) => ({ ...seat, dietary: '' })) },
-    save: (values) => recording.mutateAsync({ seat_answers: toSeatAnswers(values) }),
+    schema: seatAnswersFormSchema,
+    defaultValues: toSeatAnswersFormValues(guest.seat_answers.map((seat) => ({ ...seat, dietary: '' }))),
+    // Staff cannot read earlier dietary notes, so a blank note is omitted and the stored one is kept.
+    save: ({ seat_answers: seats }) =>
+      recording.mutateAsync({ seat_answers: seats.map((seat) => ({ ...seat, dietary: seat.dietary || undefined })) }),
     onSaved,
   })
 }

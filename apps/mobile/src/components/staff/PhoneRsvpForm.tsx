@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import SeatAnswersFields from '@/components/guests/SeatAnswersFields'
 import FormScreen from '@/components/screen/FormScreen'
 import Button from '@/components/ui/Button'
 import Row from '@/components/ui/Row'
@@ -7,8 +8,6 @@ import { usePhoneRsvpForm } from '@/hooks/usePhoneRsvp'
 import type { StaffGuest } from '@/lib/api/staffConsole'
 import { showToast } from '@/lib/feedback'
 import { goBack } from '@/lib/navigation'
-
-import PhoneRsvpSeat from './PhoneRsvpSeat'
 
 export default function PhoneRsvpForm({ siteId, guest }: { siteId: string; guest: StaffGuest }) {
   const { t } = useTranslation()
@@ -19,7 +18,7 @@ export default function PhoneRsvpForm({ siteId, guest }: { siteId: string; guest
 
   function answerAllSeats(isAttending: boolean): void {
     guest.seat_answers.forEach((_, index) =>
-      form.setValue(`seats.${index}.attending`, isAttending, { shouldDirty: true, shouldValidate: true }),
+      form.setValue(`seat_answers.${index}.attending`, isAttending, { shouldDirty: true, shouldValidate: true }),
     )
   }
 
@@ -48,14 +47,7 @@ export default function PhoneRsvpForm({ siteId, guest }: { siteId: string; guest
           />
         </Row>
       )}
-      {guest.seat_answers.map((seat, index) => (
-        <PhoneRsvpSeat
-          key={index}
-          control={form.control}
-          index={index}
-          label={seat.name || t('staff.rsvp.seat', { number: index + 1 })}
-        />
-      ))}
+      <SeatAnswersFields control={form.control} guestName={guest.name} />
     </FormScreen>
   )
 }
