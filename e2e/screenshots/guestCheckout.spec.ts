@@ -65,7 +65,9 @@ test('guest card payment fails', async ({ preview, page }) => {
 
 test('guest bank transfer expires', async ({ preview }) => {
   const couple = await createPublishedSite({ ...SITE_FIELDS, country_code: 'MX' })
-  const payment = await startPayment(couple, (await createHoneymoonItem(couple)).id, { payment_method: 'bank_transfer' })
+  const payment = await startPayment(couple, (await createHoneymoonItem(couple)).id, {
+    payment_method: 'bank_transfer',
+  })
   await preview.open(`/s/${couple.site.slug}/gifts/payments/${payment.id}?token=${payment.token}`)
   await preview.waitForText('guest.payment.transfer.title')
   await preview.capture('guest-gifts/transfer', 1000)

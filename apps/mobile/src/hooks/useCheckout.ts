@@ -40,7 +40,8 @@ const checkoutSchema = z.object({
 /** Returns a function that formats an amount in the wedding site's currency and language. */
 export function useGuestMoneyFormat(): (amountCents: number) => string {
   const site = useGuestSite()
-  return (amountCents) => formatMoney(amountCents, site.currency_code, getRegionalLocale(site.locale, site.country_code))
+  return (amountCents) =>
+    formatMoney(amountCents, site.currency_code, getRegionalLocale(site.locale, site.country_code))
 }
 
 export function openPaymentPage({ payment_url }: GiverPayment): void {

@@ -51,15 +51,15 @@ export default function PayoutQueueCard({ payout, onFail }: { payout: FinancePay
       />
       {isRequested && (
         <ActionButton
- key={payout.id}
- label={t('finance.payouts.markSent')}
+          key={payout.id}
+          label={t('finance.payouts.markSent')}
           confirmation={{
-      title: t('finance.payouts.sentTitle', { amount }),
-      message: t('finance.payouts.sentMessage', { couple: payout.couple_names }),
-      confirmLabel: t('finance.payouts.markSent'),
-      isDestructive: false,
-    }}
-    onAction={() => markSent.mutateAsync(payout.id).then(() => showToast(t('finance.payouts.sent')))}
+            title: t('finance.payouts.sentTitle', { amount }),
+            message: t('finance.payouts.sentMessage', { couple: payout.couple_names }),
+            confirmLabel: t('finance.payouts.markSent'),
+            isDestructive: false,
+          }}
+          onAction={() => markSent.mutateAsync(payout.id).then(() => showToast(t('finance.payouts.sent')))}
         />
       )}
       <Button variant="danger" isCompact label={t('finance.payouts.markFailed')} needsConnection onPress={onFail} />

@@ -41,15 +41,15 @@ export default function RefundQueueCard({ entry }: { entry: Refund | PaymentRece
       <CopyRow label={t('finance.giver')} value={entry.payment?.giver_name ?? ''} />
       <CopyRow label={t('finance.email')} value={entry.payment?.giver_email ?? ''} />
       <ActionButton
- key={entry.id}
+        key={entry.id}
         label={t('finance.refunds.complete')}
         confirmation={{
-      title: t('finance.refunds.confirmTitle', { amount }),
-      message: t('finance.refunds.confirmMessage'),
-      confirmLabel: t('finance.refunds.complete'),
-      isDestructive: false,
-    }}
-    onAction={() => completion.mutateAsync(entry).then(() => showToast(t('finance.refunds.completed')))}
+          title: t('finance.refunds.confirmTitle', { amount }),
+          message: t('finance.refunds.confirmMessage'),
+          confirmLabel: t('finance.refunds.complete'),
+          isDestructive: false,
+        }}
+        onAction={() => completion.mutateAsync(entry).then(() => showToast(t('finance.refunds.completed')))}
       />
     </QueueCard>
   )

@@ -78,11 +78,11 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
             icon="arrow-undo-outline"
             label={t('payouts.refund.action')}
             confirmation={{
-      title: t('payouts.refund.confirmTitle', values),
-      message: t(`payouts.refund.${exceedsBalance ? 'confirmNegativeMessage' : 'confirmMessage'}`, values),
-      confirmLabel: t('payouts.refund.confirmLabel'),
-    }}
-    onAction={() => refund.mutateAsync(gift.id).then(() => showToast(t('payouts.refund.requested')))}
+              title: t('payouts.refund.confirmTitle', values),
+              message: t(`payouts.refund.${exceedsBalance ? 'confirmNegativeMessage' : 'confirmMessage'}`, values),
+              confirmLabel: t('payouts.refund.confirmLabel'),
+            }}
+            onAction={() => refund.mutateAsync(gift.id).then(() => showToast(t('payouts.refund.requested')))}
           />
         </>
       )}

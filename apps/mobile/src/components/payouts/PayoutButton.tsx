@@ -32,12 +32,12 @@ export default function PayoutButton({ balance, onRequested }: { balance: Balanc
       label={balance.balance_cents > 0 ? t('payouts.request.action', { amount }) : t('payouts.balance.withdraw')}
       isDisabled={balance.payout_blocker !== null}
       confirmation={{
-      title: t('payouts.request.confirmTitle', { amount }),
-      message: t('payouts.request.confirmMessage', { account }),
-      confirmLabel: t('payouts.balance.withdraw'),
-      isDestructive: false,
-    }}
-    onAction={requestPayout}
+        title: t('payouts.request.confirmTitle', { amount }),
+        message: t('payouts.request.confirmMessage', { account }),
+        confirmLabel: t('payouts.balance.withdraw'),
+        isDestructive: false,
+      }}
+      onAction={requestPayout}
     />
   )
 }

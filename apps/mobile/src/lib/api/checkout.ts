@@ -17,7 +17,8 @@ export function buildPaymentQuery(paymentId: string, token: string) {
   return queryOptions({
     ...TRANSIENT_QUERY,
     queryKey: ['payment', paymentId],
-    queryFn: () => sendRequest('get', '/payments/{payment_id}', { params: { payment_id: paymentId }, query: { token } }),
+    queryFn: () =>
+      sendRequest('get', '/payments/{payment_id}', { params: { payment_id: paymentId }, query: { token } }),
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data && POLL_INTERVALS_MS[state.data.checkout_state]) ?? false,
   })
