@@ -77,6 +77,7 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
             variant="danger"
             icon="arrow-undo-outline"
             label={t('payouts.refund.action')}
+            isDisabled={balance === undefined}
             confirmation={{
               title: t('payouts.refund.confirmTitle', values),
               message: t(`payouts.refund.${exceedsBalance ? 'confirmNegativeMessage' : 'confirmMessage'}`, values),
