@@ -1,6 +1,7 @@
 const path = require('node:path')
 
 const BACKGROUND_COLOR = '#FCFAF6'
+const LANGUAGES = ['pt-BR', 'es', 'en']
 const APPLICATION_ID = 'com.convidalia.app'
 
 /** Returns the Expo config for the project in `projectRoot`: this directory, or an entry point under dev/. */
@@ -19,9 +20,16 @@ module.exports = ({ projectRoot }) => {
     userInterfaceStyle: 'light',
     backgroundColor: BACKGROUND_COLOR,
     icon: resolvePath('assets/icon.png'),
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, resolvePath(`assets/locales/${language}.json`)]),
+    ),
     ios: { bundleIdentifier: APPLICATION_ID },
     android: {
       package: APPLICATION_ID,
+      // The cache's key stays in this device's keystore, so a restored backup could not be read.
+      allowBackup: false,
+      // Expo's template declares these; the system pickers need neither.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_EXTERNAL_STORAGE'],
       adaptiveIcon: { foregroundImage: resolvePath('assets/adaptive-icon.png'), backgroundColor: '#141B2D' },
     },
     plugins: [
@@ -30,10 +38,17 @@ module.exports = ({ projectRoot }) => {
         'expo-splash-screen',
         { image: resolvePath('assets/splash.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
       ],
-      ['expo-localization', { supportedLocales: ['pt-BR', 'es', 'en'] }],
+      ['expo-localization', { supportedLocales: LANGUAGES }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-      ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: require('./assets/locales/en.json').ios.NSPhotoLibraryUsageDescription,
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
       'expo-background-task',
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     ],

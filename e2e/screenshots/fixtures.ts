@@ -5,7 +5,8 @@ import { type Page, type Route, test as baseTest } from '@playwright/test'
 
 import { InMemoryApi } from '../../apps/mobile/dev/inMemoryApi/InMemoryApi'
 import { SERVER_URL, type TestAccount } from '../../apps/mobile/dev/testServer/api'
-import { LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
+import { applyFontScale } from './fontScale'
+import { FONT_SCALE, LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src')
 const SETTLE_DELAY_MS = 600
@@ -26,6 +27,10 @@ export async function captureScreen(page: Page, name: string, height?: number): 
   const viewport = page.viewportSize()!
   if (height) await page.setViewportSize({ ...viewport, height })
   await page.waitForTimeout(SETTLE_DELAY_MS)
+  if (FONT_SCALE !== 1) {
+    await applyFontScale(page, FONT_SCALE)
+    await page.waitForTimeout(SETTLE_DELAY_MS)
+  }
   await page.evaluate(() =>
     Promise.allSettled([
       document.fonts.ready,
@@ -46,7 +51,6 @@ class Preview {
     await account?.api.patch('/me', { locale: LANGUAGE })
     const storage = {
       'preview.apiOrigin': SERVER_URL,
-      'preview.fontScale': process.env.FONT_SCALE ?? '1',
       'device.preferences': JSON.stringify({ language: LANGUAGE }),
       ...(account && { 'secure.tokens': JSON.stringify(account.tokens) }),
     }
