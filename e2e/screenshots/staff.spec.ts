@@ -58,7 +58,10 @@ test('setup jobs', async ({ preview, page }) => {
   await preview.waitForText('staff.jobs.editors')
   await preview.capture('staff/job', 1250)
 
-  await preview.pressButton('support.setup.sections.events')
-  await preview.waitForText('staff.banner.message')
-  await preview.capture('staff/assisted-editor')
+  for (const section of ['layout', 'story', 'events', 'tips', 'gifts', 'album', 'music']) {
+    await preview.pressButton(`support.setup.sections.${section}`)
+    await preview.waitForText('staff.banner.message')
+    await preview.capture(`staff/assisted-${section}`)
+    await preview.pressButton('common.back')
+  }
 })

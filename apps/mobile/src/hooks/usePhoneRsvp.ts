@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 
-import Row from '@/components/ui/Row'
 import {
   buildGuestSearchQuery,
   buildSiteSearchQuery,
@@ -45,7 +44,7 @@ export function useStaffGuestSearch(siteId: string) {
   return { ...state, query }
 }
 
-export type StaffSearch<Row> = Omit<ReturnType<typeof useSiteSearch>, 'query'> & { query: ScreenQuery<Row[]> }
+export type StaffSearch<Result> = Omit<ReturnType<typeof useSiteSearch>, 'query'> & { query: ScreenQuery<Result[]> }
 
 export function useStaffGuest(siteId: string, guestId: string) {
   return useQuery(buildStaffGuestQuery(siteId, guestId))
