@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
   editor: {
     minHeight: 220,
     maxHeight: 340,
+    // The system font has the italic and bold faces that the editor switches between.
+    fontFamily: 'system-ui',
     padding: spacing.cardPadding,
     color: colors.textPrimary,
     fontSize: textStyles.body.fontSize,
