@@ -1,11 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import {
-  buildGuest,
-  buildImportResult,
-  createGuestListApi,
-  GUESTS_PATH,
-} from '../../../dev/inMemoryApi/guestRecords'
+import { buildGuest, buildImportResult, createGuestListApi, GUESTS_PATH } from '../../../dev/inMemoryApi/guestRecords'
 import { fillField, pressButton, renderApp } from '../../../dev/testing/renderApp'
 import { createTestFiles } from '../../../dev/testing/testFiles'
 import RsvpBadge from './RsvpBadge'

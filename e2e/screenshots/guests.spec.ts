@@ -1,0 +1,155 @@
+import path from 'node:path'
+
+import type { Page } from '@playwright/test'
+
+import { buildMailing, GUESTS_PATH } from '../../apps/mobile/dev/inMemoryApi/guestRecords'
+import { createDraftSite, createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import { getText, test } from './fixtures'
+
+const SAMPLE_LIST = path.resolve(__dirname, '../../server/guests/tests/guest_lists/excel-pt-br.csv')
+
+async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
+  const chooser = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: getText('guests.import.pickFile') }).click()
+  await (await chooser).setFiles(file)
+}
+
+test('guest list', async ({ preview, page }) => {
+  await preview.open('/guests', await signInWithPassword())
+  await preview.waitForText('guests.sections.yes')
+  await preview.capture('guests/list')
+
+  await preview.pressButton('guests.groups.filter')
+  await preview.capture('guests/group-filter')
+  await page.getByRole('radio', { name: 'Padrinhos' }).click()
+  await preview.capture('guests/filtered')
+
+  await preview.pressButton('guests.menu.title')
+  await preview.capture('guests/menu')
+  await preview.pressButton('guests.menu.select.title')
+  await page.getByRole('checkbox').nth(0).click()
+  await page.getByRole('checkbox').nth(2).click()
+  await preview.capture('guests/selection')
+
+  await preview.pressButton('guests.selection.regroup')
+  await preview.capture('guests/regroup')
+  await preview.pressButton('common.back')
+  await preview.goOffline()
+  await preview.fillField('guests.search', 'xyz')
+  await preview.capture('guests/offline-no-results')
+})
+
+test('guest page', async ({ preview, page }) => {
+  await preview.open('/guests', await signInWithPassword())
+  await page.getByRole('button', { name: /2\/3/ }).first().click()
+  await preview.waitForText('guests.history.title')
+  await preview.capture('guests/page', 1350)
+
+  await preview.pressButton('guests.page.qr')
+  await preview.capture('guests/qr')
+  await preview.pressButton('common.close')
+  await preview.pressButton('guests.answer.change')
+  await preview.capture('guests/answer', 1100)
+  await preview.pressButton('common.back')
+  await preview.pressButton('guests.edit')
+  await preview.capture('guests/editor', 1200)
+})
+
+test('first guest', async ({ preview, page }) => {
+  await preview.open('/guests', await createDraftSite())
+  await preview.waitForText('guests.empty.title')
+  await preview.capture('guests/empty')
+
+  await preview.pressButton('guests.empty.add')
+  await preview.fillField('guests.form.phone', '819987')
+  await preview.pressButton('common.save')
+  await preview.capture('guests/validation')
+
+  await preview.fillField('guests.form.name', 'Maria Auxiliadora de Albuquerque Cavalcanti e família')
+  await preview.fillField('guests.form.phone', '81998761234')
+  await preview.pressButton('common.save')
+  await page.getByRole('button', { name: /Auxiliadora/ }).click()
+  await preview.capture('guests/page-pending')
+
+  await preview.pressButton('guests.page.send.invitation')
+  await preview.capture('guests/send-draft')
+})
+
+test('guest import', async ({ preview, page }) => {
+  await preview.open('/guests/import', await signInWithPassword())
+  await preview.waitForText('guests.import.heading')
+  await preview.capture('guests/import')
+
+  await chooseFile(page, { name: 'lista.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') })
+  await preview.waitForText('guests.import.failed')
+  await preview.capture('guests/import-refused')
+
+  await chooseFile(page, SAMPLE_LIST)
+  await preview.waitForText('guests.import.review')
+  await preview.capture('guests/import-columns')
+  for (const tab of ['guests', 'warnings', 'duplicates']) {
+    await page.getByRole('button', { name: new RegExp(`${getText(`guests.import.tabs.${tab}`)} \\d`) }).click()
+    await preview.capture(`guests/import-${tab}`)
+  }
+
+  await preview.pressButton('guests.import.changeFile')
+  await preview.pressButton('guests.import.paste')
+  await preview.capture('guests/import-paste')
+})
+
+test('guest export', async ({ preview }) => {
+  await preview.open('/guests/export', await signInWithPassword())
+  await preview.waitForText('guests.export.caterer.title')
+  await preview.capture('guests/export')
+})
+
+test('sending invitations', async ({ preview, page }) => {
+  const couple = await createPublishedSite()
+  const text = 'Olga Prado\tolga@example.com\t\nRui Teles\t\t81998761234\nTeresa Barros\t\t81987654321\nIvo Reis'
+  await couple.api.post(`/sites/${couple.site.id}/guests/import`, { text })
+  await page.addInitScript(() => Object.assign(window, { open: () => null }))
+  const pressCountedButton = (key: string) =>
+    page
+      .getByRole('button', { name: getText(key).split('(')[0] })
+      .last()
+      .click()
+
+  await preview.open('/guests/send', couple)
+  await page.getByText('Ana & Leo').first().waitFor()
+  await preview.capture('guests/send', 1400)
+
+  await pressCountedButton('invitations.send.byEmail')
+  await preview.waitForText('invitations.result.finished')
+  await preview.capture('guests/send-result')
+
+  await pressCountedButton('invitations.send.byWhatsapp')
+  await preview.pressButton('invitations.whatsapp.open')
+  await page.getByText('Teresa Barros!').waitFor()
+  await preview.capture('guests/whatsapp')
+
+  await preview.pressButton('invitations.whatsapp.skip')
+  await preview.capture('guests/whatsapp-finished')
+})
+
+test('sending over the daily limit', async ({ preview }) => {
+  const counts = { sent: 312, sending: 187, queued: 46, skipped: 0, failed: 1 }
+  const unsent = [{ guest_id: 'guest-1', guest_name: 'Rui Teles', status: 'failed' as const, skip_reason: null }]
+  preview.api.setRows('/sites/{site_id}/mailings', [buildMailing({ counts, unsent })])
+  await preview.open('/guests/mailings/mailing-1', await signInWithPassword())
+  await preview.waitForText('invitations.result.sending')
+  await preview.capture('guests/send-progress')
+})
+
+test('guests loading', async ({ preview }) => {
+  preview.api.stall('get', GUESTS_PATH)
+  await preview.open('/guests', await signInWithPassword())
+  await preview.waitForText('guests.title')
+  await preview.capture('guests/loading')
+})
+
+test('guests error', async ({ preview }) => {
+  preview.api.fail('get', GUESTS_PATH, 500, 'unknown')
+  await preview.open('/guests', await signInWithPassword())
+  await preview.waitForText('common.loadFailed')
+  await preview.capture('guests/error')
+})
