@@ -10,7 +10,7 @@ from django.http import HttpRequest
 from django.utils import timezone
 from rest_framework.throttling import BaseThrottle
 
-from core.errors import RateLimitError
+from core.errors import DomainError, RateLimitError
 from core.hashing import hash_values
 from core.models import RateLimitCounter
 
@@ -25,21 +25,24 @@ class RateLimit:
 
 def consume_rate_limit(rate_limit: RateLimit, subject: object) -> QuerySet[RateLimitCounter]:
     """Count one use by `subject` atomically and return its counter, or raise RateLimitError."""
-    now = timezone.now()
-    window_seconds = rate_limit.window.total_seconds()
-    window_end = datetime.fromtimestamp((now.timestamp() // window_seconds + 1) * window_seconds, UTC)
-    key_hash = hash_values(rate_limit.name, subject, window_end)
-
-    new_counter = RateLimitCounter(key_hash=key_hash, expires_at=window_end)
+    new_counter = build_counter(rate_limit, subject)
     RateLimitCounter.objects.bulk_create([new_counter], ignore_conflicts=True)
-    counter = RateLimitCounter.objects.filter(key_hash=key_hash)
+    counter = RateLimitCounter.objects.filter(key_hash=new_counter.key_hash)
     if not counter.filter(count__lt=rate_limit.max_count).update(count=F("count") + 1):
-        raise RateLimitError(
-            rate_limit.error_code,
-            f"Rate limit {rate_limit.name} allows {rate_limit.max_count} attempts in {rate_limit.window}.",
-            retry_after=window_end - now,
-        )
+        raise build_limit_error(rate_limit, new_counter)
     return counter
+
+
+def build_counter(rate_limit: RateLimit, subject: object) -> RateLimitCounter:
+    """Return the unsaved counter of the current window."""
+    window_seconds = rate_limit.window.total_seconds()
+    window_end = datetime.fromtimestamp((timezone.now().timestamp() // window_seconds + 1) * window_seconds, UTC)
+    return RateLimitCounter(key_hash=hash_values(rate_limit.name, subject, window_end), expires_at=window_end)
+
+
+def build_limit_error(rate_limit: RateLimit, counter: RateLimitCounter) -> RateLimitError:
+    detail = f"Rate limit {rate_limit.name} allows {rate_limit.max_count} attempts in {rate_limit.window}."
+    return RateLimitError(rate_limit.error_code, detail, retry_after=counter.expires_at - timezone.now())
 
 
 @contextmanager
@@ -48,6 +51,22 @@ def limit_failures(rate_limit: RateLimit, subject: object) -> Iterator[None]:
     counter = consume_rate_limit(rate_limit, subject)
     yield
     counter.update(count=F("count") - 1)
+
+
+@contextmanager
+def limit_failed_reads(rate_limit: RateLimit, subject: object) -> Iterator[None]:
+    """Like `limit_failures`, for a cheap attempt without side effects, whose success then costs no write.
+
+    The attempt always runs; past the limit its outcome, found or not, becomes RateLimitError.
+    """
+    try:
+        yield
+    except DomainError:
+        consume_rate_limit(rate_limit, subject)
+        raise
+    counter = build_counter(rate_limit, subject)
+    if RateLimitCounter.objects.filter(key_hash=counter.key_hash, count__gte=rate_limit.max_count).exists():
+        raise build_limit_error(rate_limit, counter)
 
 
 def get_client_address(request: HttpRequest) -> str:

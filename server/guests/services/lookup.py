@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from core.rate_limits import RateLimit, limit_failures
+from core.rate_limits import RateLimit, limit_failed_reads, limit_failures
 from guests.models import Guest
 from guests.selectors import get_guest_by_code, get_guest_by_name
 from sites.models import Site
@@ -13,7 +13,7 @@ NAME_FAILURE_LIMIT = RateLimit("guest_name_lookup", 100, timedelta(minutes=15), 
 
 
 def look_up_guest_by_code(*, invite_code: str, slug: str | None, client_address: str) -> Guest:
-    with limit_failures(CODE_FAILURE_LIMIT, client_address):
+    with limit_failed_reads(CODE_FAILURE_LIMIT, client_address):
         return get_guest_by_code(invite_code=invite_code, slug=slug)
 
 

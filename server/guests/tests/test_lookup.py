@@ -102,6 +102,15 @@ def test_simultaneous_failures_stop_at_the_limit(time_machine):
     assert sorted(response.status_code for response in responses) == [404, 404, 429, 429, 429]
 
 
+def test_past_the_limit_a_right_code_is_refused_too(site, time_machine):
+    time_machine.move_to("2031-01-01T12:01Z")
+    guest = GuestFactory(site=site)
+    for _ in range(CODE_FAILURE_LIMIT.max_count):
+        look_up(invite_code="ZZZZZZ")
+
+    assert look_up(invite_code=guest.invite_code).json()["code"] == "too_many_lookups"
+
+
 def test_successful_look_ups_from_one_address_are_not_throttled(site):
     guest = GuestFactory(site=site)
 
