@@ -7,6 +7,8 @@ import { act, configure } from '@testing-library/react-native'
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  // The mock's bezierFn returns no function.
+  Easing: jest.requireActual('react-native-reanimated/src/Easing').Easing,
   useReducedMotion: () => true,
 }))
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
