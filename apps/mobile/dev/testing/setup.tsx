@@ -1,7 +1,7 @@
 /** Replaces native modules that have no implementation in Node. */
 import 'react-native-gesture-handler/jestSetup'
 
-import { notifyManager } from '@tanstack/react-query'
+import { notifyManager, timeoutManager } from '@tanstack/react-query'
 import { act, configure } from '@testing-library/react-native'
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
@@ -63,3 +63,10 @@ jest.mock('react-native-sortables', () => {
 
 configure({ asyncUtilTimeout: Number(process.env.ASYNC_TIMEOUT_MS ?? 20_000) })
 notifyManager.setNotifyFunction((notify) => act(notify))
+// The cache's clean-up timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+})
