@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { ALBUMS_PATH, buildAlbum, PHOTOS_PATH } from '../../apps/mobile/dev/inMemoryApi/albumRecords'
 import { createZip } from '../../apps/mobile/dev/instagramExport'
 import { getDefaultAlbum, listAlbumPhotos } from '../../apps/mobile/dev/testServer/albums'
-import { createPublishedSite, SERVER_URL, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import { createPublishedSite, DEMO_SLUG, SERVER_URL, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
 import { getText, test } from './fixtures'
 
 async function signInToDemo() {
@@ -163,6 +163,20 @@ test('Instagram import', async ({ preview, page }) => {
   await chooseFiles(page, 'albums.instagram.pick', [zipFile])
   for (const index of [0, 2, 4]) await page.getByRole('checkbox').nth(index).click()
   await preview.capture('albums/instagram-picker')
+})
+
+test('guest album', async ({ preview, page }) => {
+  await preview.open(`/s/${DEMO_SLUG}?section=album`)
+  await page.getByText('Nossos momentos').waitFor()
+  await preview.capture('albums/guest-section', 1700)
+
+  await page.getByRole('button', { name: 'Como tudo começou' }).click()
+  await page.getByText('Fevereiro de 2019').waitFor()
+  await preview.capture('albums/guest-story')
+
+  await page.getByRole('button', { name: 'Apresentação' }).last().click()
+  await page.getByText('2 / 3').waitFor()
+  await preview.capture('albums/guest-slideshow')
 })
 
 test('album loading', async ({ preview }) => {

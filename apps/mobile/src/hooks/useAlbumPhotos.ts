@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import limits from '@/generated/limits.json'
-import {
-  type AlbumPhoto,
-  buildPhotosQuery,
-  buildPublicPhotosQuery,
-  deletePhotos,
-  reorderPhotos,
-  updateCaption,
-} from '@/lib/api/albums'
+import { type AlbumPhoto, buildPhotosQuery, deletePhotos, reorderPhotos, updateCaption } from '@/lib/api/albums'
 import { confirmAction, showErrorToast, showToast } from '@/lib/feedback'
 import { buildTextSchema } from '@/lib/validation'
 
@@ -29,10 +22,6 @@ export function useAlbumPhoto(albumId: string, photoId: string) {
     ...buildPhotosQuery(useSite().id, albumId),
     select: (photos) => photos.find(({ id }) => id === photoId) ?? null,
   })
-}
-
-export function usePublicPhotos(slug: string, albumId: string) {
-  return useQuery(buildPublicPhotosQuery(slug, albumId))
 }
 
 export function useReorderPhotos(albumId: string) {

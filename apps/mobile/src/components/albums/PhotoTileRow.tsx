@@ -24,7 +24,7 @@ interface PhotoTileRowProps {
   /** The guest site passes its layout's colours and type for the cards of a story. */
   storyColors?: { backgroundColor: string; borderColor: string }
   renderCaption?(caption: string): ReactNode
-  onPress(photo: PublicPhoto, index: number): void
+  onPress(photo: PublicPhoto): void
   onLongPress?(photo: PublicPhoto): void
 }
 
@@ -51,7 +51,7 @@ export default function PhotoTileRow({
       role: selectedIds ? ('checkbox' as const) : ('button' as const),
       'aria-checked': selectedIds?.has(photo.id),
       'aria-label': photo.caption ? `${position}: ${photo.caption}` : position,
-      onPress: () => onPress(photo, index),
+      onPress: () => onPress(photo),
       onLongPress: onLongPress && (() => onLongPress(photo)),
     }
   }

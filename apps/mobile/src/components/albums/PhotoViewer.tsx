@@ -1,8 +1,8 @@
+import { Stack, useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit'
 
@@ -13,6 +13,7 @@ import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import type { PublicPhoto } from '@/lib/api/albums'
 import { fitSize } from '@/lib/images'
+import { goBack } from '@/lib/navigation'
 import { colors, spacing } from '@/theme'
 
 const SLIDESHOW_INTERVAL_MS = 4000
@@ -20,27 +21,35 @@ const MAX_ZOOM_SCALE = 4
 // The rendition is chosen for this scale, so that it stays sharp when zoomed.
 const SHARP_ZOOM_SCALE = 2
 
+/** The parameters of the couple's and the guests' viewer routes. */
+export type ViewerParams = { albumId: string; photoId?: string; slideshow?: string }
+
 interface PhotoViewerProps {
   /** Not empty. */
   photos: PublicPhoto[]
-  initialIndex: number
+  initialPhotoId?: string
   startsPlaying?: boolean
   renderActions?(photo: PublicPhoto): ReactNode
-  onClose(): void
 }
 
-/** Fills the screen. Swipe changes the photo, pinch or double tap zooms, and a tap hides the controls. */
+/** A whole screen. Swipe changes the photo, pinch or double tap zooms, and a tap hides the controls. */
 export default function PhotoViewer({
   photos,
-  initialIndex,
+  initialPhotoId,
   startsPlaying = false,
   renderActions,
-  onClose,
 }: PhotoViewerProps) {
   const { t } = useTranslation()
   const windowSize = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const galleryRef = useRef<GalleryRefType>(null)
+  const isFocused = useIsFocused()
+  const [initialIndex] = useState(() =>
+    Math.max(
+      0,
+      photos.findIndex(({ id }) => id === initialPhotoId),
+    ),
+  )
   const [galleryIndex, setGalleryIndex] = useState(initialIndex)
   const [isPlaying, setIsPlaying] = useState(startsPlaying)
   const [areControlsVisible, setAreControlsVisible] = useState(true)
@@ -67,7 +76,8 @@ export default function PhotoViewer({
 
   return (
     <View style={styles.viewer}>
-      <StatusBar style="light" />
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {isFocused && <StatusBar style="light" />}
       <View
         accessible
         accessibilityRole="adjustable"
@@ -92,13 +102,13 @@ export default function PhotoViewer({
           onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
           onPanStart={() => setIsPlaying(false)}
           onZoomBegin={() => setIsPlaying(false)}
-          onSwipe={(direction) => direction === 'down' && onClose()}
+          onSwipe={(direction) => direction === 'down' && goBack()}
         />
       </View>
       {areControlsVisible && (
-        <Animated.View entering={FadeIn} style={styles.controls}>
-          <Row isSpread style={[styles.bar, { paddingTop: insets.top + spacing.gap }]}>
-            <IconButton icon="close" label={t('guest.album.close')} onPress={onClose} />
+        <>
+          <Row isSpread style={[styles.bar, { top: 0, paddingTop: insets.top + spacing.gap }]}>
+            <IconButton icon="close" label={t('guest.album.close')} onPress={goBack} />
             <Typography variant="label" color="textOnPrimary">{`${index + 1} / ${photoCount}`}</Typography>
             <IconButton
               icon={isPlaying ? 'pause' : 'play'}
@@ -107,7 +117,7 @@ export default function PhotoViewer({
               onPress={() => setIsPlaying(!isPlaying)}
             />
           </Row>
-          <Column style={[styles.bar, { paddingBottom: insets.bottom + spacing.gap }]}>
+          <Column style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + spacing.gap }]}>
             {Boolean(photo.caption) && (
               <ScrollView style={styles.caption}>
                 <Typography color="textOnPrimary" align="center">
@@ -117,7 +127,7 @@ export default function PhotoViewer({
             )}
             {!isPlaying && renderActions?.(photo)}
           </Column>
-        </Animated.View>
+        </>
       )}
     </View>
   )
@@ -126,8 +136,10 @@ export default function PhotoViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.primary },
   gallery: { flex: 1, zIndex: 0 },
-  controls: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
   bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     paddingHorizontal: spacing.screenPadding,
     paddingVertical: spacing.gap,
     backgroundColor: `${colors.primary}B3`,

@@ -7,10 +7,10 @@ import type { Schema } from './types'
 
 export type Album = Schema<'Album'>
 export type AlbumPhoto = Schema<'Photo'>
+export type PublicAlbum = Schema<'PublicAlbum'>
 export type PublicPhoto = Schema<'PublicPhoto'>
 export type AlbumChanges = Schema<'PatchedAlbumChangeRequest'>
 export type PhotoEdit = Schema<'PhotoEdit'>
-export type FilterPreview = Schema<'FilterPreview'>
 
 export const MAX_ALBUM_COUNT = 30
 export const MAX_PHOTO_COUNT = 2000

@@ -1,5 +1,6 @@
 import { invalidateTopics, queryClient, type Topic } from '@/lib/queryClient'
 import { getServices, type Socket } from '@/lib/services'
+import { activeUpload$ } from '@/lib/uploadQueue'
 
 import { sendRequest } from './request'
 
@@ -18,6 +19,8 @@ export function connectLiveUpdates(): () => void {
   let batchTimer: ReturnType<typeof setTimeout> | undefined
 
   function queueTopic(topic: Topic): void {
+    // Each sent photo would refetch the whole album. The upload worker refetches once, when it stops.
+    if (topic === 'albums' && activeUpload$.id.peek()) return
     changedTopics.add(topic)
     batchTimer ??= setTimeout(() => {
       void invalidateTopics([...changedTopics])

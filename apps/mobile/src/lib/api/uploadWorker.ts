@@ -46,18 +46,17 @@ export function cancelUploads(uploadIds: string[]): void {
 
 async function drainQueue(): Promise<void> {
   uploadPause$.set(({ failureCount }) => ({ failureCount }))
-  let hasAddedPhotos = false
+  if (!getNextUpload()) return
   for (let upload = getNextUpload(); upload; upload = getNextUpload()) {
     activeUpload$.set({ id: upload.id, progress: 0 })
     try {
       await sendUpload(upload)
-      hasAddedPhotos = true
     } catch (error) {
       if (findUpload(upload.id)) handleFailure(upload, error)
     }
   }
   activeUpload$.set({ id: null, progress: 0 })
-  if (hasAddedPhotos) void invalidateTopics(['albums'])
+  void invalidateTopics(['albums'])
 }
 
 function getNextUpload(): QueuedUpload | undefined {

@@ -1,20 +1,16 @@
-import { Stack, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import PhotoActions from '@/components/albums/PhotoActions'
-import PhotoViewer from '@/components/albums/PhotoViewer'
+import PhotoViewer, { type ViewerParams } from '@/components/albums/PhotoViewer'
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbumPhotos } from '@/hooks/useAlbumPhotos'
 import { goBack } from '@/lib/navigation'
 
 export default function ViewerScreen() {
   const { t } = useTranslation()
-  const { albumId, photoId, slideshow } = useLocalSearchParams<{
-    albumId: string
-    photoId?: string
-    slideshow?: string
-  }>()
+  const { albumId, photoId, slideshow } = useLocalSearchParams<ViewerParams>()
   const photosQuery = useAlbumPhotos(albumId)
   const isEmpty = photosQuery.data?.length === 0
 
@@ -23,24 +19,17 @@ export default function ViewerScreen() {
   }, [isEmpty])
 
   return (
-    <>
-      <Stack.Screen options={{ animation: 'fade', gestureEnabled: false }} />
-      <LoadedScreen title={t('albums.title')} query={photosQuery}>
-        {(photos) =>
-          !isEmpty && (
-            <PhotoViewer
-              photos={photos}
-              initialIndex={Math.max(
-                0,
-                photos.findIndex(({ id }) => id === photoId),
-              )}
-              startsPlaying={Boolean(slideshow)}
-              renderActions={({ id }) => <PhotoActions albumId={albumId} photoId={id} />}
-              onClose={goBack}
-            />
-          )
-        }
-      </LoadedScreen>
-    </>
+    <LoadedScreen title={t('albums.title')} query={photosQuery}>
+      {(photos) =>
+        !isEmpty && (
+          <PhotoViewer
+            photos={photos}
+            initialPhotoId={photoId}
+            startsPlaying={Boolean(slideshow)}
+            renderActions={({ id }) => <PhotoActions albumId={albumId} photoId={id} />}
+          />
+        )
+      }
+    </LoadedScreen>
   )
 }

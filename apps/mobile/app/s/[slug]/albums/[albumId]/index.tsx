@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router'
+
+import AlbumPage from '@/components/guestSite/album/AlbumPage'
+
+export default function GuestAlbumScreen() {
+  const { albumId } = useLocalSearchParams<{ albumId: string }>()
+  return <AlbumPage albumId={albumId} />
+}
