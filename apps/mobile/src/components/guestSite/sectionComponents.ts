@@ -3,6 +3,7 @@ import type { ComponentType } from 'react'
 import MessagesSection from '@/components/messages/MessagesSection'
 import type { SectionName, SectionProps } from '@/lib/api/guestSite'
 
+import AlbumSection from './album/AlbumSection'
 import EventsSection from './EventsSection'
 import GiftsSection from './gifts/GiftsSection'
 import RsvpSection from './rsvp/RsvpSection'
@@ -16,6 +17,7 @@ export const SECTION_COMPONENTS = {
   rsvp: RsvpSection,
   gifts: GiftsSection,
   tips: TipsSection,
+  album: AlbumSection,
   messages: MessagesSection,
 } satisfies { [Name in SectionName]?: ComponentType<SectionProps<Name>> }
 
