@@ -1,4 +1,5 @@
 import pytest
+from django.db import OperationalError, connection
 
 from guest_site.tests.helpers import get_host, open_page, submit_form
 from sites.links import get_preview_path
@@ -72,6 +73,17 @@ def test_a_former_slug_in_the_path_redirects(browser, site, owner):
     update_site(site=site, actor=owner, changes={"slug": "novo-nome"})
 
     assert browser.get(f"/s/{former_slug}/rsvp").url == "/s/novo-nome/rsvp"
+
+
+def test_an_unavailable_database_gives_a_designed_page(browser, site):
+    def refuse_query(*arguments):
+        raise OperationalError("The connection is closed.")
+
+    with connection.execute_wrapper(refuse_query):
+        response = open_page(browser, site)
+
+    assert response.status_code == 503
+    assert "Algo deu errado por aqui" in response.text
 
 
 def test_a_draft_reveals_nothing_about_the_couple(browser):

@@ -1,6 +1,10 @@
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from content.models import TipPage
 from guests.tests.factories import GuestFactory
 from sites.models import DomainStatus, Site
-from sites.tests.factories import SiteFactory
+from sites.tests.factories import EventFactory, SiteFactory
 
 
 def test_the_document_needs_no_account(anonymous_client, site):
@@ -38,3 +42,14 @@ def test_an_unknown_slug_is_reported_as_not_found(anonymous_client):
 
 def test_the_host_of_the_subdomain_identifies_the_site(anonymous_client, site):
     assert anonymous_client.get(f"/api/guest/sites/{site.slug}.localhost").json()["slug"] == site.slug
+
+
+def test_the_query_count_does_not_grow_with_events_and_tips(anonymous_client, django_assert_num_queries):
+    small_site, large_site = SiteFactory.create_batch(2, published=True)
+    EventFactory.create_batch(9, site=large_site)
+    TipPage.objects.bulk_create(TipPage(site=large_site, title="Dica", order=index) for index in range(30))
+    with CaptureQueriesContext(connection) as small_site_queries:
+        anonymous_client.get(f"/api/guest/sites/{small_site.slug}")
+
+    with django_assert_num_queries(len(small_site_queries)):
+        anonymous_client.get(f"/api/guest/sites/{large_site.slug}")

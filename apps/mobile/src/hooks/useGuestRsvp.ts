@@ -14,33 +14,22 @@ import { invalidateGuestSite } from '@/lib/api/guestSite'
 import { getErrorCode } from '@/lib/apiError'
 import { queryClient } from '@/lib/queryClient'
 import { saveRecentSite } from '@/lib/recentSites'
+import { seatAnswersFormSchema } from '@/lib/seatAnswersForm'
 import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useGuestSite } from './useGuestSite'
 import { useRecentSites } from './useOpenSiteForm'
 
-const answerSchema = z.object({
-  seat_answers: z.array(
-    z.object({
-      attending: z.boolean().nullable().pipe(z.boolean('seat_unanswered')),
-      name: buildTextSchema(limits.SeatAnswerInputRequest.name),
-      dietary: buildTextSchema(limits.SeatAnswerInputRequest.dietary),
-    }),
-  ),
-})
-
-export type AnswerFormValues = z.input<typeof answerSchema>
-
 /** The invitation of the personal link or code that opened this site on this device, if any. */
 export function useRememberedInvitation() {
   const { slug } = useGuestSite()
-  const credential = useRecentSites().find((site) => site.slug === slug)?.credential
-  const query = useQuery(buildInvitationQuery(slug, credential))
+  const guest = useRecentSites().find((site) => site.slug === slug)?.guest
+  const query = useQuery(buildInvitationQuery(slug, guest?.credential))
   return {
-    invitation: query.data,
+    invitation: query.data && { ...guest?.lastAnswer, ...query.data },
     isInvalid: getErrorCode(query.error) === 'guest_not_found',
-    forgetInvitation: () => saveRecentSite(slug, { credential: undefined }),
+    forgetInvitation: () => saveRecentSite(slug, { guest: undefined }),
   }
 }
 
@@ -64,11 +53,17 @@ export function useCodeLookupForm(onFound: (invitation: Invitation) => void) {
   })
 }
 
+function rememberAnswer(answered: Required<Invitation>): void {
+  const { slug, credential, rsvp, seats_confirmed } = answered
+  queryClient.setQueryData(buildInvitationQuery(slug, credential).queryKey, answered)
+  if ('invite_code' in credential)
+    saveRecentSite(slug, { guest: { credential, lastAnswer: { rsvp, seats_confirmed } } })
+}
+
 /** Resolves to the invitation with its new answer. */
 export function useSubmitRsvp(invitation: Invitation) {
-  const { slug } = useGuestSite()
   return useMutation({
-    mutationFn: async (seatAnswers: SeatAnswerInput[]): Promise<Invitation> => ({
+    mutationFn: async (seatAnswers: SeatAnswerInput[]): Promise<Required<Invitation>> => ({
       ...invitation,
       ...(await submitRsvp(invitation, seatAnswers)),
       seat_answers: seatAnswers.map((answer, index) => ({
@@ -78,8 +73,7 @@ export function useSubmitRsvp(invitation: Invitation) {
         ...answer,
       })),
     }),
-    onSuccess: (answered) =>
-      queryClient.setQueryData(buildInvitationQuery(slug, invitation.credential).queryKey, answered),
+    onSuccess: rememberAnswer,
     // The document was fetched before the cutoff. Refetching it replaces the form with the closed state.
     onError: (error) => getErrorCode(error) === 'rsvp_closed' && invalidateGuestSite(),
   })
@@ -89,7 +83,7 @@ export function useAnswerForm(invitation: Invitation, onSaved: (answered: Invita
   const submission = useSubmitRsvp(invitation)
   const blankSeats = Array.from({ length: invitation.seats }, () => ({ attending: null, name: '', dietary: '' }))
   return useApiForm({
-    schema: answerSchema,
+    schema: seatAnswersFormSchema,
     defaultValues: { seat_answers: invitation.seat_answers ?? blankSeats },
     save: (values) => submission.mutateAsync(values.seat_answers),
     onSaved,

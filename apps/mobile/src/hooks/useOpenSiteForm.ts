@@ -19,13 +19,13 @@ const schema = z.object({ address: buildTextSchema({ minLength: 1, maxLength: MA
 async function findSlugByAddress({ site: address, linkToken }: SiteAddress): Promise<string> {
   const site = await fetchPublicSite(address)
   queryClient.setQueryData(buildPublicSiteQuery(site.slug).queryKey, site)
-  if (linkToken) saveRecentSite(site.slug, { credential: { token: linkToken } })
+  if (linkToken) saveRecentSite(site.slug, { guest: { credential: { token: linkToken } } })
   return site.slug
 }
 
 async function findSlugByCode(inviteCode: string): Promise<string> {
   const { slug, credential } = await fetchInvitation({ invite_code: inviteCode })
-  saveRecentSite(slug, { credential })
+  saveRecentSite(slug, { guest: { credential } })
   return slug
 }
 

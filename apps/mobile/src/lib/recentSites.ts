@@ -2,12 +2,18 @@ import { createPersistentState } from './persistentState'
 
 export type GuestCredential = { token: string } | { invite_code: string }
 
+/** The personal link or code that opened the site, so that the guest types it only once. */
+export interface RememberedGuest {
+  credential: GuestCredential
+  /** The last answer sent from this device. The API reveals a saved answer only to a personal link. */
+  lastAnswer?: { rsvp: 'pending' | 'yes' | 'no'; seats_confirmed: number }
+}
+
 export interface RecentSite {
   slug: string
   coupleNames: string
   dateText: string
-  /** The personal link or code that opened the site, so that the guest types it only once. */
-  credential?: GuestCredential
+  guest?: RememberedGuest
 }
 
 const MAX_RECENT_SITE_COUNT = 5

@@ -4,7 +4,14 @@ import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import LayoutHero from '@/components/layouts/LayoutHero'
-import { useCoupleNames, useGuestSite, useGuestTheme, usePublicSiteQuery } from '@/hooks/useGuestSite'
+import { useRememberedInvitation } from '@/hooks/useGuestRsvp'
+import {
+  useCoupleNames,
+  useGuestNavigation,
+  useGuestSite,
+  useGuestTheme,
+  usePublicSiteQuery,
+} from '@/hooks/useGuestSite'
 import { usePullToRefresh } from '@/hooks/useScreenQuery'
 import { useSectionScroll } from '@/hooks/useSectionScroll'
 import { saveRecentSite } from '@/lib/recentSites'
@@ -18,10 +25,15 @@ import SectionTabs from './SectionTabs'
 import SiteFooter from './SiteFooter'
 import GuestFrame, { TOP_BAR_HEIGHT } from './ui/GuestFrame'
 
+// The top of the next block stays in view, which shows that the screen scrolls.
+const SCROLL_HINT_HEIGHT = 64
+
 export default function GuestHome() {
   const site = useGuestSite()
   const coupleNames = useCoupleNames()
   const { colors } = useGuestTheme()
+  const { openPage } = useGuestNavigation()
+  const { invitation } = useRememberedInvitation()
   const window = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const { slug, section: requestedName } = useLocalSearchParams<{ slug: string; section?: HomeSectionName }>()
@@ -45,6 +57,11 @@ export default function GuestHome() {
     if (requestedName) showRequestedSection()
   }, [requestedName])
 
+  function handleHeroAction(): void {
+    if (site.hero_target === 'rsvp' && !invitation) openPage('rsvp')
+    else scrollToSection(site.hero_target ?? undefined)
+  }
+
   return (
     <GuestFrame barContent={<SectionTabs names={names} currentName={currentName} onSelect={scrollToSection} />}>
       <ScrollView
@@ -58,8 +75,8 @@ export default function GuestHome() {
         <LayoutHero
           presentation={site.presentation}
           cover={site.cover_photo}
-          height={window.height - insets.top - insets.bottom - TOP_BAR_HEIGHT}
-          onAction={() => scrollToSection(site.hero_target ?? undefined)}
+          height={window.height - insets.top - insets.bottom - TOP_BAR_HEIGHT - SCROLL_HINT_HEIGHT}
+          onAction={handleHeroAction}
         />
         <CoverPhoto />
         <Countdown />

@@ -2,11 +2,11 @@ import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import LoadedScreen from '@/components/screen/LoadedScreen'
-import Skeleton from '@/components/screen/Skeleton'
 import { usePublicSiteQuery } from '@/hooks/useGuestSite'
 import { getErrorCode } from '@/lib/apiError'
 import GuestSiteProvider from '@/providers/GuestSiteProvider'
 
+import HeroSkeleton from './HeroSkeleton'
 import SiteUnavailableScreen from './SiteUnavailableScreen'
 
 /** Loads a site for the routes below it. A cached site stays readable offline, but not once it is unpublished. */
@@ -19,7 +19,7 @@ export default function GuestSiteGate({ slug, children }: PropsWithChildren<{ sl
     return <SiteUnavailableScreen errorCode={errorCode} />
   }
   return (
-    <LoadedScreen title={t('guestSite.title')} query={query} skeleton={<Skeleton height={560} />}>
+    <LoadedScreen title={t('guestSite.title')} query={query} skeleton={<HeroSkeleton />}>
       {(site) => <GuestSiteProvider site={site}>{children}</GuestSiteProvider>}
     </LoadedScreen>
   )

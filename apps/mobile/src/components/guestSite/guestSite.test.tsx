@@ -185,6 +185,25 @@ describe('RSVP', () => {
     expect(await screen.findByText(/2 seats are confirmed/)).toBeVisible()
   })
 
+  test('an answer given with a code is still shown after a restart', async () => {
+    const app = await openAsGuest('/guest')
+    await submitAddress('AB1 2CD')
+    await pressButton('Yes, we’re all coming')
+    await screen.findByText(/2 seats are confirmed/)
+
+    await app.restart(HOME_URL)
+
+    expect(await screen.findByText(/2 seats are confirmed/)).toBeVisible()
+  })
+
+  test("someone else's invitation can be dismissed", async () => {
+    await openAsGuest(`${HOME_URL}/i/${LINK_TOKEN}`)
+
+    await pressButton("This isn't my invitation")
+
+    expect(screen.queryByText(/Davi Rocha/)).toBeNull()
+  })
+
   test('namesakes are asked for their code', async () => {
     const api = createGuestApi()
     api.fail('post', '/guest/lookup', 409, 'namesakes', 'name')

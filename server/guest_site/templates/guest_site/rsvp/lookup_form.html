@@ -1,7 +1,7 @@
 {% load translations guest_site %}
 <div class="card stack">
   <p class="centered muted">{% text "rsvp.deadline" date=site.sections.rsvp.deadline_text %}</p>
-  {% if alert_key %}<p class="alert" role="alert">{% text alert_key %}</p>{% endif %}
+  {% if alert_key %}<p class="alert{% if alert_key == 'rsvp.errors.namesakes' %} info{% endif %}" role="alert">{% text alert_key %}</p>{% endif %}
   <form class="stack" method="post" action="{{ base_path }}/rsvp">
     {% include "guest_site/partials/field.html" with name="name" id="guest-name" value=name label_key="rsvp.lookup.name" hint_key="rsvp.lookup.nameHint" error_key=name_error_key autocomplete="name" is_required=True %}
     <button class="button block{% if is_code_form_open %} secondary{% endif %}">{% text "rsvp.lookup.submit" %}</button>

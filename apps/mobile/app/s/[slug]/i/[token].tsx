@@ -10,7 +10,7 @@ export default function PersonalLinkRoute() {
   const { token } = useLocalSearchParams<{ token: string }>()
 
   useEffect(() => {
-    saveRecentSite(slug, { credential: { token } })
+    saveRecentSite(slug, { guest: { credential: { token } } })
     router.dismissTo(`/s/${slug}`)
   }, [slug, token])
 

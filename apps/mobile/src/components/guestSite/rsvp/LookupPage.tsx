@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { useCodeLookupForm, useNameLookupForm } from '@/hooks/useGuestRsvp'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
+import GuestAlert from '../ui/GuestAlert'
 import GuestButton from '../ui/GuestButton'
 import GuestCard from '../ui/GuestCard'
-import GuestErrorAlert from '../ui/GuestErrorAlert'
 import GuestPage from '../ui/GuestPage'
 import GuestSubmit from '../ui/GuestSubmit'
 import GuestTextField from '../ui/GuestTextField'
@@ -30,7 +30,7 @@ export default function LookupPage({ onFound }: { onFound(invitation: Invitation
     <GuestPage title={t('guest.rsvp.title')}>
       {prefersCode || hasNamesakes ? (
         <GuestCard key="code">
-          {hasNamesakes && <GuestErrorAlert code="namesakes" />}
+          {hasNamesakes && <GuestAlert tone="info" message={t('guest.rsvp.errors.namesakes')} />}
           <GuestTextField
             control={codeForm.control}
             name="invite_code"

@@ -1,17 +1,18 @@
-import { type Control, useController } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import type { FieldProps } from '@/components/form/types'
 import Row from '@/components/ui/Row'
-import type { AnswerFormValues } from '@/hooks/useGuestRsvp'
+import type { SeatAnswersFormValues } from '@/lib/seatAnswersForm'
 
+import GuestAlert from '../ui/GuestAlert'
 import GuestCard from '../ui/GuestCard'
 import GuestChoice from '../ui/GuestChoice'
-import GuestErrorAlert from '../ui/GuestErrorAlert'
 import GuestText from '../ui/GuestText'
 import GuestTextField from '../ui/GuestTextField'
 
 interface SeatCardProps {
-  control: Control<AnswerFormValues, unknown, any>
+  control: FieldProps<SeatAnswersFormValues>['control']
   index: number
   title: string
   asksForName: boolean
@@ -38,7 +39,7 @@ export default function SeatCard({ control, index, title, asksForName }: SeatCar
           onPress={() => field.onChange(false)}
         />
       </Row>
-      <GuestErrorAlert code={fieldState.error?.message} />
+      {fieldState.error && <GuestAlert message={t('guest.rsvp.fieldErrors.attending')} />}
       {field.value && asksForName && (
         <GuestTextField
           control={control}
