@@ -72,7 +72,7 @@ class HostMiddleware:
         site_request = cast(SiteRequest, request)
         site_request.site_state = state
         site_request.base_path = base_path
-        site_request.urlconf = SITE_URLCONF  # type: ignore[attr-defined]
+        site_request.urlconf = SITE_URLCONF
         return self.get_response(request) if state.is_published else self.serve_draft(site_request)
 
     def serve_draft(self, request: SiteRequest) -> HttpResponse:

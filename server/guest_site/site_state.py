@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cache
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from django.db import connection
@@ -61,7 +61,7 @@ def query_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
 
 
 @cache
-def compile_state_query(lookup_field: LookupField) -> tuple[str, tuple[object, ...]]:
+def compile_state_query(lookup_field: LookupField) -> tuple[str, tuple[Any, ...]]:
     """Return the SQL and its parameters after the first. Compiling a queryset costs more than running this one."""
     sites = Site.objects.filter(**{lookup_field: "placeholder"})
     if lookup_field == "custom_domain":
