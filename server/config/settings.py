@@ -5,16 +5,15 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
-import environ
+from config.environment import env, read_required_variable
 
-env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = read_required_variable("SECRET_KEY")
 DEBUG = False
 
 # The origin of the API. Wedding sites are subdomains of its host.
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+PUBLIC_URL = read_required_variable("PUBLIC_URL").rstrip("/")
 PUBLIC_HOSTNAME = urlsplit(PUBLIC_URL).hostname
 EXTRA_API_HOSTNAMES = env.list("EXTRA_API_HOSTNAMES", default=[])
 # Custom domains are rows in the database, so the host middleware validates the Host header.
@@ -59,7 +58,9 @@ INSTALLED_APPS = [
     *API_APPS,
 ]
 MIDDLEWARE = [
+    "config.probes.serve_probes_middleware",
     "django.middleware.security.SecurityMiddleware",
+    "domains.middleware.limit_hsts_middleware",
     "uploads.middleware.serve_media_middleware",
     "guest_site.middleware.HostMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -74,9 +75,21 @@ TIME_ZONE = "UTC"
 
 # Storage
 
-DATABASES = {"default": {**env.db_url("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}
+DATABASES = {
+    "default": {
+        **env.db_url_config(read_required_variable("DATABASE_URL")),
+        "CONN_MAX_AGE": 600,
+        "CONN_HEALTH_CHECKS": True,
+    }
+}
+# An unreachable database fails a request within seconds. Parameters in DATABASE_URL override these.
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 3,
+    "tcp_user_timeout": 10_000,
+    **DATABASES["default"].get("OPTIONS", {}),
+}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_required_variable("REDIS_URL")
 # Installations with different databases can share one Redis server.
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
 
@@ -98,17 +111,17 @@ CACHES = {
 MEDIA_QUOTA_BYTES = env.int("MEDIA_QUOTA_MEGABYTES", default=10 * 1024) * 1024 * 1024
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage", "OPTIONS": {"allow_overwrite": True}},
-    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET_NAME,
-            "endpoint_url": env.str("S3_ENDPOINT_URL"),
+            "endpoint_url": read_required_variable("S3_ENDPOINT_URL"),
             "region_name": env.str("S3_REGION_NAME", default=None),
-            "access_key": env.str("S3_ACCESS_KEY"),
-            "secret_key": env.str("S3_SECRET_KEY"),
+            "access_key": read_required_variable("S3_ACCESS_KEY"),
+            "secret_key": read_required_variable("S3_SECRET_KEY"),
         },
     }
 
@@ -121,6 +134,8 @@ MAP_ATTRIBUTION = env.str("MAP_ATTRIBUTION", default="© OpenStreetMap contribut
 SECURE_SSL_REDIRECT = True
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
 AUTH_USER_MODEL = "accounts.User"
@@ -184,7 +199,7 @@ SERVER_IP_ADDRESS = env.str("SERVER_IP_ADDRESS", default="")
 
 # Mail
 
-vars().update(env.email_url("EMAIL_URL"))
+vars().update(env.email_url_config(read_required_variable("EMAIL_URL")))
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Convidalia <no-reply@{PUBLIC_HOSTNAME}>")
 EMAIL_TIMEOUT = 15
 
@@ -210,6 +225,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
     "max_retries": 0,
 }
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 # Mail has its own queue, so that image processing cannot delay a sign-in code.
@@ -239,8 +255,16 @@ CELERY_BEAT_SCHEDULE = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "core.logs.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django.request": {"level": "ERROR"}},
+    "loggers": {
+        "django.request": {"level": "ERROR"},
+        "gunicorn.error": {"propagate": True},
+    },
 }

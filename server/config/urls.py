@@ -13,3 +13,5 @@ urlpatterns = [
     re_path(r"^api/", UnknownRouteView.as_view()),
     path("legal/<locale>/<document>", show_legal_page),
 ]
+
+handler500 = "config.error_views.serve_server_error"

@@ -14,6 +14,7 @@ CSRF_COOKIE_SECURE = False
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 ROOT_URLCONF = "dev.urls"
+STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 
 # The browser preview of the app calls the API from another port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
