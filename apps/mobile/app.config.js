@@ -28,12 +28,12 @@ module.exports = ({ projectRoot }) => {
       package: APPLICATION_ID,
       // The cache's key stays in this device's keystore, so a restored backup could not be read.
       allowBackup: false,
-      // Expo's template declares these; the system pickers need neither.
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+      // Expo's template declares it, and the app draws over no other app.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: { foregroundImage: resolvePath('assets/adaptive-icon.png'), backgroundColor: '#141B2D' },
     },
     plugins: [
-      ['expo-router', { root: resolvePath('app'), sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: resolvePath('assets/splash.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

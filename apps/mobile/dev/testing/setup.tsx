@@ -1,8 +1,8 @@
 /** Replaces native modules that have no implementation in Node. */
 import 'react-native-gesture-handler/jestSetup'
 
-import { notifyManager, timeoutManager } from '@tanstack/react-query'
-import { act, configure } from '@testing-library/react-native'
+import { timeoutManager } from '@tanstack/react-query'
+import { configure } from '@testing-library/react-native'
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-reanimated', () => ({
@@ -62,7 +62,10 @@ jest.mock('react-native-sortables', () => {
 })
 
 configure({ asyncUtilTimeout: Number(process.env.ASYNC_TIMEOUT_MS ?? 20_000) })
-notifyManager.setNotifyFunction((notify) => act(notify))
+// The app runs on real timers and responses, as on a phone, so tests wait for updates instead of wrapping each in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
 // The cache's clean-up timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
