@@ -166,9 +166,11 @@ test('Instagram import', async ({ preview, page }) => {
 })
 
 test('guest album', async ({ preview, page }) => {
-  await preview.open(`/s/${DEMO_SLUG}?section=album`)
-  await page.getByText('Nossos momentos').waitFor()
-  await preview.capture('albums/guest-section', 1700)
+  await preview.open(`/s/${DEMO_SLUG}`)
+  await page.getByRole('tab', { name: 'Fotos' }).click()
+  await preview.capture('albums/guest-section')
+  await page.getByRole('button', { name: 'Viagens' }).scrollIntoViewIfNeeded()
+  await preview.capture('albums/guest-more-albums')
 
   await page.getByRole('button', { name: 'Como tudo começou' }).click()
   await page.getByText('Fevereiro de 2019').waitFor()

@@ -33,7 +33,7 @@ def list_site_photos(*, site: Site) -> QuerySet[Photo]:
 
 
 def list_photos(*, album: Album) -> QuerySet[Photo]:
-    return album.photos.select_related("image", "original")
+    return album.photos.select_related("image")
 
 
 def summarize_albums(*, albums: QuerySet[Album]) -> list[AlbumSummary]:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from django.db.models import Max, QuerySet
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import Func, IntegerField, Max, QuerySet, UUIDField, Value
 
 from core.errors import InvalidInputError
 
@@ -11,10 +12,9 @@ def get_next_order(rows: QuerySet) -> int:
 
 def reorder_rows(rows: QuerySet, ids: list[UUID]) -> None:
     """Set `order` from `ids`. Rows missing from `ids`, such as one that another owner just added, go last."""
-    rows_by_id = {row.pk: row for row in rows.order_by("order")}
-    if unknown_ids := set(ids) - rows_by_id.keys():
+    current_ids = list(rows.order_by("order").values_list("pk", flat=True))
+    if unknown_ids := set(ids) - set(current_ids):
         raise InvalidInputError("list_changed", f"ids holds {len(unknown_ids)} unknown values.", field="ids")
 
-    for order, row_id in enumerate(dict.fromkeys([*ids, *rows_by_id])):
-        rows_by_id[row_id].order = order
-    rows.bulk_update(rows_by_id.values(), ["order"], batch_size=500)
+    ordered_ids = Value(list(dict.fromkeys([*ids, *current_ids])), ArrayField(UUIDField()))
+    rows.update(order=Func(ordered_ids, "pk", function="array_position", output_field=IntegerField()) - 1)

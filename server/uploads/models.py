@@ -1,5 +1,3 @@
-from pathlib import PurePosixPath
-
 from django.conf import settings
 from django.db import models
 
@@ -55,7 +53,7 @@ class MediaFile(BaseModel):
         """Map each rendition's width, in ascending order, to its name in storage. Images are never enlarged."""
         if self.kind != MediaKind.IMAGE:
             return {}
-        stem = str(self.file.name).removesuffix(PurePosixPath(str(self.file.name)).suffix)
+        stem = str(self.file.name).rpartition(".")[0]
         widths = (min(width, self.width) for width in RENDITION_WIDTHS)
         return {width: f"{stem}-{width}.webp" for width in widths}
 

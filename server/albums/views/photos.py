@@ -30,7 +30,7 @@ class PhotoListView(SiteEditorView):
     @extend_schema(parameters=PAGE_PARAMETERS, responses=describe_page(PhotoSerializer))
     def get(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
         album = get_object_or_404(self.site.albums, id=album_id)
-        return build_page_response(request, list_photos(album=album), PhotoSerializer)
+        return build_page_response(request, list_photos(album=album).select_related("original"), PhotoSerializer)
 
     @extend_schema(request=PhotoInputSerializer, responses={201: PhotoSerializer})
     def post(self, request: Request, site_id: UUID, album_id: UUID) -> Response:

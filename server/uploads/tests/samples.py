@@ -1,5 +1,6 @@
 """Sample files, and the requests that upload and download them."""
 
+import struct
 import wave
 from io import BytesIO
 from urllib.parse import urlsplit
@@ -47,6 +48,28 @@ def create_wav():
         writer.setparams((1, 1, 8000, 0, "NONE", ""))
         writer.writeframes(bytes(16000))
     return output.getvalue()
+
+
+def create_flac():
+    """The headers of two seconds of audio, without frames."""
+    sample_rate = 44_100
+    format_bits = (sample_rate << 44) | (15 << 36) | (2 * sample_rate)
+    stream_info = struct.pack(">HH6xQ16x", 4096, 4096, format_bits)
+    return b"fLaC\x80\x00\x00\x22" + stream_info
+
+
+def create_mp4(*handler_types):
+    """The headers of a two-second file with a track for each of `handler_types`: b"soun" or b"vide"."""
+
+    def build_box(name, content):
+        return struct.pack(">I4s", len(content) + 8, name) + content
+
+    media_header = build_box(b"mdhd", struct.pack(">12xII4x", 1000, 2000))
+    tracks = b"".join(
+        build_box(b"trak", build_box(b"mdia", media_header + build_box(b"hdlr", bytes(8) + handler_type + bytes(13))))
+        for handler_type in handler_types
+    )
+    return build_box(b"ftyp", b"mp42" + bytes(4) + b"mp42isom") + build_box(b"moov", tracks)
 
 
 def upload_file(client, content, name="foto.jpg", **fields):

@@ -13,8 +13,10 @@ from uploads.tests.samples import (
     GREEN,
     RED,
     WHITE,
+    create_flac,
     create_jpeg,
     create_mp3,
+    create_mp4,
     create_wav,
     download_file,
     download_image,
@@ -142,6 +144,8 @@ VALID_FILES = [
     *(create_located_photo(image_format) for image_format in ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF")),
     create_mp3(title="Valsa"),
     create_wav(),
+    create_flac(),
+    create_mp4(b"soun"),
 ]
 
 

@@ -8,7 +8,15 @@ from core.tests.clients import create_user_client
 from core.tests.concurrency import run_concurrently
 from sites.tests.factories import SiteFactory
 from uploads.services.storing import MAX_FILE_BYTES
-from uploads.tests.samples import create_jpeg, create_mp3, create_wav, download_file, upload_file
+from uploads.tests.samples import (
+    create_flac,
+    create_jpeg,
+    create_mp3,
+    create_mp4,
+    create_wav,
+    download_file,
+    upload_file,
+)
 
 
 def list_stored_files(site):
@@ -78,10 +86,19 @@ def test_audio_is_served_without_its_tags(owner_client):
     assert b"Comprador" not in download_file(owner_client, media["url"])
 
 
-def test_audio_without_tags_has_an_empty_title(owner_client):
-    media = upload_file(owner_client, create_wav()).json()
+@pytest.mark.parametrize(
+    ("extension", "content"),
+    [("wav", create_wav()), ("flac", create_flac()), ("m4a", create_mp4(b"soun"))],
+    ids=["wav", "flac", "m4a"],
+)
+def test_audio_without_tags_is_recognized_by_its_content(owner_client, extension, content):
+    media = upload_file(owner_client, content).json()
 
-    assert (media["title"], media["url"][-4:]) == ("", ".wav")
+    assert (media["title"], media["url"].rpartition(".")[2]) == ("", extension)
+
+
+def test_a_video_with_sound_is_not_taken_for_audio(owner_client):
+    assert upload_file(owner_client, create_mp4(b"vide", b"soun")).json()["code"] == "file_type_unsupported"
 
 
 def test_an_anonymous_upload_is_refused(anonymous_client):

@@ -9,6 +9,7 @@ import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
 const captionFormSchema = z.object({ caption: buildTextSchema(limits.PhotoInputRequest.caption) })
@@ -26,12 +27,8 @@ export function useAlbumPhoto(albumId: string, photoId: string) {
 
 export function useReorderPhotos(albumId: string) {
   const site = useSite()
-  return useApiMutation(['albums'], (photos: AlbumPhoto[]) =>
-    reorderPhotos(
-      site.id,
-      albumId,
-      photos.map(({ id }) => id),
-    ),
+  return useReorder<AlbumPhoto>(buildPhotosQuery(site.id, albumId).queryKey, (ids) =>
+    reorderPhotos(site.id, albumId, ids),
   )
 }
 

@@ -19,6 +19,7 @@ import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
 const albumFormSchema = z.object({
@@ -74,10 +75,5 @@ export function useDeleteAlbum() {
 
 export function useReorderAlbums() {
   const site = useSite()
-  return useApiMutation(['albums'], (albums: Album[]) =>
-    reorderAlbums(
-      site.id,
-      albums.map(({ id }) => id),
-    ),
-  )
+  return useReorder<Album>(buildAlbumsQuery(site.id).queryKey, (ids) => reorderAlbums(site.id, ids))
 }

@@ -7,22 +7,21 @@ import Screen from '@/components/screen/Screen'
 import ListItem from '@/components/ui/ListItem'
 import SortableList from '@/components/ui/SortableList'
 import { useAlbums, useReorderAlbums } from '@/hooks/useAlbums'
-import { showErrorToast } from '@/lib/feedback'
 import { radii } from '@/theme'
 
 const COVER_EDGE = 56
 
 export default function AlbumOrderScreen() {
   const { t } = useTranslation()
-  const reordering = useReorderAlbums()
+  const reorderAlbums = useReorderAlbums()
 
   return (
     <Screen title={t('albums.order.albumsTitle')} subtitle={t('albums.order.albumsHint')} query={useAlbums()}>
       {(albums) => (
         <SortableList
-          items={reordering.isPending ? reordering.variables : albums}
+          items={albums}
           getLabel={({ title }) => title}
-          onReorder={(reorderedAlbums) => reordering.mutate(reorderedAlbums, { onError: showErrorToast })}
+          onReorder={reorderAlbums}
           renderItem={({ title, photo_count: count, cover, style }) => (
             <ListItem
               title={title}

@@ -10,7 +10,6 @@ import FilterChip from '@/components/ui/FilterChip'
 import { useReorderPhotos } from '@/hooks/useAlbumPhotos'
 import { useIsOnline } from '@/hooks/useConnection'
 import type { AlbumPhoto } from '@/lib/api/albums'
-import { showErrorToast } from '@/lib/feedback'
 import { radii } from '@/theme'
 
 // A sortable grid mounts all its tiles, so a large album is sorted one range at a time.
@@ -18,12 +17,11 @@ const RANGE_LENGTH = 60
 const TILE_GAP = 6
 const TILE_DISPLAY_WIDTH = 160
 
-export default function PhotoSorter({ albumId, savedPhotos }: { albumId: string; savedPhotos: AlbumPhoto[] }) {
+export default function PhotoSorter({ albumId, photos }: { albumId: string; photos: AlbumPhoto[] }) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
-  const reordering = useReorderPhotos(albumId)
+  const reorderPhotos = useReorderPhotos(albumId)
   const [rangeStart, setRangeStart] = useState(0)
-  const photos = reordering.isPending ? reordering.variables : savedPhotos
   const rangeStarts = Array.from(
     { length: Math.ceil(photos.length / RANGE_LENGTH) },
     (_, index) => index * RANGE_LENGTH,
@@ -33,7 +31,7 @@ export default function PhotoSorter({ albumId, savedPhotos }: { albumId: string;
     if (fromIndex === toIndex || toIndex < 0) return
     const reorderedPhotos = [...photos]
     reorderedPhotos.splice(toIndex, 0, ...reorderedPhotos.splice(fromIndex, 1))
-    reordering.mutate(reorderedPhotos, { onError: showErrorToast })
+    void reorderPhotos(reorderedPhotos)
   }
 
   function renderTile(photo: AlbumPhoto, index: number) {

@@ -5,7 +5,6 @@ import Button from '@/components/ui/Button'
 import Row from '@/components/ui/Row'
 import { useDeletePhotos, useReorderPhotos } from '@/hooks/useAlbumPhotos'
 import type { AlbumPhoto } from '@/lib/api/albums'
-import { showErrorToast } from '@/lib/feedback'
 
 interface SelectionFooterProps {
   albumId: string
@@ -16,7 +15,7 @@ interface SelectionFooterProps {
 
 export default function SelectionFooter({ albumId, photos, selectedIds, onDone }: SelectionFooterProps) {
   const { t } = useTranslation()
-  const reordering = useReorderPhotos(albumId)
+  const reorderPhotos = useReorderPhotos(albumId)
   const { confirmAndDelete, isDeleting } = useDeletePhotos(albumId)
   const buttonProps = {
     isCompact: true,
@@ -28,7 +27,8 @@ export default function SelectionFooter({ albumId, photos, selectedIds, onDone }
   function moveToStart(): void {
     const selectedPhotos = photos.filter(({ id }) => selectedIds.has(id))
     const otherPhotos = photos.filter(({ id }) => !selectedIds.has(id))
-    reordering.mutate([...selectedPhotos, ...otherPhotos], { onSuccess: onDone, onError: showErrorToast })
+    void reorderPhotos([...selectedPhotos, ...otherPhotos])
+    onDone()
   }
 
   return (
@@ -38,7 +38,7 @@ export default function SelectionFooter({ albumId, photos, selectedIds, onDone }
         variant="muted"
         icon="arrow-up"
         label={t('albums.selection.moveToStart')}
-        isLoading={reordering.isPending}
+
         onPress={moveToStart}
       />
       <Button

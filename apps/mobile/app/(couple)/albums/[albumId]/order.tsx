@@ -15,7 +15,7 @@ export default function PhotoOrderScreen() {
       subtitle={t('albums.order.photosHint')}
       query={useAlbumPhotos(albumId)}
     >
-      {(photos) => <PhotoSorter albumId={albumId} savedPhotos={photos} />}
+      {(photos) => <PhotoSorter albumId={albumId} photos={photos} />}
     </Screen>
   )
 }
