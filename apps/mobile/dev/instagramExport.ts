@@ -1,4 +1,4 @@
-import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js'
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.js'
 
 /** Writes text as Instagram's export does: each UTF-8 byte becomes one Latin-1 character. */
 export function escapeAsLatin1(text: string): string {

@@ -1,5 +1,6 @@
 /** Reads the ZIP from Instagram's "Download your information". Only posts' photos and captions are ever unpacked. */
-import { type FileEntry, Reader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js'
+// Pinned: current releases of zip.js hold an `import()` of a variable, which the Hermes compiler rejects.
+import { type FileEntry, Reader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js/index-native.js'
 import { z } from 'zod'
 
 import limits from '@/generated/limits.json'
@@ -54,7 +55,7 @@ class LocalFileReader extends Reader<LocalFile> {
 
 /** Rejects when `file` is not a ZIP or its directory is damaged. */
 export async function openInstagramArchive(file: LocalFile): Promise<InstagramArchive> {
-  const zipReader = new ZipReader(new LocalFileReader(file), { useWebWorkers: false, checkCrc32: true })
+  const zipReader = new ZipReader(new LocalFileReader(file), { useWebWorkers: false, checkSignature: true })
   const entries = (await zipReader.getEntries()).filter(
     (entry): entry is FileEntry => !entry.directory && !MACOS_METADATA_PATTERN.test(entry.filename),
   )
@@ -79,7 +80,7 @@ export async function openInstagramArchive(file: LocalFile): Promise<InstagramAr
 
 function describePhoto(entry: FileEntry, caption: string): InstagramPhoto {
   return {
-    id: `${entry.crc32}-${entry.uncompressedSize}`,
+    id: `${entry.signature}-${entry.uncompressedSize}`,
     name: entry.filename.split('/').at(-1)!,
     caption,
     readBytes: (signal) => readEntry(entry, signal),
