@@ -58,9 +58,10 @@ test('setup jobs', async ({ preview, page }) => {
   await preview.waitForText('staff.jobs.editors')
   await preview.capture('staff/job', 1250)
 
-  for (const section of ['layout', 'story', 'events', 'tips', 'gifts', 'album', 'music']) {
+  for (const section of ['story', 'events', 'tips', 'gifts', 'album', 'music', 'layout']) {
     await preview.pressButton(`support.setup.sections.${section}`)
     await preview.waitForText('staff.banner.message')
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' })
     await preview.capture(`staff/assisted-${section}`)
     await preview.pressButton('common.back')
   }
