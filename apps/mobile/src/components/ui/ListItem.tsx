@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '@/theme'
 
@@ -7,6 +7,9 @@ import Icon, { type IconName } from './Icon'
 import IconCircle from './IconCircle'
 import Touchable from './Touchable'
 import Typography from './Typography'
+
+// Below this width, in points at the default font size, the texts need the whole row.
+const MIN_SIDE_BY_SIDE_WIDTH = 250
 
 interface ListItemProps {
   title: string
@@ -30,20 +33,24 @@ export default function ListItem({
   onPress,
   onLongPress,
 }: ListItemProps) {
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'gold'} /> : leading}
+      {icon ? !isStacked && <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'gold'} /> : leading}
       <View style={styles.texts}>
         <Typography variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+          <Typography variant="caption" color="textSecondary" numberOfLines={isStacked ? undefined : 3}>
             {subtitle}
           </Typography>
         )}
+        {isStacked && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />)}
+      {!isStacked && trailing}
+      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   )
 
@@ -66,4 +73,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   texts: { flex: 1, gap: 1 },
+  stackedTrailing: { flexDirection: 'row', paddingTop: spacing.tiny },
 })
