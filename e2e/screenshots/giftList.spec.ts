@@ -1,6 +1,6 @@
 import { buildGiftItem, GIFT_ITEMS_PATH } from '../../apps/mobile/dev/inMemoryApi/gifts'
 import { createDraftSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
-import { test } from './fixtures'
+import { getText, test } from './fixtures'
 
 test('gift list', async ({ preview, page }) => {
   await preview.open('/gifts', await signInWithPassword())
@@ -19,7 +19,7 @@ test('gift list', async ({ preview, page }) => {
   await preview.pressButton('common.close')
   await preview.pressButton('common.back')
 
-  await preview.pressButton('gifts.sections.received')
+  await page.getByRole('button', { name: getText('gifts.sections.received'), exact: true }).click()
   await preview.capture('gift-list/received')
   await preview.pressButton('gifts.sections.list')
   await preview.goOffline()

@@ -34,7 +34,10 @@ def inflect_variant(variant: Variant, locale: str, agreement: str) -> str:
 
 def build_variant_label(variant: Variant, locale: str) -> str:
     """Return the variant as a chooser lists it: "Rio de Janeiro" for "no Rio de Janeiro"."""
-    return capitalize_first_letter(LEADING_PREPOSITION_PATTERNS[locale].sub("", variant.forms[locale][0]))
+    phrase = variant.forms[locale][0]
+    if variant.kind not in KINDS_AFTER_COMMA:
+        phrase = LEADING_PREPOSITION_PATTERNS[locale].sub("", phrase)
+    return capitalize_first_letter(phrase)
 
 
 def capitalize_first_letter(text: str) -> str:

@@ -15,7 +15,10 @@ export function useGiftLabels() {
   }
 
   function describeProgress({ shares, shares_taken, received_cents }: GiftItem): string {
-    if (received_cents) return t('gifts.item.received', { amount: formatMoney(received_cents) })
+    if (received_cents) {
+      const amount = formatMoney(received_cents)
+      return t(shares_taken >= shares ? 'gifts.item.given' : 'gifts.item.received', { amount })
+    }
     return shares_taken ? t('gifts.item.sharesTaken', { shares, takenCount: shares_taken }) : t('gifts.item.waiting')
   }
 

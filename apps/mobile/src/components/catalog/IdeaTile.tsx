@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import GiftTile from '@/components/gifts/GiftTile'
+import Badge from '@/components/ui/Badge'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
 import type { CatalogIdea } from '@/lib/api/catalog'
@@ -18,10 +19,10 @@ export default function IdeaTile({ idea, isListed }: { idea: CatalogIdea; isList
       title={hasOptions ? idea.title : item.title}
       subtitle={hasOptions ? t('gifts.catalog.priceFrom', { price }) : price}
       picture={item.picture}
-      badge={isListed ? t('gifts.catalog.listed') : undefined}
       onPress={() => router.push(`/catalog/${item.id}`)}
     >
-      {hasOptions && (
+      {isListed && <Badge tone="success" icon="checkmark" label={t('gifts.catalog.listed')} />}
+      {!isListed && hasOptions && (
         <Typography variant="badge" color="goldText">
           {t('gifts.catalog.optionCount', { optionCount: idea.item_count.toLocaleString(locale) })}
         </Typography>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 
 import Column from '@/components/ui/Column'
 import ProgressBar from '@/components/ui/ProgressBar'
@@ -10,7 +9,6 @@ import type { GiftItem } from '@/lib/api/gifts'
 import GiftTile from './GiftTile'
 
 export default function GiftItemTile({ item }: { item: GiftItem }) {
-  const { t } = useTranslation()
   const { describePrice, describeProgress } = useGiftLabels()
   const isGiven = item.shares_taken >= item.shares
 
@@ -20,12 +18,11 @@ export default function GiftItemTile({ item }: { item: GiftItem }) {
       subtitle={describePrice(item)}
       picture={item.picture}
       photo={item.photo}
-      badge={isGiven ? t('gifts.item.given') : undefined}
       onPress={() => router.push(`/gift-items/${item.id}`)}
     >
       <Column gap="small">
         <ProgressBar segments={[{ fraction: item.shares_taken / item.shares, color: isGiven ? 'success' : 'gold' }]} />
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="caption" color={isGiven ? 'success' : 'textSecondary'}>
           {describeProgress(item)}
         </Typography>
       </Column>

@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import Badge from '@/components/ui/Badge'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
 import Typography from '@/components/ui/Typography'
@@ -16,7 +15,6 @@ interface GiftTileProps {
   subtitle: string
   picture: Picture
   photo?: RemoteImage | null
-  badge?: string
   onPress(): void
 }
 
@@ -26,7 +24,6 @@ export default function GiftTile({
   subtitle,
   picture,
   photo,
-  badge,
   onPress,
   children,
 }: PropsWithChildren<GiftTileProps>) {
@@ -44,11 +41,6 @@ export default function GiftTile({
         </Column>
         {children}
       </Column>
-      {badge && (
-        <View style={styles.badge}>
-          <Badge tone="success" label={badge} />
-        </View>
-      )}
     </Card>
   )
 }
@@ -56,5 +48,4 @@ export default function GiftTile({
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   texts: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.gap },
-  badge: { position: 'absolute', top: spacing.small, left: spacing.small },
 })
