@@ -52,7 +52,7 @@ test('gift variants', async ({ preview }) => {
 
 test('gift list empty', async ({ preview }) => {
   await preview.open('/gifts', await createDraftSite())
-  await preview.waitForText('gifts.empty.use')
+  await preview.page.getByLabel(getText('gifts.empty.use').split('{{')[0]).first().waitFor()
   await preview.capture('gift-list/empty', 1000)
 
   await preview.pressButton('gifts.create')

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { createTestFiles } from '../dev/testing/testFiles'
 import { fillField, pressButton, renderAppOnServer } from '../dev/testing/renderApp'
@@ -41,9 +41,8 @@ test('the filter sheet narrows the catalogue by category and price', async () =>
 
 test('a starter list fills an empty gift list in one tap', async () => {
   await renderAppOnServer('/gifts', { account: await createDraftSite() })
-  const [firstButton] = await screen.findAllByRole('button', { name: 'Use' })
 
-  await act(async () => fireEvent.press(firstButton))
+  await pressButton('Use the list: Honeymoon')
 
   expect(await screen.findByText('Passagens para a lua de mel')).toBeVisible()
 })

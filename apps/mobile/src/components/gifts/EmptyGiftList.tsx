@@ -1,10 +1,11 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import QueryContent from '@/components/screen/QueryContent'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
+import IconButton from '@/components/ui/IconButton'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
 import SectionHeading from '@/components/ui/SectionHeading'
@@ -12,7 +13,7 @@ import Typography from '@/components/ui/Typography'
 import { useCatalog } from '@/hooks/useCatalog'
 import { useAddStarterList } from '@/hooks/useGiftItems'
 import { showErrorToast, showToast } from '@/lib/feedback'
-import { spacing } from '@/theme'
+import { colors, spacing } from '@/theme'
 
 import GiftThumbnail from './GiftThumbnail'
 
@@ -41,15 +42,17 @@ export default function EmptyGiftList() {
                 subtitle={t('gifts.itemCount', { count: item_count })}
                 leading={<GiftThumbnail picture={picture} />}
                 trailing={
-                  <Button
-                    variant="muted"
-                    isCompact
-                    label={t('gifts.empty.use')}
-                    isLoading={addition.isPending && addition.variables === id}
-                    isDisabled={addition.isPending}
-                    needsConnection
-                    onPress={() => addList(id)}
-                  />
+                  addition.isPending && addition.variables === id ? (
+                    <ActivityIndicator aria-label={t('common.loading')} color={colors.goldText} />
+                  ) : (
+                    <IconButton
+                      icon="add"
+                      label={t('gifts.empty.use', { name })}
+                      isDisabled={addition.isPending}
+                      needsConnection
+                      onPress={() => addList(id)}
+                    />
+                  )
                 }
               />
             ))}
