@@ -17,25 +17,28 @@ class VariantKind(models.TextChoices):
     OPTION = "option"
 
 
-@dataclass(frozen=True, eq=False, slots=True)
+@dataclass(frozen=True, slots=True)
 class Variant:
     id: str
+    # Unlike `id`, it differs between kinds: copper is both a material and a colour.
+    search_key: str
     kind: str
     price_factor: float
     # By locale: one invariable phrase, or the four forms in the order of titles.AGREEMENTS.
     forms: dict[str, list[str]]
 
 
-@dataclass(frozen=True, eq=False, slots=True)
+@dataclass(frozen=True, slots=True)
 class Combination:
     variants: tuple[Variant, ...]
+    search_keys: tuple[str, ...]
     price_factor: float
 
 
-NO_VARIANTS = Combination(variants=(), price_factor=1)
+NO_VARIANTS = Combination(variants=(), search_keys=(), price_factor=1)
 
 
-@dataclass(frozen=True, eq=False, slots=True)
+@dataclass(frozen=True, slots=True)
 class Idea:
     id: str
     category: str

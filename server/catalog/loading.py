@@ -36,7 +36,8 @@ def load_variant_sets() -> dict[str, list[Variant]]:
     for kind in VariantKind.values:
         for row in read_rows(f"variants/{kind}.csv"):
             forms = {locale: row[locale].split("/") for locale in Locale.values}
-            variant = Variant(slugify(row["en"]), kind, float(row["price_factor"]), forms)
+            variant_id = slugify(row["en"])
+            variant = Variant(variant_id, f"{kind}:{variant_id}", kind, float(row["price_factor"]), forms)
             for set_name in [kind, *row["sets"].split()]:
                 variant_sets[set_name].append(variant)
     return dict(variant_sets)
@@ -65,7 +66,11 @@ def list_combinations(set_names: tuple[str, ...]) -> list[Combination]:
     """Return each choice of one variant from each set, cheapest first. Ideas with the same sets share the list."""
     variant_sets = load_variant_sets()
     combinations = [
-        Combination(variants, math.prod(variant.price_factor for variant in variants))
+        Combination(
+            variants,
+            search_keys=tuple(variant.search_key for variant in variants),
+            price_factor=math.prod(variant.price_factor for variant in variants),
+        )
         for variants in product(*(variant_sets[set_name] for set_name in set_names))
     ]
     return sorted(combinations, key=lambda combination: combination.price_factor)

@@ -5,7 +5,7 @@ from bisect import bisect_left, bisect_right
 from dataclasses import dataclass
 from functools import cache
 
-from catalog.definitions import Combination, Idea, Variant, VariantKind
+from catalog.definitions import Combination, Idea, VariantKind
 from catalog.loading import list_combinations, load_ideas, load_json, load_variant_sets
 from catalog.prices import convert_price
 from core.text import fold_text
@@ -34,15 +34,15 @@ class IdeaMatch:
 def search_ideas(query: CatalogQuery) -> list[IdeaMatch]:
     """Return the ideas that have matching items. Each search term must start a word of the title or category."""
     terms = parse_terms(query.search, query.locale)
-    variants_by_term = {term: find_variants(term, query.locale) for term in terms}
+    keys_by_term = {term: find_variant_keys(term, query.locale) for term in terms}
 
     @cache
     def filter_by_terms(set_names: tuple[str, ...], variant_terms: frozenset[str]) -> list[Combination]:
         combinations = list_combinations(set_names)
-        for variants in sorted((variants_by_term[term] for term in variant_terms), key=len):
-            if not variants:
+        for keys in sorted((keys_by_term[term] for term in variant_terms), key=len):
+            if not keys:
                 return []
-            combinations = [entry for entry in combinations if not variants.isdisjoint(entry.variants)]
+            combinations = [entry for entry in combinations if not keys.isdisjoint(entry.search_keys)]
         return combinations
 
     matches = []
@@ -50,11 +50,11 @@ def search_ideas(query: CatalogQuery) -> list[IdeaMatch]:
     for idea in load_ideas().values():
         if query.category and idea.category != query.category:
             continue
-        idea_text = name_index[idea] + get_category_text(idea.category, query.locale)
+        idea_text = name_index[idea.id] + get_category_text(idea.category, query.locale)
         variant_terms = frozenset(term for term in terms if term not in idea_text)
         if combinations := filter_by_price(idea, filter_by_terms(idea.variant_sets, variant_terms), query):
             matches.append(IdeaMatch(idea, combinations))
-    return sorted(matches, key=lambda match: rank_name(name_index[match.idea], terms))
+    return sorted(matches, key=lambda match: rank_name(name_index[match.idea.id], terms))
 
 
 def parse_terms(search: str, locale: str) -> list[str]:
@@ -85,8 +85,8 @@ def filter_by_price(idea: Idea, combinations: list[Combination], query: CatalogQ
     return combinations
 
 
-def find_variants(term: str, locale: str) -> set[Variant]:
-    return {variant for variant, text in build_variant_index(locale).items() if term in text}
+def find_variant_keys(term: str, locale: str) -> set[str]:
+    return {key for key, text in build_variant_index(locale).items() if term in text}
 
 
 def build_index_text(text: str) -> str:
@@ -95,14 +95,14 @@ def build_index_text(text: str) -> str:
 
 
 @cache
-def build_name_index(locale: str) -> dict[Idea, str]:
-    return {idea: build_index_text(idea.names[locale]) for idea in load_ideas().values()}
+def build_name_index(locale: str) -> dict[str, str]:
+    return {idea.id: build_index_text(idea.names[locale]) for idea in load_ideas().values()}
 
 
 @cache
-def build_variant_index(locale: str) -> dict[Variant, str]:
+def build_variant_index(locale: str) -> dict[str, str]:
     variants = [variant for kind in VariantKind.values for variant in load_variant_sets()[kind]]
-    return {variant: build_index_text(" ".join(variant.forms[locale])) for variant in variants}
+    return {variant.search_key: build_index_text(" ".join(variant.forms[locale])) for variant in variants}
 
 
 @cache

@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from catalog.loading import list_combinations, load_ideas, load_variant_sets
 from catalog.search import CatalogQuery
 from catalog.selectors import ItemResults
 from core.models import Locale
@@ -58,6 +59,16 @@ def test_an_idea_offers_its_cheapest_item_that_matches_the_search():
     (idea,) = get_json("catalog-ideas", search="suite paris")["results"]
 
     assert (idea["item_count"], idea["cheapest_item"]["title"]) == (5, "Suíte de lua de mel em Paris, 1 noite")
+
+
+def test_search_survives_a_second_load_of_the_data():
+    """Simultaneous first requests each load the data, so the caches may hold objects of different loads."""
+    get_json("catalog-items", search="gondola")
+    load_ideas.cache_clear()
+    load_variant_sets.cache_clear()
+    list_combinations.cache_clear()
+
+    assert list_titles("catalog-items", search="gondola veneza") == ["Passeio de gôndola em Veneza"]
 
 
 def test_a_desert_has_no_boat_trip():

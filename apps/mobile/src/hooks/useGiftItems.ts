@@ -11,13 +11,12 @@ import {
   reorderGiftItems,
   updateGiftItem,
 } from '@/lib/api/gifts'
-import { showErrorToast } from '@/lib/feedback'
 import { buildGiftFormSchema, type GiftDraft, toGiftFormValues } from '@/lib/giftForm'
-import { invalidateTopics, queryClient } from '@/lib/queryClient'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
 import { useFormatters } from './useFormatters'
+import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
 function useSelectedGiftItems<Data>(select: (items: GiftItem[]) => Data) {
@@ -62,23 +61,11 @@ export function useAddStarterList() {
   return useApiMutation(['gifts'], (starterListId: string) => addStarterList(site.id, starterListId))
 }
 
-/** Shows the new order at once, and returns to the server's if saving fails. */
 export function useReorderGiftItems() {
   const site = useSite()
-  const reordering = useApiMutation(['gifts'], (ids: string[]) => reorderGiftItems(site.id, ids))
-
-  return async function saveOrder(activeItems: GiftItem[]): Promise<void> {
-    const { queryKey } = buildGiftItemsQuery(site.id)
-    const previousItems = queryClient.getQueryData(queryKey) ?? []
-    queryClient.setQueryData(queryKey, [...activeItems, ...previousItems.filter((item) => item.archived)])
-    try {
-      await reordering.mutateAsync(activeItems.map((item) => item.id))
-    } catch (error) {
-      queryClient.setQueryData(queryKey, previousItems)
-      showErrorToast(error)
-      await invalidateTopics(['gifts'])
-    }
-  }
+  const archivedItems = useArchivedGiftItems().data ?? []
+  const saveOrder = useReorder<GiftItem>(buildGiftItemsQuery(site.id).queryKey, (ids) => reorderGiftItems(site.id, ids))
+  return (activeItems: GiftItem[]) => saveOrder([...activeItems, ...archivedItems])
 }
 
 export function useGiftItemForm(draft: GiftDraft, onSaved: () => void) {
