@@ -2,7 +2,7 @@ import { expect, test, type Request } from '@playwright/test'
 
 import { createDraftSite, createPublishedSite, DEMO_SLUG, SERVER_URL } from '../../apps/mobile/dev/testServer/api'
 import { createInvitation } from '../../apps/mobile/dev/testServer/rsvp'
-import { chooseSeatAnswers, expectNoAxeViolations, searchByName } from '../support/guestSite'
+import { chooseSeatAnswers, expectNoAxeViolations, searchByName, waitForFirstView } from '../support/guestSite'
 
 const DEMO_URL = SERVER_URL.replace('//', `//${DEMO_SLUG}.`)
 const FIRST_VIEW_BYTE_LIMIT = 250_000
@@ -51,7 +51,8 @@ test('the first view without a cover photo is at most 250 KB', async ({ page }) 
   const requests: Request[] = []
   page.on('requestfinished', (request) => requests.push(request))
 
-  await page.goto(site.url, { waitUntil: 'networkidle' })
+  await page.goto(site.url)
+  await waitForFirstView(page)
 
   const sizes = await Promise.all(requests.map((request) => request.sizes()))
   const byteCount = sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0)

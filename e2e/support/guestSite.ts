@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
+const SETTLE_DELAY_MS = 1000
+
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).analyze()
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`)).toEqual([])
@@ -23,4 +25,11 @@ export async function chooseSeatAnswers(page: Page, answers: boolean[]): Promise
     const seat = page.getByRole('group').nth(index)
     await seat.getByLabel(isAttending ? 'Vai' : 'Não vai', { exact: true }).check()
   }
+}
+
+/** Fonts and artwork are requested only once the page is drawn, which can come after the network first goes idle. */
+export async function waitForFirstView(page: Page): Promise<void> {
+  await page.screenshot()
+  await page.evaluate(() => document.fonts.ready)
+  await page.waitForTimeout(SETTLE_DELAY_MS)
 }

@@ -138,6 +138,18 @@ main > .section:nth-of-type(even) {
   text-align: center;
 }
 
+.event-body p {
+  text-wrap: balance;
+}
+
+.event-body .button-row {
+  gap: 0.5rem;
+}
+
+.event-body .button {
+  padding-inline: min(1rem, 3.5vw);
+}
+
 .event-time {
   display: block;
   font-size: 1.625rem;

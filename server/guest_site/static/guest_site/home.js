@@ -36,11 +36,11 @@ function trackCurrentSection(linkList) {
   const observer = new IntersectionObserver(
     (entries) => {
       const entry = entries.find(({ isIntersecting }) => isIntersecting)
-      if (entry) markLink(links.find((link) => link.hash === `#${entry.target.id}`))
+      if (entry) markLink(links.find((link) => link.hash === `#${entry.target.id}`) ?? links[0])
     },
     { rootMargin: '-35% 0px -65%' },
   )
-  for (const link of links) observer.observe(document.querySelector(link.hash))
+  for (const section of document.querySelectorAll('#top, main > section')) observer.observe(section)
 }
 
 const clock = document.querySelector('.countdown-clock')
