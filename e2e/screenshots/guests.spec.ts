@@ -114,8 +114,9 @@ test('sending invitations', async ({ preview, page }) => {
       .last()
       .click()
 
+  const cardResponse = page.waitForResponse(/card-images/, { timeout: 120_000 })
   await preview.open('/guests/send', couple)
-  await page.getByText('Ana & Leo').first().waitFor()
+  await cardResponse
   await preview.capture('guests/send', 1400)
 
   await pressCountedButton('invitations.send.byEmail')

@@ -15,7 +15,9 @@ import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import { useGuestFilter, useGuestSelection } from '@/hooks/useGuestList'
 import { useGuests } from '@/hooks/useGuests'
+import { describeGuestTotals } from '@/i18n/guestTotals'
 import { MAX_GUEST_COUNT } from '@/lib/api/guests'
+import { countGuests } from '@/lib/guestList'
 
 export default function GuestsRoute() {
   const { t } = useTranslation()
@@ -65,6 +67,7 @@ export default function GuestsRoute() {
     <ListScreen
       kind="tab"
       title={selectedIds ? t('guests.invitationCount', { count: selectedIds.size }) : t('guests.title')}
+      subtitle={guests.length > 0 ? describeGuestTotals(countGuests(guests)) : undefined}
       actions={selectedIds ? selectionActions : listActions}
       footer={selectedIds && <SelectionActions guestIds={[...selectedIds]} onDone={endSelection} />}
       query={guestsQuery}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import OptionList from '@/components/ui/OptionList'
 import Sheet from '@/components/ui/Sheet'
 import { useGuestGroups, useGuests } from '@/hooks/useGuests'
+import { describeGuestTotals } from '@/i18n/guestTotals'
 import { countGuests, filterGuests } from '@/lib/guestList'
 
 interface GroupSheetProps {
@@ -17,14 +18,11 @@ export default function GroupSheet({ group, onChange, onClose }: GroupSheetProps
   const guests = useGuests().data ?? []
   const groups = [null, ...useGuestGroups(), ...(guests.some((guest) => guest.group === '') ? [''] : [])]
 
-  const options = groups.map((name, index) => {
-    const { invitationCount, peopleCount } = countGuests(filterGuests(guests, '', name))
-    return {
-      value: String(index),
-      label: name === null ? t('guests.groups.all') : name || t('guests.groups.none'),
-      description: `${t('guests.invitationCount', { count: invitationCount })} · ${t('guests.peopleCount', { count: peopleCount })}`,
-    }
-  })
+  const options = groups.map((name, index) => ({
+    value: String(index),
+    label: name === null ? t('guests.groups.all') : name || t('guests.groups.none'),
+    description: describeGuestTotals(countGuests(filterGuests(guests, '', name))),
+  }))
 
   return (
     <Sheet title={t('guests.groups.filter')} isOpen onClose={onClose}>

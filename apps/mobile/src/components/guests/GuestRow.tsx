@@ -9,7 +9,6 @@ import Icon from '@/components/ui/Icon'
 import ListRowFrame from '@/components/ui/ListRowFrame'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
-import { useFormatters } from '@/hooks/useFormatters'
 import type { Guest } from '@/lib/api/guests'
 import { colors, sizes, spacing } from '@/theme'
 
@@ -26,12 +25,11 @@ interface GuestRowProps {
 
 function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatters()
   const isSelecting = isSelected !== undefined
 
   function describeProgress(): string {
     if (guest.rsvp_source) return t(`guests.source.${guest.rsvp_source}`)
-    if (guest.invited_at) return t('guests.row.invitedOn', { date: formatDate(guest.invited_at, 'short') })
+    if (guest.invited_at) return t('guests.row.invited')
     return t(guest.email || guest.phone ? 'guests.row.notInvited' : 'guests.row.noContact')
   }
 

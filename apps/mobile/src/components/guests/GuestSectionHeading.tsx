@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native'
 
 import SectionHeading from '@/components/ui/SectionHeading'
 import Typography from '@/components/ui/Typography'
+import { describeGuestTotals } from '@/i18n/guestTotals'
 import type { GuestTotals, Rsvp } from '@/lib/guestList'
 import { spacing } from '@/theme'
 
 export default function GuestSectionHeading({ rsvp, totals }: { rsvp: Rsvp; totals: GuestTotals }) {
   const { t } = useTranslation()
-  const figures = [t('guests.invitationCount', { count: totals.invitationCount })]
   // The people who declined also include seats of invitations that said yes, so this section has no such total.
-  if (rsvp !== 'no') figures.push(t('guests.peopleCount', { count: totals.peopleCount }))
+  const figures =
+    rsvp === 'no' ? t('guests.invitationCount', { count: totals.invitationCount }) : describeGuestTotals(totals)
 
   return (
     <View style={styles.heading}>
@@ -18,7 +19,7 @@ export default function GuestSectionHeading({ rsvp, totals }: { rsvp: Rsvp; tota
         title={t(`guests.sections.${rsvp}`)}
         trailing={
           <Typography variant="caption" color="textSecondary">
-            {figures.join(' · ')}
+            {figures}
           </Typography>
         }
       />
