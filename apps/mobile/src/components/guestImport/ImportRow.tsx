@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import Avatar from '@/components/ui/Avatar'
 import Badge from '@/components/ui/Badge'
 import IconCircle from '@/components/ui/IconCircle'
 import ListItem from '@/components/ui/ListItem'
@@ -25,7 +24,6 @@ export default function ImportRow({ item }: { item: ImportItem }) {
   }
   return (
     <ListItem
-      leading={<Avatar name={item.name} />}
       title={item.name}
       subtitle={[item.group, formatPhone(item.phone, site.country_code), item.email].filter(Boolean).join('\n')}
       trailing={<Badge label={t('guests.badge.pending', { count: item.seats })} />}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
@@ -24,8 +25,8 @@ export default function GuestAnswerCard({ guest }: { guest: Guest }) {
 
   return (
     <Card>
-      <Row>
-        <Column isFlexible gap="none">
+      <Row isSpread canWrap>
+        <Column gap="none" style={styles.status}>
           <Typography variant="bodyStrong">{t(`guests.page.status.${guest.rsvp}`)}</Typography>
           {guest.rsvp_source && guest.answered_at && (
             <Typography variant="caption" color="textSecondary">
@@ -61,3 +62,7 @@ export default function GuestAnswerCard({ guest }: { guest: Guest }) {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1 },
+})

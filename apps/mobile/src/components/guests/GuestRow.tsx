@@ -1,18 +1,21 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Avatar from '@/components/ui/Avatar'
 import Column from '@/components/ui/Column'
 import Icon from '@/components/ui/Icon'
 import ListRowFrame from '@/components/ui/ListRowFrame'
+import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import type { Guest } from '@/lib/api/guests'
 import { colors, sizes, spacing } from '@/theme'
 
 import RsvpBadge from './RsvpBadge'
+
+const MIN_SIDE_BY_SIDE_WIDTH = 290
 
 interface GuestRowProps {
   guest: Guest
@@ -25,6 +28,8 @@ interface GuestRowProps {
 
 function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
   const isSelecting = isSelected !== undefined
 
   function describeProgress(): string {
@@ -60,8 +65,13 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
           <Typography variant="caption" color="textSecondary" numberOfLines={2}>
             {[guest.group, describeProgress()].filter(Boolean).join(' · ')}
           </Typography>
+          {isStacked && (
+            <Row>
+              <RsvpBadge guest={guest} />
+            </Row>
+          )}
         </Column>
-        <RsvpBadge guest={guest} />
+        {!isStacked && <RsvpBadge guest={guest} />}
       </Touchable>
     </ListRowFrame>
   )

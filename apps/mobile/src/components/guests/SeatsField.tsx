@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import TextField from '@/components/form/TextField'
 import type { FieldProps } from '@/components/form/types'
@@ -25,8 +26,8 @@ export default function SeatsField({ control, confirmedCount }: SeatsFieldProps)
 
   return (
     <Card>
-      <Row>
-        <Column isFlexible gap="none">
+      <Row isSpread canWrap>
+        <Column gap="none" style={styles.label}>
           <Typography variant="bodyStrong">{t('guests.form.seats')}</Typography>
           <Typography variant="caption" color={errorCode ? 'danger' : 'textSecondary'}>
             {errorCode ? translateErrorCode(errorCode) : hint}
@@ -54,3 +55,7 @@ export default function SeatsField({ control, confirmedCount }: SeatsFieldProps)
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+})

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
+import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import type { WhatsappQueue } from '@/hooks/useInvitations'
@@ -15,19 +15,17 @@ export default function WhatsappUndo({ queue }: { queue: WhatsappQueue }) {
   return (
     <Row>
       <Column isFlexible>
-        <Typography variant="caption" color="textSecondary" aria-live="polite">
+        <Typography variant="caption" color="textSecondary" aria-live="polite" numberOfLines={2}>
           {t(lastStep.deliveryId ? 'invitations.whatsapp.marked' : 'invitations.whatsapp.skipped', {
             name: lastStep.guest.name,
           })}
         </Typography>
       </Column>
-      <Button
-        variant="text"
-        isCompact
+      <IconButton
+        icon="arrow-undo-outline"
         needsConnection
         label={t('invitations.whatsapp.undo')}
-        isDisabled={queue.sending.isPending}
-        isLoading={undoing.isPending}
+        isDisabled={queue.sending.isPending || undoing.isPending}
         onPress={() => undoing.mutate(lastStep)}
       />
     </Row>
