@@ -1,13 +1,32 @@
+import asyncio
+from contextlib import suppress
 from typing import Any
 
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.core.signing import BadSignature
 from django.http import QueryDict
+from redis.exceptions import RedisError
 
 from notifications.live_updates import Topic, read_live_token
+from notifications.redis_monitor import get_outage_task
+
+TRY_AGAIN_LATER_CLOSE_CODE = 1013
 
 
 class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        """Close the socket when Redis fails. The app then reconnects, and refetches whatever it missed."""
+        outage_task = get_outage_task()
+        socket_task = asyncio.create_task(super().__call__(scope, receive, send))
+        try:
+            await asyncio.wait([outage_task, socket_task], return_when=asyncio.FIRST_COMPLETED)
+            if socket_task.done():
+                with suppress(RedisError):
+                    return socket_task.result()
+            await send({"type": "websocket.close", "code": TRY_AGAIN_LATER_CLOSE_CODE})
+        finally:
+            socket_task.cancel()
+
     async def connect(self) -> None:
         token = QueryDict(self.scope["query_string"]).get("token", "")
         try:
