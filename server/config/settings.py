@@ -223,6 +223,8 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
     "socket_connect_timeout": 1,
+    # Longer than the one second for which a worker blocks on an empty queue.
+    "socket_timeout": 1.5,
     "max_retries": 0,
 }
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False

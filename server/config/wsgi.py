@@ -1,5 +1,12 @@
 """Entry point for HTTP."""
 
+from importlib import import_module
+
+from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 
 application = get_wsgi_application()
+
+# Django would import the views during each worker's first request. Here gunicorn imports them once, before it forks.
+import_module(settings.ROOT_URLCONF)
+import_module("guest_site.site_urls")

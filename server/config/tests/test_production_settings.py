@@ -46,3 +46,9 @@ def test_a_missing_secret_stops_the_other_entry_points(arguments):
 
     assert result.returncode != 0
     assert "Set the SECRET_KEY environment variable." in result.stderr
+
+
+def test_the_views_are_imported_before_the_first_request():
+    script = "import sys, config.wsgi; print({'guests.views.public', 'guest_site.views.rsvp'} <= sys.modules.keys())"
+
+    assert run_python("-c", script).stdout == "True\n"

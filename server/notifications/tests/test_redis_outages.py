@@ -21,7 +21,9 @@ async def redis_server(settings, tmp_path):
     server.start()
     server.wait_until_listening()
     settings.REDIS_URL = f"redis://127.0.0.1:{server.port}"
-    settings.CHANNEL_LAYERS = {"default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [settings.REDIS_URL]}}}
+    settings.CHANNEL_LAYERS = {
+        "default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [settings.REDIS_URL]}}
+    }
     yield server
     await get_channel_layer().flush()
     server.popen.kill()
