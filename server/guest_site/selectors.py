@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 from datetime import datetime, time
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -8,6 +8,7 @@ from django.conf import settings
 
 from cards.links import get_link_preview_path
 from core.translations import translate
+from guest_site.compiled_queries import CompiledQuery, compile_query
 from guest_site.hero import build_hero_content, get_hero_target
 from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS
@@ -20,6 +21,7 @@ from sites.models import Site
 from sites.selectors import get_effective_layout, get_local_date
 
 CACHED_SITE_COUNT = 128
+INVITATION_COLUMNS = ("site_id", "name", "seats", "rsvp", "seats_confirmed")
 
 PublicDocument = dict[str, Any]
 
@@ -63,9 +65,14 @@ def get_countdown_end(site: Site) -> datetime:
 
 
 def find_invitation(state: SiteState, link_token: str) -> Mapping[str, Any] | None:
-    """Return the columns that a personal link shows. Loading the guest with its site takes twice as long."""
-    guests = Guest.objects.filter(site_id=state.site_id, link_token=link_token)
-    return next(iter(guests.values("name", "seats", "rsvp", "seats_confirmed")), None)
+    row = compile_invitation_query().fetch_row(link_token)
+    invitation = dict(zip(INVITATION_COLUMNS, row, strict=True)) if row else None
+    return invitation if invitation and invitation["site_id"] == state.site_id else None
+
+
+@cache
+def compile_invitation_query() -> CompiledQuery:
+    return compile_query(Guest.objects.filter(link_token="placeholder").values_list(*INVITATION_COLUMNS))
 
 
 def format_couple_names(document: PublicDocument) -> str:

@@ -3,12 +3,12 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cache
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID
 
-from django.db import connection
 from django.utils import timezone
 
+from guest_site.compiled_queries import CompiledQuery, compile_query
 from sites.models import DomainStatus, Site, SiteStatus
 from sites.selectors import get_local_date
 
@@ -40,10 +40,7 @@ def find_state_by_domain(domain: str) -> SiteState | None:
 
 
 def query_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
-    sql, other_parameters = compile_state_query(lookup_field)
-    with connection.cursor() as cursor:
-        cursor.execute(sql, (value, *other_parameters))
-        row = cursor.fetchone()
+    row = compile_state_query(lookup_field).fetch_row(value)
     if row is None:
         return None
 
@@ -61,10 +58,8 @@ def query_site_state(lookup_field: LookupField, value: str) -> SiteState | None:
 
 
 @cache
-def compile_state_query(lookup_field: LookupField) -> tuple[str, tuple[Any, ...]]:
-    """Return the SQL and its parameters after the first. Compiling a queryset costs more than running this one."""
+def compile_state_query(lookup_field: LookupField) -> CompiledQuery:
     sites = Site.objects.filter(**{lookup_field: "placeholder"})
     if lookup_field == "custom_domain":
         sites = sites.filter(domain_status=DomainStatus.ACTIVE)
-    sql, parameters = sites.values_list(*STATE_COLUMNS).query.sql_with_params()
-    return sql, parameters[1:]
+    return compile_query(sites.values_list(*STATE_COLUMNS))
