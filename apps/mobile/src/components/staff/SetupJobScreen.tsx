@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { type Href, router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import SetupBrief from '@/components/assistance/SetupBrief'
@@ -13,7 +13,7 @@ import SectionHeading from '@/components/ui/SectionHeading'
 import { useFormatters } from '@/hooks/useFormatters'
 import { useCompleteSetupJob, useStartSetupJob } from '@/hooks/useSetupJobs'
 import { useUser } from '@/hooks/useUser'
-import { SETUP_SECTIONS, type SetupSection } from '@/lib/api/assistance'
+import { SETUP_SECTIONS } from '@/lib/api/assistance'
 import type { StaffSetupJob } from '@/lib/api/staffConsole'
 import { assistedSiteId$ } from '@/lib/session'
 import { formatCoupleNames } from '@/lib/text'
@@ -28,9 +28,9 @@ export default function SetupJobScreen({ job }: { job: StaffSetupJob }) {
   const isOwnJob = job.assignee_id === useUser().id
   const isActive = job.ended_at === null
 
-  function openEditor(section: SetupSection): void {
+  function openEditor(href: Href): void {
     assistedSiteId$.set(job.site.id)
-    router.push(SECTION_EDITORS[section].href)
+    router.push(href)
   }
 
   const footer = isOwnJob ? (
@@ -70,9 +70,10 @@ export default function SetupJobScreen({ job }: { job: StaffSetupJob }) {
                 icon={SECTION_EDITORS[section].icon}
                 title={t(`support.setup.sections.${section}`)}
                 subtitle={job.sections.includes(section) ? t('staff.jobs.requestedSection') : undefined}
-                onPress={() => openEditor(section)}
+                onPress={() => openEditor(SECTION_EDITORS[section].href)}
               />
             ))}
+            <ListItem icon="image-outline" title={t('staff.jobs.cover')} onPress={() => openEditor('/cover')} />
           </ListGroup>
         </>
       )}
