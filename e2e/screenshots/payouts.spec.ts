@@ -29,6 +29,18 @@ test('payouts of the demo wedding', async ({ preview, page }) => {
   await preview.capture('payouts/offline')
 })
 
+test('received gifts', async ({ preview, page }) => {
+  await preview.open('/gifts?section=received', await signInWithPassword())
+  await page.getByText('Bruno e Carla').waitFor()
+  await preview.capture('payouts/received', 1150)
+})
+
+test('no received gifts', async ({ preview }) => {
+  await preview.open('/gifts?section=received', await createPublishedSite())
+  await preview.waitForText('payouts.received.empty.title')
+  await preview.capture('payouts/received-empty')
+})
+
 test('payouts from empty to on hold', async ({ preview, page }) => {
   await preview.open('/payouts', await createPublishedSite())
   await preview.waitForText('payouts.statement.empty.title')
@@ -84,10 +96,10 @@ test('payouts while loading', async ({ preview, page }) => {
 test('finance queues', async ({ preview, page }) => {
   await preview.open('/staff/finance', await signInWithPassword(FINANCE_LOGIN))
   await preview.waitForText('finance.transfers.title')
-  await preview.fillField('finance.transfers.search', 'c')
-  await page.getByText('Lúcia Ferraz').waitFor()
   await preview.capture('finance/transfers')
 
+  await preview.fillField('finance.transfers.search', 'Lúcia')
+  await page.getByText('Lúcia Ferraz').waitFor()
   await page.getByText('Lúcia Ferraz').click()
   await preview.fillField('finance.transfers.amountLabel', '36')
   await preview.capture('finance/transfer-mismatch', 950)

@@ -16,7 +16,7 @@ export default function CopyRow({ label, value }: { label: string; value: string
         <Typography variant="caption" color="textSecondary">
           {label}
         </Typography>
-        <Typography>{value}</Typography>
+        <Typography maxFontSizeMultiplier={1.5}>{value}</Typography>
       </Column>
       <IconButton
         icon="copy-outline"

@@ -26,7 +26,7 @@ export default function TransferNotice({ payment, instructions, children }: Prop
       title={t(isPix ? 'guest.payment.pix.title' : 'guest.payment.transfer.title')}
       message={t(isPix ? 'guest.payment.pix.copyBody' : 'guest.payment.transfer.body')}
     >
-      <GuestText variant="strong" align="center" maxFontSizeMultiplier={1.3} style={styles.amount}>
+      <GuestText variant="strong" align="center" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
         {formatMoney(payment.amount_cents)}
       </GuestText>
       {isPix ? (
