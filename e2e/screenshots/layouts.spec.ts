@@ -57,7 +57,9 @@ test('layout intro', async ({ preview, page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' })
   await preview.open('/layouts/postal-cobalt', await signInWithPassword())
   await waitForImages(page)
+  await page.waitForLoadState('networkidle')
   await preview.pressButton('layouts.preview.replay')
+  await waitForImages(page)
   await preview.capture('layouts/intro')
 })
 

@@ -24,15 +24,21 @@ class TextArea:
 
 @dataclass(frozen=True)
 class Arrangement:
-    """The first of `text_areas` holds the names, and is the layer target "text"."""
+    """The first of `text_areas` holds the names, and is the layer target "text".
+
+    A real cover photo takes the box `cover` instead of `photo`, where the panel would otherwise hide the couple.
+    """
 
     panel: Box
     text_areas: tuple[TextArea, ...]
     photo: Box | None = None
+    cover: Box | None = None
 
 
-def create_arrangement(panel: Box, *text_areas: TextArea, photo: Box | None = None) -> Arrangement:
-    return Arrangement(panel, text_areas, photo)
+def create_arrangement(
+    panel: Box, *text_areas: TextArea, photo: Box | None = None, cover: Box | None = None
+) -> Arrangement:
+    return Arrangement(panel, text_areas, photo, cover)
 
 
 RIGHT_TEXT = TextArea(create_box(400, 400, dx=215), max_name_size=76)
@@ -90,6 +96,7 @@ COMPOSITIONS: dict[CompositionId, dict[Orientation, Arrangement]] = {
             create_box(342, 290, center=(0.5, 1), dy=-169),
             TextArea(create_box(298, 254, center=(0.5, 1), dy=-169), max_name_size=50),
             photo=CANVAS,
+            cover=Box(Length(), Length(), Length(1), Length(1, -250)),
         ),
         "landscape": create_arrangement(
             create_box(410, 420, center=(0, 0.5), dx=255),

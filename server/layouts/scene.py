@@ -21,9 +21,10 @@ def build_scene(layout: Layout, orientation: Orientation, content: HeroContent, 
     nodes = [create_layer_node(design, layer, arrangement) for layer in layers if not layer.is_in_front]
     if design.panel_fill:
         nodes.append(Node("shape", "panel", arrangement.panel, fill=palette.get_color(design.panel_fill)))
-    if arrangement.photo:
-        photo = Node("photo", "photo", arrangement.photo, is_cropped=True)
-        nodes.append(photo if has_cover else replace(photo, kind="artwork", artwork_name=PHOTO_FALLBACK_NAME))
+    if arrangement.photo and has_cover:
+        nodes.append(Node("photo", "photo", arrangement.cover or arrangement.photo, is_cropped=True))
+    elif arrangement.photo:
+        nodes.append(Node("artwork", "photo", arrangement.photo, artwork_name=PHOTO_FALLBACK_NAME, is_cropped=True))
     # A panel that lies on the photo is painted after it.
     if arrangement.photo == CANVAS:
         nodes.sort(key=lambda node: node.role == "panel")

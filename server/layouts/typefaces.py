@@ -51,11 +51,9 @@ TYPEFACES = {
         Typeface("yeseva", "yeseva-one", "400Regular", 0.88),
         Typeface("cinzel", "cinzel", "400Regular", 0.8),
         Typeface("marcellus", "marcellus", "400Regular", 0.92),
-        Typeface("alfa-slab", "alfa-slab-one", "400Regular", 0.78),
         Typeface("gilda", "gilda-display", "400Regular", 0.92),
         # Sans serif
         Typeface("italiana", "italiana", "400Regular", 0.95),
-        Typeface("poiret", "poiret-one", "400Regular", 0.95),
         Typeface("josefin", "josefin-sans", "300Light", 0.88),
         Typeface("limelight", "limelight", "400Regular", 0.8),
         Typeface("londrina", "londrina-solid", "400Regular", 1),

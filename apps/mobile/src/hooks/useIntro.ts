@@ -7,29 +7,25 @@ import { resolveUrl } from '@/lib/urls'
 
 import { useLayoutFonts } from './useLayoutFonts'
 
-const LOADING_TIMEOUT_MS = 2000
+const LOADING_TIMEOUT_MS = 4000
 
-/** Plays a scene's intro once, as soon as its artwork and fonts have loaded. */
+/** Plays a scene's intro once, as soon as its artwork and fonts have loaded. A slow connection skips it. */
 export function useIntro(presentation: Presentation) {
   const [{ intro_duration: durationMs, artwork_urls: artworkUrls }] = useState(presentation.scene)
   const { isSettled: areFontsSettled } = useLayoutFonts(presentation)
   const [isFinished, setIsFinished] = useState(useReducedMotion())
   const [isArtworkSettled, setIsArtworkSettled] = useState(false)
-  const [hasTimedOut, setHasTimedOut] = useState(false)
   const elapsedMs = useSharedValue(isFinished ? Infinity : 0)
-  const isPlaying = !isFinished && (hasTimedOut || (isArtworkSettled && areFontsSettled))
+  const isPlaying = !isFinished && isArtworkSettled && areFontsSettled
 
   useEffect(() => {
     if (isFinished) return
-    const timer = setTimeout(() => setHasTimedOut(true), LOADING_TIMEOUT_MS)
     void Image.prefetch(Object.values(artworkUrls).map(resolveUrl)).then(() => setIsArtworkSettled(true))
-    return () => clearTimeout(timer)
   }, [artworkUrls, isFinished])
 
   useEffect(() => {
-    if (!isPlaying) return
-    elapsedMs.set(withTiming(durationMs, { duration: durationMs, easing: Easing.linear }))
-    const timer = setTimeout(() => setIsFinished(true), durationMs)
+    if (isPlaying) elapsedMs.set(withTiming(durationMs, { duration: durationMs, easing: Easing.linear }))
+    const timer = setTimeout(() => setIsFinished(true), isPlaying ? durationMs : LOADING_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [durationMs, elapsedMs, isPlaying])
 

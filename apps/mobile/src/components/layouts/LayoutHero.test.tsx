@@ -15,9 +15,9 @@ const PRESENTATION = buildPresentation([
   buildTextNode('RSVP', { kind: 'action', role: 'caption' }),
 ])
 
-async function renderHero({ isMotionReduced = false, ...props } = {}) {
+async function renderHero({ isMotionReduced = false, prefetch = Promise.resolve(true), ...props } = {}) {
   jest.spyOn(Reanimated, 'useReducedMotion').mockReturnValue(isMotionReduced)
-  jest.spyOn(Image, 'prefetch').mockResolvedValue(true)
+  jest.spyOn(Image, 'prefetch').mockReturnValue(prefetch)
   startApp(createTestDevice({}).services)
   render(
     <QueryClientProvider client={queryClient}>
@@ -40,6 +40,14 @@ test('the intro ends by itself', async () => {
   expect(querySkipButton()).toBeVisible()
 
   await act(() => jest.advanceTimersByTimeAsync(PRESENTATION.scene.intro_duration))
+
+  expect(querySkipButton()).toBeNull()
+})
+
+test('artwork that never loads does not hold the names back', async () => {
+  await renderHero({ prefetch: new Promise(() => {}) })
+
+  await act(() => jest.advanceTimersByTimeAsync(4000))
 
   expect(querySkipButton()).toBeNull()
 })
