@@ -6,10 +6,11 @@ import { type Page, type Route, test as baseTest } from '@playwright/test'
 import { InMemoryApi } from '../../apps/mobile/dev/inMemoryApi/InMemoryApi'
 import { SERVER_URL, type TestAccount } from '../../apps/mobile/dev/testServer/api'
 import { applyFontScale } from './fontScale'
+import { PendingRequests } from './PendingRequests'
 import { FONT_SCALE, LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src')
-const SETTLE_DELAY_MS = 600
+const SETTLE_DELAY_MS = 400
 
 /** Returns the app's text for a key such as `events.add`, so that a spec runs in every language. */
 export function getText(key: string): string {
@@ -22,21 +23,34 @@ export function getText(key: string): string {
   )
 }
 
-/** Saves the page as `<name>.png`. `height` enlarges the viewport to show a whole scrolling screen. */
-export async function captureScreen(page: Page, name: string, height?: number): Promise<void> {
+/** The server renders artwork on first use, and images outside the viewport load lazily. */
+async function waitForVisibleImages(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const isInViewport = (image: HTMLImageElement): boolean => {
+      const { top, bottom, left, right } = image.getBoundingClientRect()
+      return image.checkVisibility() && top < innerHeight && bottom > 0 && left < innerWidth && right > 0
+    }
+    return (
+      document.fonts.status === 'loaded' && [...document.images].filter(isInViewport).every((image) => image.complete)
+    )
+  })
+}
+
+/** Saves the page as `<name>.png`. `height` enlarges the viewport, times FONT_SCALE, to show a whole scrolling screen. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  height?: number,
+  requests?: PendingRequests,
+): Promise<void> {
   const viewport = page.viewportSize()!
-  if (height) await page.setViewportSize({ ...viewport, height })
+  if (height) await page.setViewportSize({ ...viewport, height: Math.round(height * FONT_SCALE) })
   await page.waitForTimeout(SETTLE_DELAY_MS)
-  if (FONT_SCALE !== 1) {
-    await applyFontScale(page, FONT_SCALE)
-    await page.waitForTimeout(SETTLE_DELAY_MS)
-  }
-  await page.evaluate(() =>
-    Promise.allSettled([
-      document.fonts.ready,
-      ...[...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode()),
-    ]),
-  )
+  await requests?.waitUntilIdle()
+  await waitForVisibleImages(page)
+  if (FONT_SCALE !== 1) await applyFontScale(page, FONT_SCALE)
+  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await waitForVisibleImages(page)
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) })
   await page.setViewportSize(viewport)
 }
@@ -44,13 +58,17 @@ export async function captureScreen(page: Page, name: string, height?: number): 
 /** The browser preview of the app, on the Django test server. Routes that `api` holds are answered from memory. */
 class Preview {
   readonly api = new InMemoryApi()
+  private readonly requests: PendingRequests
 
-  constructor(readonly page: Page) {}
+  constructor(readonly page: Page) {
+    this.requests = new PendingRequests(page)
+  }
 
   async open(url: string, account?: TestAccount): Promise<void> {
     await account?.api.patch('/me', { locale: LANGUAGE })
     const storage = {
       'preview.apiOrigin': SERVER_URL,
+      'preview.fontScale': String(FONT_SCALE),
       'device.preferences': JSON.stringify({ language: LANGUAGE }),
       ...(account && { 'secure.tokens': JSON.stringify(account.tokens) }),
     }
@@ -79,12 +97,14 @@ class Preview {
   }
 
   capture(name: string, height?: number): Promise<void> {
-    return captureScreen(this.page, name, height)
+    return captureScreen(this.page, name, height, this.requests)
   }
 
   async answerRequest(route: Route): Promise<void> {
     const request = route.request()
     const url = new URL(request.url())
+    // A route that `api` stalls never finishes, so only requests passed on to the server count as pending.
+    this.requests.delete(request)
     const response = await this.api.handleRequest({
       method: request.method().toLowerCase(),
       path: url.pathname.replace('/api', ''),
@@ -92,7 +112,9 @@ class Preview {
       body: request.headers()['content-type']?.includes('json') ? request.postDataJSON() : undefined,
       headers: request.headers(),
     })
-    await (response ? route.fulfill({ status: response.status, json: response.body }) : route.continue())
+    if (response) return route.fulfill({ status: response.status, json: response.body })
+    this.requests.add(request)
+    await route.continue()
   }
 }
 

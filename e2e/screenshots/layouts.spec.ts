@@ -9,16 +9,6 @@ async function setBillingOutcome(page: Page, outcome: string): Promise<void> {
   await page.addInitScript((value) => localStorage.setItem('preview.billingOutcome', value), outcome)
 }
 
-/** The server renders artwork on first use, and the preview loads images lazily. */
-async function waitForImages(page: Page): Promise<void> {
-  await page.waitForFunction(() => {
-    const isOnScreen = (image: HTMLImageElement) =>
-      image.checkVisibility() && image.getBoundingClientRect().top < innerHeight
-    const images = [...document.images].filter(isOnScreen)
-    return images.length > 0 && images.every((image) => image.complete)
-  })
-}
-
 async function pressBuyButton(page: Page): Promise<void> {
   await page.getByRole('button', { name: /R\$/ }).click()
 }
@@ -26,13 +16,11 @@ async function pressBuyButton(page: Page): Promise<void> {
 test('layout picker', async ({ preview, page }) => {
   await preview.open('/layouts?onboarding=1', await createDraftSite())
   await page.getByText('Oliveira').waitFor()
-  await waitForImages(page)
   await preview.capture('layouts/picker')
 
   await page.getByText(getText('layouts.color'), { exact: true }).click()
   await preview.capture('layouts/colors')
   await page.getByText(getText('layouts.colors.dark'), { exact: true }).click()
-  await waitForImages(page)
   await preview.capture('layouts/filtered')
 })
 
@@ -43,37 +31,33 @@ test('layout picker loading', async ({ preview }) => {
   await preview.capture('layouts/loading')
 })
 
-test('layout preview', async ({ preview, page }) => {
+test('layout preview', async ({ preview }) => {
   await preview.open('/layouts/azulejo-cobalt', await signInWithPassword())
-  await waitForImages(page)
+  await preview.waitForText('cards.kinds.invitation')
   await preview.capture('layouts/preview', 1300)
 
   await preview.pressButton('cards.kinds.invitation')
-  await waitForImages(page)
   await preview.capture('layouts/preview-invitation')
 })
 
 test('layout intro', async ({ preview, page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' })
   await preview.open('/layouts/postal-cobalt', await signInWithPassword())
-  await waitForImages(page)
   await page.waitForLoadState('networkidle')
   await preview.pressButton('layouts.preview.replay')
-  await waitForImages(page)
   await preview.capture('layouts/intro')
 })
 
-test('cards', async ({ preview, page }) => {
+test('cards', async ({ preview }) => {
   await preview.open('/cards', await signInWithPassword())
   await preview.waitForText('cards.editWording')
-  await waitForImages(page)
   await preview.capture('cards/save-the-date', 1150)
 
   await preview.pressButton('cards.wording.title')
   await preview.capture('cards/wording')
 })
 
-test('personal invitation', async ({ preview, page }) => {
+test('personal invitation', async ({ preview }) => {
   const couple = await createDraftSite()
   const { data: guest } = await couple.api.post(`/sites/${couple.site.id}/guests`, {
     name: 'Conceição Araújo',
@@ -81,14 +65,12 @@ test('personal invitation', async ({ preview, page }) => {
   })
   await preview.open(`/cards?guestId=${guest.id}`, couple)
   await preview.waitForText('cards.shareImage')
-  await waitForImages(page)
   await preview.capture('cards/personal', 900)
 })
 
 test('premium purchase', async ({ preview, page }) => {
   await preview.open(PREMIUM_URL, await createDraftSite())
   await preview.waitForText('premium.restore')
-  await waitForImages(page)
   await preview.capture('premium/offer')
 
   await pressBuyButton(page)
