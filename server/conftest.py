@@ -8,6 +8,7 @@ from notifications.tests.smtp_server import SmtpServer
 from sites.tests.factories import SiteFactory, get_owner
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50, database=None)
+hypothesis_settings.register_profile("thorough", hypothesis_settings.get_profile("seeded"), max_examples=1500)
 hypothesis_settings.load_profile("seeded")
 
 

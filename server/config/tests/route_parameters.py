@@ -1,5 +1,6 @@
 """A real row of the site for each path parameter, so that a 404 means a refusal and not a missing row."""
 
+import re
 from datetime import timedelta
 
 from django.core.files.base import ContentFile
@@ -89,3 +90,12 @@ PARAMETER_FACTORIES = {
     "/guest/invitations/{token}": lambda site: GuestFactory(site=site).link_token,
     "/payments/{payment_id}": create_payment_query,
 }
+
+
+def build_url(route, site):
+    path = route.split()[1]
+
+    def create_value(match):
+        return str((PARAMETER_FACTORIES.get(path) or PARAMETER_FACTORIES[match[1]])(site))
+
+    return "/api" + re.sub(r"\{(\w+)\}", create_value, path)

@@ -9,7 +9,7 @@ from django.db import transaction
 
 from accounts.tests.factories import UserFactory
 from config.tests.route_access import ALLOWED_CALLERS
-from config.tests.route_parameters import INVITEE_EMAIL, PARAMETER_FACTORIES
+from config.tests.route_parameters import INVITEE_EMAIL, build_url
 from core.tests.clients import ApiClient, create_user_client
 from sites.models import Site
 from sites.tests.factories import SiteFactory, add_co_owner, get_owner
@@ -31,15 +31,6 @@ def clients(site, owner_client, staff_client):
         "staff_with_grant": staff_client,
         "finance_staff": create_user_client(UserFactory(finance=True)),
     }
-
-
-def build_url(route, site):
-    path = route.split()[1]
-
-    def create_value(match):
-        return str((PARAMETER_FACTORIES.get(path) or PARAMETER_FACTORIES[match[1]])(site))
-
-    return "/api" + re.sub(r"\{(\w+)\}", create_value, path)
 
 
 def send_request(client, route, url, site):
