@@ -7,28 +7,18 @@ from collections import Counter
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 
-from urllib3 import HTTPConnectionPool
-
 from dev.faults import verification, workload
 from dev.faults.live_client import LiveClient
 from dev.faults.outages import list_faults
-from dev.stack.client import HttpClient, publish_site, sign_in
+from dev.stack.client import CLIENT_COUNT, HttpClient, connect_directly, publish_site, sign_in
 from dev.stack.installation import HOSTNAME, Installation, create_installation
-from dev.stack.processes import LOOPBACK_ADDRESS, limit_run_time, wait_until
+from dev.stack.processes import limit_run_time, wait_until
 
 RUN_TIMEOUT_SECONDS = 600
-REQUEST_TIMEOUT_SECONDS = 10
 OUTBOX_TIMEOUT_SECONDS = 180
 LIVE_UPDATE_TIMEOUT_SECONDS = 10
-CLIENT_COUNT = 16
 # Every fifth write is sent twice at once, as when a client retries a request that is still running.
 DUPLICATE_INTERVAL = 5
-
-
-def connect_client(port: int | None) -> HttpClient:
-    """The client stands where the reverse proxy would."""
-    pool = HTTPConnectionPool(LOOPBACK_ADDRESS, port, maxsize=CLIENT_COUNT, timeout=REQUEST_TIMEOUT_SECONDS)
-    return HttpClient(pool, {"Host": HOSTNAME, "X-Forwarded-Proto": "https"})
 
 
 def run_phase(client: HttpClient, writes: list[workload.Write], inject_fault: Callable[[], None]) -> str:
@@ -65,7 +55,7 @@ def run_faults(installation: Installation) -> dict[str, bool]:
     installation.start_unit("beat")
     web, live = installation.start_web_unit(), installation.start_live_unit()
 
-    owner_client, guest_client = connect_client(web.port), connect_client(web.port)
+    owner_client, guest_client = connect_directly(web.port), connect_directly(web.port)
     sign_in(owner_client, installation)
     site_path = publish_site(owner_client)
     answers_by_token = workload.create_guests(owner_client, installation, site_path)

@@ -7,11 +7,13 @@ from typing import Any
 
 from urllib3 import BaseHTTPResponse, HTTPConnectionPool
 
-from dev.stack.installation import Installation
-from dev.stack.processes import wait_until
+from dev.stack.installation import HOSTNAME, Installation
+from dev.stack.processes import LOOPBACK_ADDRESS, wait_until
 
 OWNER_EMAIL = "ana@example.com"
 SITE_SLUG = "ana-y-leo"
+CLIENT_COUNT = 16
+REQUEST_TIMEOUT_SECONDS = 10
 
 
 @dataclass
@@ -31,6 +33,12 @@ class HttpClient:
         if response.status >= 300:
             raise RuntimeError(f"{method} {path} answered {response.status}: {response.data[:500]!r}")
         return response.json() if response.data else None
+
+
+def connect_directly(port: int | None) -> HttpClient:
+    """Connect to gunicorn as the reverse proxy does."""
+    pool = HTTPConnectionPool(LOOPBACK_ADDRESS, port, maxsize=CLIENT_COUNT, timeout=REQUEST_TIMEOUT_SECONDS)
+    return HttpClient(pool, {"Host": HOSTNAME, "X-Forwarded-Proto": "https"})
 
 
 def sign_in(client: HttpClient, installation: Installation) -> str:

@@ -9,6 +9,7 @@ from pathlib import Path
 
 from dev.stack.processes import LOOPBACK_ADDRESS, ServerProcess, find_free_port
 
+REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
 DATABASE_USER = "convidalia"
 
 
@@ -29,6 +30,8 @@ def build_postgresql(directory: Path, password: str) -> ServerProcess:
         stdout=subprocess.DEVNULL,
         check=True,
     )
+    with (home_directory / "data/postgresql.conf").open("a") as configuration_file:
+        configuration_file.write((REPOSITORY_DIRECTORY / "deploy/postgresql.conf").read_text())
     port = find_free_port()
     return ServerProcess(
         [str(binary_directory / "postgres"), "-D", "data", "-h", LOOPBACK_ADDRESS, "-p", str(port), "-k", ""],

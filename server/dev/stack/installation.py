@@ -17,10 +17,9 @@ from typing import Any
 
 import psycopg
 
-from dev.stack.dependencies import DATABASE_USER, build_postgresql, build_redis, build_smtp
+from dev.stack.dependencies import DATABASE_USER, REPOSITORY_DIRECTORY, build_postgresql, build_redis, build_smtp
 from dev.stack.processes import LOOPBACK_ADDRESS, ServerProcess, find_free_port, wait_until
 
-REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
 HOSTNAME = "convidalia.localhost"
 OPERATOR_ACCOUNT = {
     "country_code": "MX",
