@@ -8,11 +8,13 @@ from django.utils import timezone
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
+from notifications.live_updates import Topic
 from payments.gateways.signed_json import SIGNATURE_HEADER, sign_body
 from payments.models import GiftPayment
 from payments.services.callbacks import handle_callback
 from payments.services.notices import format_staff_money
 from payouts.models import BankAccount
+from sites.services.editing import notify_owners
 
 
 @csrf_exempt
@@ -52,4 +54,5 @@ def expire_payment(request: HttpRequest, payment_id: UUID) -> HttpResponse:
 @require_POST
 def end_payout_hold(request: HttpRequest, site_id: UUID) -> HttpResponse:
     BankAccount.objects.filter(site_id=site_id).update(hold_until=timezone.now())
+    notify_owners(site_id=site_id, topic=Topic.PAYOUTS)
     return HttpResponse(status=204)
