@@ -27,7 +27,6 @@ MAX_ROW_NUMBER = 2**20
 SAMPLE_ROW_COUNT = 20
 SAMPLE_LENGTH = 50_000
 MAX_SHEET_COUNT = 20
-EMPTY_XLSX_ROW = (None,) * MAX_COLUMN_COUNT
 DELIMITERS = "\t;,|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 SEPARATOR_LINE = re.compile(r'"?sep=(.)"?[^\r\n]*', re.IGNORECASE)
@@ -131,9 +130,14 @@ def require_small_workbook(archive: zipfile.ZipFile) -> None:
 
 
 def format_values(values: Sequence[object]) -> list[str]:
-    if values == EMPTY_XLSX_ROW:
-        return []
-    return ["" if value is None else str(value) for value in values]
+    """Return the cells up to the last filled one. openpyxl pads each row to MAX_COLUMN_COUNT."""
+    cells: list[str] = []
+    remaining_count = len(values) - values.count(None)
+    while remaining_count:
+        value = values[len(cells)]
+        cells.append("" if value is None else str(value))
+        remaining_count -= value is not None
+    return cells
 
 
 def collect_rows(cell_rows: Iterable[list[str]]) -> list[Row]:

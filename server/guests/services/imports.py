@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 from django.db import transaction
 
+from core.bulk_inserts import copy_instances
 from core.errors import InvalidInputError
 from guests.importing.columns import Column, map_columns
 from guests.importing.duplicates import StoredGuest, build_import_key, find_duplicate_rows, list_namesake_warnings
@@ -68,7 +69,7 @@ def import_guests(
 
 
 def create_guests(site: Site, entries: list[GuestEntry]) -> None:
-    Guest.objects.bulk_create(
+    guests = [
         build_guest(
             site=site,
             name=entry.name,
@@ -81,5 +82,6 @@ def create_guests(site: Site, entries: list[GuestEntry]) -> None:
             import_key=build_import_key(entry),
         )
         for entry, invite_code in zip(entries, generate_unused_codes(len(entries)), strict=True)
-    )
+    ]
+    copy_instances(Guest, guests)
     notify_owners(site_id=site.id, topic=Topic.GUESTS)

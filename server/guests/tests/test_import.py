@@ -64,6 +64,13 @@ def test_a_bad_cell_warns_and_keeps_the_guest(site, owner_client, row, expected_
     assert (list_warnings(response), site.guests.count()) == ([(2, expected_code)], 1)
 
 
+def test_backslashes_and_quotation_marks_are_stored_as_typed(site, owner_client):
+    upload_list(owner_client, site, 'Nome;Grupo;Acompanhante\nAna \\N Lima;\\.a;Rui \\t "Ruivo"')
+
+    guest = site.guests.get()
+    assert (guest.name, guest.group, guest.seat_answers[1]["name"]) == ("Ana \\N Lima", "\\.a", 'Rui \\t "Ruivo"')
+
+
 def test_a_row_without_a_name_warns(site, owner_client):
     response = upload_list(owner_client, site, "Nome;E-mail\nAna Lima;\n;rui@example.com")
 

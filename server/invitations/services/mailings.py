@@ -10,6 +10,7 @@ from django.urls import reverse
 from django.utils import timezone
 
 from accounts.models import User
+from core.bulk_inserts import copy_instances
 from core.errors import ConflictError
 from core.rate_limits import RateLimit, consume_rate_limit
 from guests.models import Guest, Rsvp
@@ -56,7 +57,7 @@ def create_mailing(
         status = DeliveryStatus.SKIPPED if skip_reason else DeliveryStatus.QUEUED
         fields = {"kind": kind, "channel": Channel.EMAIL, "status": status, "skip_reason": skip_reason}
         deliveries.append(Delivery(site=site, guest=guest, mailing=mailing, **fields))
-    Delivery.objects.bulk_create(deliveries)
+    copy_instances(Delivery, deliveries)
     release_deliveries(site)
     notify_owners(site_id=site.id, topic=Topic.GUESTS)
     return mailing

@@ -58,7 +58,7 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
         ) : (
           <Avatar name={guest.name} />
         )}
-        <Column isFlexible gap="none">
+        <Column isFlexible gap={isStacked ? 'tiny' : 'none'}>
           <Typography variant="bodyStrong" numberOfLines={2}>
             {guest.name}
           </Typography>
