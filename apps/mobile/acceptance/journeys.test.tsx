@@ -1,5 +1,5 @@
 /** Each journey starts with no account, and does everything that the couple does through the app's screens. */
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { t } from 'i18next'
 import { Share } from 'react-native'
 
@@ -59,7 +59,7 @@ function openTab(name) {
 
 async function addHoneymoonShares(couple, title, price) {
   await openTab('gifts')
-  await pressButton(t('gifts.create'))
+  await userEvent.press((await screen.findAllByRole('button', { name: t('gifts.create') }))[0])
   await fillField(t('gifts.editor.name'), title)
   await fillField(t('gifts.editor.price'), price)
   await fillField(t('gifts.editor.shares'), '10')
