@@ -14,7 +14,7 @@ DEBUG = False
 
 # The origin of the API. Wedding sites are subdomains of its host.
 PUBLIC_URL = read_required_variable("PUBLIC_URL").rstrip("/")
-PUBLIC_HOSTNAME = urlsplit(PUBLIC_URL).hostname
+PUBLIC_HOSTNAME = urlsplit(PUBLIC_URL).hostname or ""
 EXTRA_API_HOSTNAMES = env.list("EXTRA_API_HOSTNAMES", default=[])
 # Custom domains are rows in the database, so the host middleware validates the Host header.
 ALLOWED_HOSTS = ["*"]

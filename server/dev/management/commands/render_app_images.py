@@ -21,7 +21,8 @@ MARK = f"""
 <rect x="-300" y="-205" width="600" height="410" rx="44" fill="{IVORY}"/>
 <path d="M-284 188L-70 -6M284 188L70 -6" stroke="#E3D7C0" stroke-width="12" stroke-linecap="round"/>
 <path d="M-286 -184L0 52L286 -184" fill="{IVORY}" stroke="{GOLD}" stroke-width="16" stroke-linecap="round"/>
-<circle cy="44" r="104" fill="{GOLD}"/><circle cy="44" r="84" fill="none" stroke="{NAVY}" stroke-width="4" opacity=".3"/>
+<circle cy="44" r="104" fill="{GOLD}"/>
+<circle cy="44" r="84" fill="none" stroke="{NAVY}" stroke-width="4" opacity=".3"/>
 <path d="M0 96C-78 46 -50 -18 0 18C50 -18 78 46 0 96Z" fill="{NAVY}"/>
 """
 
