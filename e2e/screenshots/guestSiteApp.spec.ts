@@ -22,7 +22,7 @@ test('guest home', async ({ preview, page }) => {
     if (index > 0) await preview.capture(`guest-app/section-${index}`)
   }
 
-  await preview.pressButton('common.back')
+  await page.goBack()
   await preview.waitForText('guestSite.open.recent')
   await preview.capture('guest-app/open-recent')
 })

@@ -35,7 +35,7 @@ function trackCurrentSection(linkList) {
 
   const observer = new IntersectionObserver(
     (entries) => {
-      const entry = entries.find(({ isIntersecting }) => isIntersecting)
+      const entry = entries.findLast(({ isIntersecting }) => isIntersecting)
       if (entry) markLink(links.find((link) => link.hash === `#${entry.target.id}`) ?? links[0])
     },
     { rootMargin: '-35% 0px -65%' },

@@ -7,6 +7,11 @@ import { BODY_STYLES } from './GuestText'
 
 const SUBHEADING_STYLE = { fontSize: 20, bold: true }
 
+/** EnrichedText draws paragraphs without a margin, so an empty line separates them. */
+function formatDocument(html: string): string {
+  return `<html>${html.replace(/<\/p>\s*<p>/g, '</p><br><p>')}</html>`
+}
+
 export default function GuestRichText({ html }: { html: string }) {
   const { colors, fonts } = useGuestTheme()
   return (
@@ -24,7 +29,7 @@ export default function GuestRichText({ html }: { html: string }) {
       }}
       onLinkPress={({ url }) => openExternalUrl(url)}
     >
-      {`<html>${html}</html>`}
+      {formatDocument(html)}
     </EnrichedText>
   )
 }
