@@ -34,7 +34,7 @@ test.describe('without JavaScript', () => {
 
     await page.getByRole('button', { name: 'Pay' }).click()
 
-    await expect(page.getByRole('heading', { name: 'Obrigado, Davi Rocha!' })).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'Que carinho, Davi Rocha!' })).toBeVisible()
     expect(await fetchSharesTaken(couple)).toBe(3)
     const { data: balance } = await couple.api.get(`/sites/${couple.site.id}/balance`)
     expect(balance).toMatchObject({ fee_cents: 2214, balance_cents: 57_786 })
@@ -67,7 +67,7 @@ test('the Pix page turns into the thank-you when the transfer arrives', async ({
 
   await pressSandboxButton(payment.payment_url ?? '', 'paid')
 
-  await expect(page.getByRole('heading', { name: 'Obrigado, Davi Rocha!' })).toBeVisible({ timeout: 15_000 })
+  await expect(page.getByRole('heading', { name: 'Que carinho, Davi Rocha!' })).toBeVisible({ timeout: 15_000 })
 })
 
 test('the list, the checkout and the Pix page have no accessibility violations', async ({ page }) => {

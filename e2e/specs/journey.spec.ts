@@ -14,7 +14,10 @@ async function expectPage(page: Page, headingName: string): Promise<void> {
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(SCREEN_WIDTH)
 }
 
-test('a guest on a slow, narrow browser without JavaScript answers, gives a gift and leaves a message', async ({ page, context }) => {
+test('a guest on a slow, narrow browser without JavaScript answers, gives a gift and leaves a message', async ({
+  page,
+  context,
+}) => {
   const invitation = await createInvitation()
   await createHoneymoonItem(invitation)
   await (await context.newCDPSession(page)).send('Network.emulateNetworkConditions', SLOW_3G)
@@ -33,7 +36,7 @@ test('a guest on a slow, narrow browser without JavaScript answers, gives a gift
   await page.getByRole('radio', { name: 'Cartão' }).check()
   await page.getByRole('button', { name: 'Ir para o pagamento' }).click()
   await page.getByRole('button', { name: 'Pay' }).click()
-  await expectPage(page, 'Obrigado, Davi Rocha!')
+  await expectPage(page, 'Que carinho, Davi Rocha!')
 
   await page.getByRole('link', { name: 'Voltar ao site' }).last().click()
   const messages = page.getByRole('region', { name: 'Recados' })

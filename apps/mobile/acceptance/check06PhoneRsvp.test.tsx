@@ -14,9 +14,9 @@ test('check 6: a phone RSVP of "no" recorded by staff replaces the answer, with 
   await pressButton('Phone RSVP', 'tab')
   await fillField('Couple, city or address', site.slug)
   await pressButton(/Ana & Leo/)
-  await fillField('Name or invite code', 'conceicao')
+  await fillField('Name or invitation code', 'conceicao')
   await pressButton(/Yes, 2\/3/)
-  await pressButton('None attend')
+  await pressButton('None attending')
   await pressButton('Record the answer')
 
   expect(await screen.findByRole('button', { name: 'No' })).toHaveTextContent(/Conceição Araújo/)

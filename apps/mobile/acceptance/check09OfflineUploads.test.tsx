@@ -10,7 +10,7 @@ test('two photos picked offline are queued, and appear in the album after reconn
   const album = await getDefaultAlbum(couple)
   const files = createTestFiles({ photos: ['a.png', 'b.png'].map((name) => ({ name, bytes: SAMPLE_PNG })) })
   const app = await renderAppOnServer(`/albums/${album.id}`, { account: couple, services: { files } })
-  await screen.findByText('Start with your favourites')
+  await screen.findByText('Start with your favorites')
 
   await app.setConnected(false)
   await pressButton('Add photos')

@@ -40,7 +40,7 @@ test("a specialist's reply appears in the open thread without a refresh", async 
 test("a specialist edits the couple's events under a banner", async () => {
   await openAssistedEvents()
 
-  expect(screen.getByText('Editing the site of Ana & Leo')).toBeVisible()
+  expect(screen.getByText("Editing Ana & Leo's site")).toBeVisible()
 })
 
 test("revoking the grant closes the specialist's open editor", async () => {
@@ -57,7 +57,7 @@ test('an invited user accepts instead of creating a site', async () => {
   await couple.api.post(`/sites/${couple.site.id}/co-owner-invitation`, { email: invitee.email })
   await renderAppOnServer('/', { account: invitee })
 
-  await pressButton('Accept the invitation')
+  await pressButton('Accept invitation')
 
   expect(await screen.findByRole('tab', { name: 'My site', selected: true })).toBeVisible()
 })
@@ -84,7 +84,7 @@ test('a co-owner takes over a site whose owner is leaving', async () => {
   await couple.api.put('/me/deletion')
   await renderAppOnServer('/account', { account: coOwner })
 
-  await pressButton('Take the site over')
+  await pressButton('Take over the site')
 
   await screen.findByText(/The site is yours now/)
   expect((await coOwner.api.get(`/sites/${couple.site.id}`)).data.purge_at).toBeNull()

@@ -149,4 +149,4 @@ def test_a_payment_page_opens_only_on_its_own_site(browser, item):
 def test_markup_in_the_givers_name_stays_text(browser, site, item):
     payment = give_gift(item, giver_name="<b>{{ Davi }}</b>")
 
-    assert "Obrigado, &lt;b&gt;{{ Davi }}&lt;/b&gt;!" in read_page(browser, site, get_payment_path(payment))
+    assert "Que carinho, &lt;b&gt;{{ Davi }}&lt;/b&gt;!" in read_page(browser, site, get_payment_path(payment))

@@ -38,7 +38,7 @@ def test_tips_are_shown_in_their_order(browser, site):
 
 @pytest.mark.parametrize(
     ("day_offset", "expected"),
-    [(-10, "Faltam 10 dias"), (-1, "É amanhã!"), (0, "É hoje!"), (1, "Nosso muito obrigado")],
+    [(-10, "Faltam 10 dias"), (-1, "É amanhã!"), (0, "É hoje!"), (1, "Agradecemos de coração")],
 )
 def test_the_countdown_follows_the_local_date(browser, site, day_offset, expected):
     with travel_to(site, day_offset):

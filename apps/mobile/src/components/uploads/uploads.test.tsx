@@ -24,7 +24,7 @@ async function openAlbum({ photos = [PHOTO], documents, photoCount = 0 } = {}) {
   api.respond('post', '/media', buildUploadedImage)
   const files = createTestFiles({ photos, documents })
   const app = await renderApp('/albums/album-1', { api, services: { files } })
-  await screen.findByText('Start with your favourites')
+  await screen.findByText('Start with your favorites')
   return { api, app, files }
 }
 
@@ -119,7 +119,7 @@ test('a cancelled upload leaves no copy on the phone', async () => {
   const { app, files } = await openAlbum()
   await queueOffline(app)
 
-  await pressButton('Cancel sending praia.jpg')
+  await pressButton('Cancel uploading praia.jpg')
 
   expect(files.listFiles('uploads')).toEqual([])
 })
