@@ -22,6 +22,8 @@ export function formatMoney(amountCents: number, currencyCode: string, locale: s
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency: currencyCode,
+      // es-419 writes "BRL" where the server's es_BR writes "R$". Other narrow symbols are an ambiguous "$".
+      currencyDisplay: currencyCode === 'BRL' ? 'narrowSymbol' : 'symbol',
       minimumFractionDigits: decimalCount,
       maximumFractionDigits: decimalCount,
     })
