@@ -1,4 +1,11 @@
-import { createDraftSite, DEMO_SLUG, getDateInDays, SERVER_URL } from '../../apps/mobile/dev/testServer/api'
+import {
+  createDraftSite,
+  createPublishedSite,
+  DEMO_SLUG,
+  getDateInDays,
+  SERVER_URL,
+} from '../../apps/mobile/dev/testServer/api'
+import { addUploadedTrack } from '../../apps/mobile/dev/testServer/music'
 import { createInvitation } from '../../apps/mobile/dev/testServer/rsvp'
 import { chooseSeatAnswers, searchByName } from '../support/guestSite'
 import { captureScreen, test } from './fixtures'
@@ -45,6 +52,35 @@ test('web personal link', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Não poderemos ir' }).click()
   await captureScreen(page, 'guest-web/rsvp-declined')
+})
+
+test('web music player', async ({ page }) => {
+  const couple = await createPublishedSite()
+  await addUploadedTrack(couple, 'Primeira dança')
+  await addUploadedTrack(couple, 'Eu sei que vou te amar (ao vivo no Teatro de Santa Isabel)')
+  await couple.api.post(`/sites/${couple.site.id}/tracks`, { title: 'Carinhoso', stream_url: 'https://example.com/1' })
+  await page.goto(couple.site.url)
+
+  await page.getByRole('button', { name: 'Tocar música' }).click()
+  await page.getByLabel('Ver as músicas').click()
+  await captureScreen(page, 'guest-web/music-playlist')
+})
+
+test('web messages', async ({ page }) => {
+  await page.goto(`${SERVER_URL}/s/${DEMO_SLUG}/messages`)
+  await captureScreen(page, 'guest-web/messages-wall', 1600)
+
+  await page.goto(`${(await createPublishedSite()).site.url}/#messages`)
+  await captureScreen(page, 'guest-web/messages-empty')
+
+  await page.getByLabel('Seu nome').fill('Davi Rocha')
+  await page.getByLabel('Seu recado').fill('https://example.com')
+  await page.getByRole('button', { name: 'Enviar recado' }).click()
+  await captureScreen(page, 'guest-web/messages-refused')
+
+  await page.getByLabel('Seu recado').fill('Toda a felicidade do mundo para vocês!')
+  await page.getByRole('button', { name: 'Enviar recado' }).click()
+  await captureScreen(page, 'guest-web/messages-sent')
 })
 
 test('web states', async ({ page }) => {

@@ -2,11 +2,11 @@
 const STATE_KEY = `music:${location.host}`
 
 const player = document.querySelector('.player')
+const playlist = player.querySelector('details')
 const playButton = player.querySelector('[data-play]')
 const pauseButton = player.querySelector('[data-pause]')
 const trackLinks = [...player.querySelectorAll('[data-audio]')]
-const audio = new Audio()
-audio.preload = 'none'
+const audio = player.querySelector('audio')
 
 // The position survives a visit to another page, such as checkout, and so does the guest's choice to pause.
 const savedState = JSON.parse(sessionStorage.getItem(STATE_KEY))
@@ -40,6 +40,13 @@ function playNextTrack() {
   loadTrack((trackIndex + 1) % trackLinks.length)
   startPlayback()
 }
+
+document.addEventListener('pointerdown', (event) => {
+  if (!player.contains(event.target)) playlist.open = false
+})
+document.addEventListener('keydown', (event) => {
+  if (event.key === 'Escape') playlist.open = false
+})
 
 if (trackLinks.length > 0) {
   loadTrack(trackIndex)

@@ -18,4 +18,5 @@
   </details>
   <button class="player-button primary" data-play aria-label="{% text 'music.play' %}" hidden>{% icon "play" %}</button>
   <button class="player-button primary" data-pause aria-label="{% text 'music.pause' %}" hidden>{% icon "pause" %}</button>
+  <audio preload="none"></audio>
 </aside>
