@@ -6,7 +6,7 @@ from rest_framework import serializers
 from albums.editing import FILTER_MATRICES
 from albums.models import MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH, AlbumStyle, Photo, PhotoSource
 from albums.services.photos import MAX_PHOTO_COUNT
-from core.serializers import SingleLineField
+from core.serializers import SingleLineField, UtcDateTimeField
 from sites.serializers import validate_finite
 from uploads.selectors import list_renditions
 from uploads.serializers import ImageSerializer, RenditionSerializer
@@ -98,7 +98,7 @@ class PublicPhotoSerializer(serializers.Serializer):
 class PhotoSerializer(PublicPhotoSerializer):
     album_id = serializers.UUIDField()
     source = serializers.ChoiceField(PhotoSource.choices)  # type: ignore[assignment]
-    created_at = serializers.DateTimeField()
+    created_at = UtcDateTimeField()
     edit = PhotoEditSerializer(allow_null=True)
     original = serializers.SerializerMethodField(help_text="Null unless the photo is edited.")
 

@@ -78,6 +78,7 @@ TIME_ZONE = "UTC"
 DATABASES = {
     "default": {
         **env.db_url_config(read_required_variable("DATABASE_URL")),
+        "ENGINE": "core.postgresql",
         "CONN_MAX_AGE": 600,
         "CONN_HEALTH_CHECKS": True,
     }

@@ -4,12 +4,14 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 
 from django.db.models import F, QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 from rest_framework.throttling import BaseThrottle
 
+from core.compiled_queries import CompiledQuery, compile_query
 from core.errors import DomainError, RateLimitError
 from core.hashing import hash_values
 from core.models import RateLimitCounter
@@ -65,8 +67,14 @@ def limit_failed_reads(rate_limit: RateLimit, subject: object) -> Iterator[None]
         consume_rate_limit(rate_limit, subject)
         raise
     counter = build_counter(rate_limit, subject)
-    if RateLimitCounter.objects.filter(key_hash=counter.key_hash, count__gte=rate_limit.max_count).exists():
+    (failure_count,) = compile_count_query().fetch_row(counter.key_hash) or (0,)
+    if failure_count >= rate_limit.max_count:
         raise build_limit_error(rate_limit, counter)
+
+
+@cache
+def compile_count_query() -> CompiledQuery:
+    return compile_query(RateLimitCounter.objects.filter(key_hash="placeholder").values_list("count"))
 
 
 def get_client_address(request: HttpRequest) -> str:

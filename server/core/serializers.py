@@ -1,10 +1,24 @@
+from datetime import UTC
+from functools import cache
 from typing import Any
 
+from django.db import models
 from rest_framework import serializers
+
+
+class UtcDateTimeField(serializers.DateTimeField):
+    """DateTimeField looks up the current time zone for each value, which dominates the time of a long list."""
+
+    timezone = UTC
 
 
 class ModelOutputSerializer(serializers.ModelSerializer):
     """Base for responses built from a model. Read-only fields are all `required` in the OpenAPI schema."""
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.DateTimeField: UtcDateTimeField,
+    }
 
     def get_extra_kwargs(self) -> dict[str, Any]:
         return {field_name: {"read_only": True} for field_name in self.Meta.fields}
@@ -45,6 +59,15 @@ class OrderSerializer(serializers.Serializer):
 def validate_input(
     serializer_class: type[serializers.Serializer], data: Any, *, partial: bool = False
 ) -> dict[str, Any]:
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    try:
+        return dict(get_shared_serializer(serializer_class, partial).run_validation(data))
+    except serializers.ValidationError as error:
+        raise serializers.ValidationError(serializers.as_serializer_error(error)) from error
+
+
+@cache
+def get_shared_serializer(
+    serializer_class: type[serializers.Serializer], partial: bool = False
+) -> serializers.Serializer:
+    """Building the fields costs more than using them. `run_validation` and `to_representation` keep no state."""
+    return serializer_class(partial=partial)

@@ -1,10 +1,11 @@
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
-from icalendar import Calendar, Event
+from icalendar import Calendar, Event, Timezone
 
 from guest_site.selectors import PublicDocument, format_couple_names
 
@@ -20,8 +21,16 @@ def build_calendar_file(document: PublicDocument, events: Sequence[dict[str, Any
         calendar.add_component(build_calendar_event(document, event))
 
     start_dates = [datetime.fromisoformat(event["starts_at"]).date() for event in events]
-    calendar.add_missing_timezones(min(start_dates) - TIME_ZONE_MARGIN, max(start_dates) + TIME_ZONE_MARGIN)
+    calendar.subcomponents.insert(0, get_time_zone_component(document["time_zone"], min(start_dates), max(start_dates)))
     return bytes(calendar.to_ical())
+
+
+@lru_cache(maxsize=256)
+def get_time_zone_component(time_zone: str, first_date: date, last_date: date) -> Timezone:
+    """icalendar finds the zone's transitions by search, which takes most of the time of a request."""
+    return Timezone.from_tzid(
+        time_zone, first_date=first_date - TIME_ZONE_MARGIN, last_date=last_date + TIME_ZONE_MARGIN
+    )
 
 
 def build_calendar_event(document: PublicDocument, event: dict[str, Any]) -> Event:

@@ -1,11 +1,10 @@
 """What every page of a wedding site has in common."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from typing import Any
 
-from django.http import HttpResponse
-from django.utils.decorators import method_decorator
+from django.http import HttpResponse, HttpResponseBase
 from django.views import View
 from django.views.decorators.csrf import csrf_exempt
 
@@ -19,12 +18,15 @@ from layouts.web import build_theme_css
 from sites.models import Site
 
 
-# Guests have no session, so a forged request has no authority that its sender lacks.
-@method_decorator(csrf_exempt, name="dispatch")
 class SitePageView(View):
     """Base for the routes in site_urls.py. HostMiddleware has resolved the site, and refuses writes to a draft."""
 
     request: SiteRequest
+
+    @classmethod
+    def as_view(cls, **initkwargs: Any) -> Callable[..., HttpResponseBase]:
+        """Guests have no session, so a forged request has no authority that its sender lacks."""
+        return csrf_exempt(super().as_view(**initkwargs))
 
     def get_site(self) -> Site:
         return Site.objects.get(id=self.request.site_state.site_id)

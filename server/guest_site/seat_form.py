@@ -4,7 +4,9 @@ from dataclasses import dataclass
 from typing import Any
 
 from django.http import QueryDict
+from rest_framework.exceptions import ValidationError
 
+from core.serializers import validate_input
 from guests.models import Guest
 from guests.serializers.seats import SeatAnswerInputSerializer
 
@@ -34,8 +36,10 @@ def parse_seat_form(data: QueryDict, seat_count: int) -> tuple[list[dict[str, An
     for index in range(seat_count):
         values = {name: str(data[f"{name}-{index}"]) for name in ("name", "dietary") if f"{name}-{index}" in data}
         values["attending"] = data.get("everyone") or data.get(f"attending-{index}", "")
-        serializer = SeatAnswerInputSerializer(data=values)
-        if serializer.is_valid():
-            answers.append(serializer.validated_data)
-        rows.append(SeatRow(values, {name: f"rsvp.fieldErrors.{name}" for name in serializer.errors}))
+        try:
+            answers.append(validate_input(SeatAnswerInputSerializer, values))
+        except ValidationError as error:
+            rows.append(SeatRow(values, {str(name): f"rsvp.fieldErrors.{name}" for name in error.detail}))
+        else:
+            rows.append(SeatRow(values, {}))
     return (answers if len(answers) == seat_count else None), rows

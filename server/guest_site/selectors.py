@@ -7,8 +7,8 @@ from zoneinfo import ZoneInfo
 from django.conf import settings
 
 from cards.links import get_link_preview_path
+from core.compiled_queries import CompiledQuery, compile_query
 from core.translations import translate
-from guest_site.compiled_queries import CompiledQuery, compile_query
 from guest_site.hero import build_hero_content, get_hero_target
 from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS

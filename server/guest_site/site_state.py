@@ -8,7 +8,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from guest_site.compiled_queries import CompiledQuery, compile_query
+from core.compiled_queries import CompiledQuery, compile_query
 from sites.models import DomainStatus, Site, SiteStatus
 from sites.selectors import get_local_date
 

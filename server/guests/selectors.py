@@ -1,15 +1,22 @@
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import cache
+from typing import Literal
+from uuid import UUID
 
 from django.db.models import Count, F, Q, QuerySet, Sum
 from django.db.models.functions import Collate
 
+from core.compiled_queries import CompiledQuery, build_instance, compile_query, list_column_names
 from core.errors import ConflictError, InvalidInputError, NotFoundError
 from guests.codes import is_link_token, normalize_invite_code, read_rsvp_token
 from guests.models import Guest, Rsvp
 from guests.names import is_short_form, list_significant_words, split_name
 from sites.links import get_site_url
 from sites.models import Site, SiteStatus
+
+CredentialField = Literal["link_token", "invite_code", "id"]
+GUEST_COLUMNS = list_column_names(Guest)
 
 
 @dataclass(frozen=True)
@@ -57,20 +64,29 @@ def get_personal_url(guest: Guest) -> str:
 
 def get_guest_by_token(*, token: str, slug: str | None = None) -> Guest:
     """Return the guest of a personal link's token or of an RSVP token, with its published site loaded."""
-    condition = Q(link_token=token) if is_link_token(token) else Q(id=read_rsvp_token(token))
-    return get_public_guest(condition, slug)
+    if is_link_token(token):
+        return get_public_guest("link_token", token, slug)
+    return get_public_guest("id", read_rsvp_token(token), slug)
 
 
 def get_guest_by_code(*, invite_code: str, slug: str | None = None) -> Guest:
     """Codes can be guessed, so requests reach this only through `services.lookup`."""
-    return get_public_guest(Q(invite_code=normalize_invite_code(invite_code)), slug)
+    return get_public_guest("invite_code", normalize_invite_code(invite_code), slug)
 
 
-def get_public_guest(condition: Q, slug: str | None) -> Guest:
-    guests = list(Guest.objects.select_related("site").filter(condition))
-    if not guests or guests[0].site.status != SiteStatus.PUBLISHED or not has_slug(guests[0].site, slug):
-        raise NotFoundError("guest_not_found", "The code or token matches no guest of a published site.")
-    return guests[0]
+def get_public_guest(field_name: CredentialField, value: str | UUID, slug: str | None) -> Guest:
+    if row := compile_guest_query(field_name).fetch_row(value):
+        guest = build_instance(Guest, row[: len(GUEST_COLUMNS)])
+        guest.site = build_instance(Site, row[len(GUEST_COLUMNS) :])
+        if guest.site.status == SiteStatus.PUBLISHED and has_slug(guest.site, slug):
+            return guest
+    raise NotFoundError("guest_not_found", "The code or token matches no guest of a published site.")
+
+
+@cache
+def compile_guest_query(field_name: CredentialField) -> CompiledQuery:
+    guests = Guest.objects.filter(**{field_name: UUID(int=0)})
+    return compile_query(guests.values_list(*GUEST_COLUMNS, *list_column_names(Site, "site__")))
 
 
 def has_slug(site: Site, slug: str | None) -> bool:

@@ -17,6 +17,8 @@ logger = logging.getLogger(__name__)
 STAFF_GROUP = "staff"
 TOKEN_SALT = "live-updates"
 TOKEN_LIFETIME_SECONDS = 60
+# Equal events within this interval are sent once, so that a burst of RSVPs causes few refetches.
+MERGE_INTERVAL_SECONDS = 0.25
 
 
 class Topic(StrEnum):
@@ -35,6 +37,9 @@ class Topic(StrEnum):
     TICKETS = "tickets"
     ASSISTANCE = "assistance"
     FINANCE = "finance"
+
+
+pending_events: set[tuple[str, Topic]] = set()
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -60,7 +65,16 @@ def broadcast_change(group: str, topic: Topic) -> None:
 
 
 def submit_event(group: str, topic: Topic) -> None:
-    asyncio.run_coroutine_threadsafe(send_event(group, topic), get_sender_loop())
+    if (group, topic) not in pending_events:
+        pending_events.add((group, topic))
+        asyncio.run_coroutine_threadsafe(send_pending_event(group, topic), get_sender_loop())
+
+
+async def send_pending_event(group: str, topic: Topic) -> None:
+    """The event stops being pending before it is sent, so every change is followed by an event."""
+    await asyncio.sleep(MERGE_INTERVAL_SECONDS)
+    pending_events.discard((group, topic))
+    await send_event(group, topic)
 
 
 @cache

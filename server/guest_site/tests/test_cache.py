@@ -88,6 +88,27 @@ def test_the_name_of_one_guest_reaches_no_other_visitor(browser, site):
     assert "Davi" not in open_page(browser, site).text
 
 
+def test_guests_with_the_same_answer_each_get_their_own_name_and_link(browser, site):
+    first_guest, second_guest = GuestFactory(site=site, name="Rui Araújo"), GuestFactory(site=site, name="Bia <Lins>")
+    open_page(browser, site, f"/i/{first_guest.link_token}")
+
+    html = open_page(browser, site, f"/i/{second_guest.link_token}").text
+
+    assert "Bia &lt;Lins&gt;" in html
+    assert f"/rsvp/{second_guest.link_token}" in html
+    assert first_guest.name not in html
+    assert first_guest.link_token not in html
+
+
+def test_a_new_answer_shows_on_the_personal_page(browser, site):
+    guest = GuestFactory(site=site)
+    assert 'name="everyone"' in open_page(browser, site, f"/i/{guest.link_token}").text
+
+    submit_form(browser, site, f"/rsvp/{guest.link_token}", {"everyone": "yes"})
+
+    assert 'name="everyone"' not in open_page(browser, site, f"/i/{guest.link_token}").text
+
+
 def test_browsers_and_proxies_may_not_store_a_personal_page(browser, site):
     guest = GuestFactory(site=site)
 

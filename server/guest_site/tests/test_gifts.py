@@ -35,6 +35,14 @@ def test_the_home_page_is_current_after_a_payment(browser, site, item):
     assert "Restam 7 cotas" in read_page(browser, site)
 
 
+def test_the_gift_list_is_current_after_an_edit(browser, site, item, owner_client):
+    open_page(browser, site, "/gifts")
+
+    owner_client.patch(f"/api/sites/{site.id}/gift-items/{item.id}", {"title": "Rede para a varanda"})
+
+    assert "Rede para a varanda" in open_page(browser, site, "/gifts").text
+
+
 def test_a_fully_taken_item_shows_given_and_no_link(browser, site, item):
     give_gift(item, shares_bought=10)
 

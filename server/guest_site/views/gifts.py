@@ -1,5 +1,6 @@
 """The whole gift list, and the checkout form."""
 
+from functools import lru_cache
 from operator import itemgetter
 from typing import Any
 from uuid import UUID
@@ -8,15 +9,18 @@ from django.http import HttpResponse, HttpResponseRedirect
 
 from core.errors import DomainError
 from core.rate_limits import get_client_address
-from guest_site.pages import SitePageView
+from guest_site.pages import SitePageView, build_site_context
+from guest_site.rendering import RenderedPage, build_html_response, render_page
 from guest_site.requests import SiteRequest
 from guest_site.selectors import get_public_document
+from guest_site.site_state import SiteState
 from payments.links import get_payment_path
 from payments.selectors import get_transfer_instructions
 from payments.serializers.givers import MAX_GIVER_NAME_LENGTH, MAX_NOTE_LENGTH, CheckoutSerializer
 from payments.services.checkout import create_payment
 from sites.selectors import format_site_money
 
+CACHED_LIST_COUNT = 32
 FIELD_ERROR_KEYS = {
     "shares_bought": "checkout.errors.not_enough_shares",
     "giver_name": "checkout.errors.giverName",
@@ -69,18 +73,26 @@ class GiftListView(GiftPageView):
         if section is None:
             return self.render_not_found()
 
-        categories = list(dict.fromkeys(item["category"] for item in section["items"]))
-        category = request.GET["category"] if request.GET.get("category") in categories else ""
-        is_by_price = request.GET.get("sort") == "price"
-        items = [item for item in section["items"] if category in ("", item["category"])]
-        context = {
-            "section": section,
-            "items": sorted(items, key=itemgetter("unit_price_cents")) if is_by_price else items,
-            "categories": categories,
-            "selected_category": category,
-            "is_by_price": is_by_price,
-        }
-        return self.render("guest_site/gifts/list.html", context)
+        is_listed_category = any(item["category"] == request.GET.get("category") for item in section["items"])
+        category = request.GET["category"] if is_listed_category else ""
+        page = get_gift_list_page(request.site_state, request.base_path, category, request.GET.get("sort") == "price")
+        return build_html_response(request, page)
+
+
+@lru_cache(maxsize=CACHED_LIST_COUNT)
+def get_gift_list_page(state: SiteState, base_path: str, category: str, is_by_price: bool) -> RenderedPage:
+    """An empty `category` selects every item."""
+    section = get_public_document(state)["sections"]["gifts"]
+    items = [item for item in section["items"] if category in ("", item["category"])]
+    context = {
+        **build_site_context(state, base_path),
+        "section": section,
+        "items": sorted(items, key=itemgetter("unit_price_cents")) if is_by_price else items,
+        "categories": list(dict.fromkeys(item["category"] for item in section["items"])),
+        "selected_category": category,
+        "is_by_price": is_by_price,
+    }
+    return render_page("guest_site/gifts/list.html", context)
 
 
 class CheckoutView(GiftPageView):

@@ -1,19 +1,35 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
+from psycopg.types.json import Jsonb
 
 from accounts.models import Role, User
 from audit.services import record_staff_action
 from core.errors import ConflictError, InvalidInputError
-from guests.models import Guest, RsvpRecord, RsvpSource
+from guests.models import Guest, RsvpSource
 from guests.seats import build_guest_search_text, derive_answer_fields, merge_seat_answers
 from notifications.live_updates import Topic
 from sites.selectors import is_rsvp_open
 from sites.services.editing import notify_owners
 
 SeatAnswers = Sequence[Mapping[str, Any]]
+
+# One atomic statement; see docs/decisions/hot-queries.md. Its conditions replace a row lock: the update matches nothing
+# after a retry or a concurrent change of seats.
+SAVE_ANSWER_SQL = """
+WITH answered AS (
+    UPDATE guests_guest
+    SET rsvp = %(rsvp)s, seats_confirmed = %(seats_confirmed)s, seat_answers = %(seat_answers)s,
+        rsvp_source = %(rsvp_source)s, answered_at = %(answered_at)s, search_text = %(search_text)s
+    WHERE id = %(guest_id)s AND seats = %(seat_count)s
+        AND (seat_answers <> %(seat_answers)s OR rsvp_source IS DISTINCT FROM %(rsvp_source)s)
+    RETURNING *
+)
+INSERT INTO guests_rsvprecord (id, created_at, guest_id, rsvp, seats_confirmed, seat_answers, source)
+SELECT gen_random_uuid(), answered_at, id, rsvp, seats_confirmed, seat_answers, rsvp_source FROM answered
+"""
 
 
 def submit_rsvp(*, guest: Guest, seat_answers: SeatAnswers, source: str, were_notes_shown: bool) -> Guest:
@@ -25,8 +41,7 @@ def submit_rsvp(*, guest: Guest, seat_answers: SeatAnswers, source: str, were_no
         raise ConflictError("rsvp_closed", f"RSVP closed on {guest.site.wedding_date} in {guest.site.time_zone}.")
     if not were_notes_shown:
         seat_answers = [{key: value for key, value in answer.items() if value != ""} for answer in seat_answers]
-    with transaction.atomic():
-        return save_answer(guest, seat_answers, source)
+    return save_answer(guest, seat_answers, source)
 
 
 @transaction.atomic
@@ -45,19 +60,19 @@ def save_answer(guest: Guest, seat_answers: SeatAnswers, source: str) -> Guest:
         raise InvalidInputError("too_many_seats", detail, field="seat_answers")
 
     seats = merge_seat_answers(guest.seat_answers, seat_answers)
-    answer_fields = derive_answer_fields(seats)
     changes = {
-        **answer_fields,
+        **derive_answer_fields(seats),
         "rsvp_source": source,
         "answered_at": timezone.now(),
         "search_text": build_guest_search_text(guest.name, seats),
     }
-    # The conditions replace a row lock: the update matches nothing after a retry or a concurrent change of seats.
-    rows = Guest.objects.filter(id=guest.id, seats=guest.seats)
-    if rows.exclude(seat_answers=seats, rsvp_source=source).update(**changes):
-        RsvpRecord.objects.create(guest=guest, source=source, **answer_fields)
+    parameters = {**changes, "seat_answers": Jsonb(seats), "guest_id": guest.id, "seat_count": guest.seats}
+    with connection.cursor() as cursor:
+        cursor.execute(SAVE_ANSWER_SQL, parameters)
+        is_saved = cursor.rowcount == 1
+    if is_saved:
         notify_owners(site_id=guest.site_id, topic=Topic.GUESTS)
-    elif not rows.exists():
+    elif not Guest.objects.filter(id=guest.id, seats=guest.seats).exists():
         raise ConflictError("invitation_changed", f"Guest {guest.id} was changed or deleted during the request.")
 
     for field_name, value in changes.items():

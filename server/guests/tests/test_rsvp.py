@@ -154,8 +154,8 @@ def test_staff_record_an_answer_after_the_cutoff_with_an_audit_entry(db):
     assert AuditEntry.objects.get(site_id=guest.site_id).action == "rsvp_recorded"
 
 
-def test_an_rsvp_takes_three_statements_in_one_transaction(guest, anonymous_client, django_assert_num_queries):
-    with django_assert_num_queries(5):
+def test_an_rsvp_takes_one_read_and_one_write(guest, anonymous_client, django_assert_num_queries):
+    with django_assert_num_queries(2):
         post_rsvp(anonymous_client, guest, [YES], token=guest.link_token)
 
 

@@ -4,7 +4,7 @@ from rest_framework.response import Response
 
 from core.errors import NotFoundError
 from core.rate_limits import get_client_address
-from core.serializers import validate_input
+from core.serializers import get_shared_serializer, validate_input
 from core.views import PublicView
 from guests.codes import is_link_token
 from guests.models import RsvpSource
@@ -61,4 +61,4 @@ class GuestRsvpView(PublicView):
             source=fields.get("source", RsvpSource.SITE),
             were_notes_shown=is_link_token(token),
         )
-        return Response(RsvpConfirmationSerializer(guest).data)
+        return Response(get_shared_serializer(RsvpConfirmationSerializer).to_representation(guest))

@@ -40,9 +40,10 @@ def create_mailing(
     require_sendable(site)
     consume_rate_limit(MAILING_LIMIT, site.id)
     if guest_ids is None:
-        guests = list(list_default_recipients(site=site, kind=kind))
+        recipients = list_default_recipients(site=site, kind=kind)
     else:
-        guests = list(list_guests(site=site).filter(id__in=guest_ids))
+        recipients = list_guests(site=site).filter(id__in=guest_ids)
+    guests = list(recipients.only("site", "rsvp", "email", "is_unsubscribed"))
     if not guests:
         raise ConflictError("no_recipients", f"No guest is due a message of kind {kind}.")
 
