@@ -99,8 +99,8 @@ def test_an_invalid_filter_is_refused_by_name(query):
     [
         ("frying-pan.ceramic.red.24-cm", "pt-BR", "Frigideira de cerâmica vermelha, 24 cm"),
         ("dinner-plates.porcelain.white.set-of-6", "pt-BR", "Pratos rasos de porcelana brancos, 6 unidades"),
-        ("bath-towels.cotton.grey.set-of-2", "es", "Toallas de baño de algodón grises, 2 unidades"),
-        ("fridge.black.400-litres", "es", "Refrigerador negro, 400 litros"),
+        ("bath-towels.cotton.gray.set-of-2", "es", "Toallas de baño de algodón grises, 2 unidades"),
+        ("fridge.black.400-liters", "es", "Refrigerador negro, 400 litros"),
         ("sofa.linen.navy.3-seats", "en", "Navy linen sofa, 3 seats"),
     ],
 )
