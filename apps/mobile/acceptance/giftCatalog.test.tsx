@@ -52,7 +52,7 @@ test('a customised catalogue item keeps its own photo and price', async () => {
   const files = createTestFiles({ photos: [{ name: 'cama.webp', bytes: readFileSync(PHOTO_PATH) }] })
   await renderAppOnServer('/catalog/knife-set.3-pieces', { account: couple, services: { files } })
 
-  await pressButton('Customise')
+  await pressButton('Customize')
   await pressButton('Use a photo')
   await screen.findByRole('button', { name: 'Change the photo' })
   await fillField('Price', '89,90')

@@ -142,7 +142,7 @@ test('an answer needs a choice for each seat', async () => {
 test('an import commits with the corrected mapping', async () => {
   const { api } = await openGuests([], '/guests/paste')
   api.respond('post', IMPORT_PATH, () => buildImportResult())
-  await fillField('One invitation a line', 'Olga Prado\t3')
+  await fillField('One invitation per line', 'Olga Prado\t3')
   await pressButton('Continue')
 
   await pressButton('Columns')

@@ -76,7 +76,7 @@ describe('Purchase', () => {
   })
 
   test.each([
-    ['cancelled', /Purchase cancelled/],
+    ['cancelled', /Purchase canceled/],
     ['failed', /didn't complete the payment/],
   ])('a %s purchase is explained and sends nothing', async (outcome, expectedText) => {
     const api = createApi()
