@@ -15,6 +15,7 @@ export default defineConfig({
     ...browserOptions,
     viewport: { ...PHONE_VIEWPORT, width: SCREEN_WIDTH },
     deviceScaleFactor: 1.5,
+    actionTimeout: 45_000,
     contextOptions: { reducedMotion: 'reduce' },
   },
   webServer: {

@@ -1,0 +1,69 @@
+import { buildGiftItem, GIFT_ITEMS_PATH } from '../../apps/mobile/dev/inMemoryApi/gifts'
+import { buildEvent, buildSite } from '../../apps/mobile/dev/inMemoryApi/records'
+import { getDefaultAlbum, listAlbumPhotos } from '../../apps/mobile/dev/testServer/albums'
+import { createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import { getText, test } from './fixtures'
+
+const SUMMARY_PATH = '/sites/{site_id}/summary'
+const MAX_EVENT_COUNT = 10
+const MAX_GIFT_COUNT = 500
+
+test('My Site loading', async ({ preview, page }) => {
+  preview.api.stall('get', SUMMARY_PATH)
+  await preview.open('/site', await signInWithPassword())
+  await page.getByRole('button', { name: getText('site.preview') }).waitFor()
+  await preview.capture('site/my-site-loading')
+
+  await preview.goOffline()
+  await preview.waitForText('common.offline.message')
+  await preview.capture('site/my-site-offline-uncached')
+})
+
+test('My Site with lapsed Premium, online and offline', async ({ preview }) => {
+  const couple = await createPublishedSite()
+  preview.api.setRows('/sites', [buildSite({ ...couple.site, layout_id: 'azulejo-cobalt' })])
+  await preview.open('/site', couple)
+  await preview.waitForText('site.premiumLapsed')
+  await preview.capture('site/my-site-lapsed', 900)
+
+  await preview.goOffline()
+  await preview.capture('site/my-site-offline')
+})
+
+test('cover with a photo', async ({ preview }) => {
+  const account = await signInWithPassword()
+  const couple = { ...account, site: (await account.api.get('/sites')).data.results[0] }
+  const [photo] = await listAlbumPhotos(couple, (await getDefaultAlbum(couple)).id)
+  preview.api.setRecord('/sites/{site_id}/cover', { cover_photo: photo })
+  await preview.open('/cover', couple)
+  await preview.waitForText('content.cover.replace')
+  await preview.capture('site/cover-photo')
+})
+
+for (const status of ['active', 'failed'] as const) {
+  test(`domain ${status}`, async ({ preview }) => {
+    const couple = await createPublishedSite()
+    const path = `/sites/${couple.site.id}/domain`
+    const { data: domain } = await couple.api.put(path, { domain: `www.${couple.site.slug}.example` })
+    preview.api.setRecord('/sites/{site_id}/domain', { ...domain, status })
+    await preview.open('/address', couple)
+    await preview.waitForText(`address.status.${status}.message`)
+    await preview.capture(`site/domain-${status}`, 1300)
+  })
+}
+
+test('event limit reached', async ({ preview }) => {
+  const events = Array.from({ length: MAX_EVENT_COUNT }, (_, index) => buildEvent({ id: `event-${index}` }))
+  preview.api.setRows('/sites/{site_id}/events', events)
+  await preview.open('/events', await signInWithPassword())
+  await preview.waitForText('events.errors.event_limit_reached')
+  await preview.capture('events/limit')
+})
+
+test('gift limit reached', async ({ preview }) => {
+  const items = Array.from({ length: MAX_GIFT_COUNT }, (_, index) => buildGiftItem({ id: `gift-${index}` }))
+  preview.api.setRows(GIFT_ITEMS_PATH, items)
+  await preview.open('/gifts', await signInWithPassword())
+  await preview.waitForText('gifts.errors.gift_item_limit_reached')
+  await preview.capture('gift-list/limit')
+})
