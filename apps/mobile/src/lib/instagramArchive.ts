@@ -48,8 +48,10 @@ class LocalFileReader extends Reader<LocalFile> {
     this.size = file.sizeBytes
   }
 
-  readUint8Array(offset: number, length: number): Promise<Uint8Array> {
-    return getServices().files.readBytes(this.file, offset, length)
+  /** A damaged archive can declare gigabytes beyond its end, which zip.js would request chunk by chunk. */
+  async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    if (offset < 0 || offset > this.size) throw new RangeError(`offset ${offset} is outside ${this.size} bytes.`)
+    return getServices().files.readBytes(this.file, offset, Math.min(length, this.size - offset))
   }
 }
 
