@@ -150,7 +150,7 @@ test('upload queue', async ({ preview, page }) => {
 test('Instagram import', async ({ preview, page }) => {
   const { couple, album } = await signInToDemo()
   const entries = (await downloadDemoFiles()).map(({ name, buffer }) => [`media/posts/202405/${name}`, buffer])
-  const buffer = Buffer.from(await createZip({ ...Object.fromEntries(entries), 'media/posts/202405/danca.mp4': 'v' }))
+  const buffer = Buffer.from(createZip({ ...Object.fromEntries(entries), 'media/posts/202405/danca.mp4': 'v' }))
   const zipFile = { name: 'instagram.zip', mimeType: 'application/zip', buffer }
   await preview.open(`/albums/${album.id}/instagram`, couple)
   await preview.waitForText('albums.instagram.intro')

@@ -1,4 +1,4 @@
-import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.js'
+import { zipSync } from 'fflate'
 
 /** Writes text as Instagram's export does: each UTF-8 byte becomes one Latin-1 character. */
 export function escapeAsLatin1(text: string): string {
@@ -6,10 +6,7 @@ export function escapeAsLatin1(text: string): string {
 }
 
 /** Returns a ZIP with an entry for each path in `contents`. */
-export async function createZip(contents: Record<string, string | Uint8Array>): Promise<Uint8Array> {
-  const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, lastModDate: new Date(2026, 0) })
-  for (const [path, content] of Object.entries(contents)) {
-    await writer.add(path, new Uint8ArrayReader(new Uint8Array(Buffer.from(content))))
-  }
-  return writer.close()
+export function createZip(contents: Record<string, string | Uint8Array>): Uint8Array {
+  const entries = Object.entries(contents).map(([path, content]) => [path, new Uint8Array(Buffer.from(content))])
+  return zipSync(Object.fromEntries(entries), { mtime: new Date(2026, 0) })
 }

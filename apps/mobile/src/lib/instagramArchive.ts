@@ -1,20 +1,16 @@
 /** Reads the ZIP from Instagram's "Download your information". Only posts' photos and captions are ever unpacked. */
-// Pinned: current releases of zip.js hold an `import()` of a variable, which the Hermes compiler rejects.
-import { type FileEntry, Reader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js/index-native.js'
 import { z } from 'zod'
 
 import limits from '@/generated/limits.json'
 
 import type { LocalFile } from './files'
-import { getServices } from './services'
+import { listZipEntries, readZipEntry, type ZipEntry } from './zipFile'
 
 const POST_MEDIA_PATTERN = /(?:^|\/)(media\/posts\/.+)$/
 const POST_LIST_PATTERN = /(?:^|\/)(?:content|your_instagram_activity\/media)\/posts_\d+\.json$/
 const MACOS_METADATA_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._)/
 const PHOTO_NAME_PATTERN = /\.(?:jpe?g|png|webp|hei[cf])$/i
 const VIDEO_NAME_PATTERN = /\.(?:mp4|mov)$/i
-// No entry is unpacked beyond this size, which is above any photo that the server takes.
-const MAX_ENTRY_BYTES = 32 * 1024 * 1024
 
 const postSchema = z.object({
   title: z.string().optional(),
@@ -42,27 +38,11 @@ interface PostDetails {
   timestamp: number
 }
 
-class LocalFileReader extends Reader<LocalFile> {
-  constructor(private readonly file: LocalFile) {
-    super(file)
-    this.size = file.sizeBytes
-  }
-
-  /** A damaged archive can declare gigabytes beyond its end, which zip.js would request chunk by chunk. */
-  async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
-    if (offset < 0 || offset > this.size) throw new RangeError(`offset ${offset} is outside ${this.size} bytes.`)
-    return getServices().files.readBytes(this.file, offset, Math.min(length, this.size - offset))
-  }
-}
-
 /** Rejects when `file` is not a ZIP or its directory is damaged. */
 export async function openInstagramArchive(file: LocalFile): Promise<InstagramArchive> {
-  const zipReader = new ZipReader(new LocalFileReader(file), { useWebWorkers: false, checkSignature: true })
-  const entries = (await zipReader.getEntries()).filter(
-    (entry): entry is FileEntry => !entry.directory && !MACOS_METADATA_PATTERN.test(entry.filename),
-  )
+  const entries = (await listZipEntries(file)).filter(({ filename }) => !MACOS_METADATA_PATTERN.test(filename))
   const detailsByPath = await readPostDetails(entries.filter(({ filename }) => POST_LIST_PATTERN.test(filename)))
-  const getDetails = ({ filename }: FileEntry) => detailsByPath.get(POST_MEDIA_PATTERN.exec(filename)![1])
+  const getDetails = ({ filename }: ZipEntry) => detailsByPath.get(POST_MEDIA_PATTERN.exec(filename)![1])
   const postEntries = entries.filter(({ filename }) => POST_MEDIA_PATTERN.test(filename))
 
   // Without timestamps the path orders them, since photos are in directories named after their month.
@@ -80,23 +60,16 @@ export async function openInstagramArchive(file: LocalFile): Promise<InstagramAr
   }
 }
 
-function describePhoto(entry: FileEntry, caption: string): InstagramPhoto {
+function describePhoto(entry: ZipEntry, caption: string): InstagramPhoto {
   return {
     id: `${entry.signature}-${entry.uncompressedSize}`,
     name: entry.filename.split('/').at(-1)!,
     caption,
-    readBytes: (signal) => readEntry(entry, signal),
+    readBytes: (signal) => readZipEntry(entry, signal),
   }
 }
 
-async function readEntry(entry: FileEntry, signal?: AbortSignal): Promise<Uint8Array> {
-  if (entry.uncompressedSize > MAX_ENTRY_BYTES) {
-    throw new Error(`uncompressedSize ${entry.uncompressedSize} exceeds ${MAX_ENTRY_BYTES}.`)
-  }
-  return entry.getData(new Uint8ArrayWriter(), { signal })
-}
-
-async function readPostDetails(postLists: FileEntry[]): Promise<Map<string, PostDetails>> {
+async function readPostDetails(postLists: ZipEntry[]): Promise<Map<string, PostDetails>> {
   const detailsByPath = new Map<string, PostDetails>()
   for (const postList of postLists) {
     // A damaged list costs its captions, not the import.
@@ -111,9 +84,9 @@ async function readPostDetails(postLists: FileEntry[]): Promise<Map<string, Post
   return detailsByPath
 }
 
-async function readPosts(postList: FileEntry): Promise<z.infer<typeof postSchema>[]> {
+async function readPosts(postList: ZipEntry): Promise<z.infer<typeof postSchema>[]> {
   // An account with a single post exports an object instead of an array.
-  const records: unknown[] = [JSON.parse(new TextDecoder().decode(await readEntry(postList)))].flat()
+  const records: unknown[] = [JSON.parse(new TextDecoder().decode(await readZipEntry(postList)))].flat()
   return records.flatMap((record) => postSchema.safeParse(record).data ?? [])
 }
 

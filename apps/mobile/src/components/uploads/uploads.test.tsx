@@ -136,7 +136,7 @@ test('denied photo access links to the settings', async () => {
 
 test('only the chosen Instagram photo is sent, with its caption and source', async () => {
   const posts = [{ media: [{ uri: 'media/posts/a.jpg', title: escapeAsLatin1('São João') }] }]
-  const bytes = await createZip({
+  const bytes = createZip({
     'media/posts/a.jpg': 'a',
     'media/posts/b.jpg': 'b',
     'content/posts_1.json': JSON.stringify(posts),
