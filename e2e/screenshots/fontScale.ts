@@ -1,18 +1,34 @@
 import type { Page } from '@playwright/test'
 
+interface ReactFiber {
+  return: ReactFiber | null
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null
+}
+
 /**
- * Imitates the phone's font size setting, which the browser preview ignores. The limits by font size mirror the
- * `maxFontSizeMultiplier` values of Typography, Badge and TabBar.
+ * Imitates the phone's font size setting. react-native-web drops `allowFontScaling` and `maxFontSizeMultiplier`, so
+ * they are read from the React component that rendered each element. An element outside React has no limit.
  */
 export function applyFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate((scale) => {
-    const limitsBySize: Record<number, number> = { 48: 1.1, 32: 1.25, 30: 1.2, 24: 1.4, 20: 1.6, 12: 1.4, 11: 1 }
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].filter(
-      (element) => !element.dataset.isScaled && !element.closest('[aria-hidden=true], [role=img]'),
-    )
-    for (const element of elements) {
-      const { fontSize, lineHeight } = getComputedStyle(element)
-      const factor = Math.min(scale, limitsBySize[parseFloat(fontSize)] ?? scale)
+    function getMaxScale(element: HTMLElement): number {
+      let fiber: ReactFiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1]
+      for (; fiber; fiber = fiber.return) {
+        if (fiber.memoizedProps?.allowFontScaling === false) return 1
+        if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier
+      }
+      return scale
+    }
+
+    // Every size is measured before any changes, because nested text inherits its parent's size.
+    const measurements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')]
+      .filter((element) => !element.dataset.isScaled && !element.closest('[aria-hidden=true], [role=img]'))
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element)
+        return { element, fontSize, lineHeight }
+      })
+    for (const { element, fontSize, lineHeight } of measurements) {
+      const factor = Math.min(scale, getMaxScale(element))
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`
       element.dataset.isScaled = 'true'

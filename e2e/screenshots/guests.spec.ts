@@ -49,6 +49,7 @@ test('guest page', async ({ preview, page }) => {
   await preview.capture('guests/qr')
   await preview.pressButton('common.close')
   await preview.pressButton('guests.answer.change')
+  await preview.waitForText('guests.answer.subtitle')
   await preview.capture('guests/answer', 1100)
   await preview.pressButton('common.back')
   await preview.pressButton('guests.edit')

@@ -69,6 +69,9 @@ export const radii = { small: 14, input: 20, card: 22, sheet: 28, pill: 999 } as
 
 export const sizes = { touchTarget: 44, control: 52, icon: 20 } as const
 
+/** Controls and banners stay on screen, so their text grows less under the system's font size than content does. */
+export const MAX_CONTROL_FONT_SCALE = 1.5
+
 export const motion = { fadeDurationMs: 300, pressedScale: 0.98 } as const
 
 export const cardSurface = {

@@ -14,11 +14,12 @@ export default function ImportRoute() {
   const picker = useImportFilePicker()
   if (picker.data) return <ImportReviewScreen draft={picker.data} onChangeSource={picker.reset} />
 
+  const failureNotice = picker.error && (
+    <Notice tone="danger" title={t('guests.import.failed')} message={translateError(picker.error)} />
+  )
+
   return (
-    <Screen title={t('guests.import.title')}>
-      {picker.error && (
-        <Notice tone="danger" title={t('guests.import.failed')} message={translateError(picker.error)} />
-      )}
+    <Screen title={t('guests.import.title')} footer={failureNotice}>
       <EmptyState
         icon="document-text-outline"
         title={t('guests.import.heading')}

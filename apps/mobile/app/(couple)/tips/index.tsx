@@ -44,7 +44,7 @@ export default function TipsRoute() {
                 <ListItem
                   title={tip.title}
                   subtitle={getPlainText(tip.body_html)}
-                  trailing={false}
+                  actionIcon={null}
                   onPress={() => router.push(`/tips/${tip.id}`)}
                 />
               )}

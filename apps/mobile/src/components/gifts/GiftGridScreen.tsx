@@ -1,7 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import ListScreen from '@/components/screen/ListScreen'
 import type { ScreenFrameProps } from '@/components/screen/ScreenFrame'
 import Skeleton from '@/components/screen/Skeleton'
@@ -34,12 +35,11 @@ export default function GiftGridScreen<Item extends { id: string }>({
   list,
   ...screen
 }: GiftGridScreenProps<Item>) {
-  const { width, fontScale } = useWindowDimensions()
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH
+  const hasTwoColumns = !useIsNarrow(MIN_TWO_COLUMN_WIDTH)
 
   const skeleton = [0, 1].map((rowIndex) => (
     <Row key={rowIndex}>
-      {[0, 1].map((columnIndex) => (
+      {(hasTwoColumns ? [0, 1] : [0]).map((columnIndex) => (
         <Column key={columnIndex} isFlexible>
           <Skeleton height={204} />
         </Column>

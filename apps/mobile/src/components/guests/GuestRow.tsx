@@ -1,8 +1,9 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import Avatar from '@/components/ui/Avatar'
 import Column from '@/components/ui/Column'
 import Icon from '@/components/ui/Icon'
@@ -28,8 +29,7 @@ interface GuestRowProps {
 
 function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
+  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH)
   const isSelecting = isSelected !== undefined
 
   function describeProgress(): string {
@@ -56,7 +56,7 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
             />
           </View>
         ) : (
-          <Avatar name={guest.name} />
+          !isStacked && <Avatar name={guest.name} />
         )}
         <Column isFlexible gap={isStacked ? 'tiny' : 'none'}>
           <Typography variant="bodyStrong" numberOfLines={2}>

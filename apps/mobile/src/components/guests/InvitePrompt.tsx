@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
 import Icon from '@/components/ui/Icon'
@@ -16,6 +17,7 @@ import { colors, radii, spacing } from '@/theme'
 /** Offers the next message that is due: invitations first, then reminders. */
 export default function InvitePrompt({ guests }: { guests: Guest[] }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const site = useSite()
   const uninvitedCount = listRecipients(guests, 'invitation', 'unsent').length
   const kind = uninvitedCount > 0 ? 'invitation' : 'reminder'
@@ -24,8 +26,8 @@ export default function InvitePrompt({ guests }: { guests: Guest[] }) {
 
   return (
     <Row canWrap style={styles.prompt}>
-      <Icon name="paper-plane-outline" size={24} color="gold" />
-      <Column isFlexible gap="none" style={styles.texts}>
+      {!isNarrow && <Icon name="paper-plane-outline" size={24} color="gold" />}
+      <Column isFlexible gap="none" style={isNarrow ? styles.fullRow : styles.texts}>
         <Typography variant="bodyStrong" color="textOnPrimary">
           {t(`guests.prompt.${kind}`, { count })}
         </Typography>
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.primary,
   },
+  fullRow: { minWidth: '100%' },
   texts: { minWidth: 110 },
 })

@@ -3,7 +3,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Share } from 'react-native'
 
-import Icon from '@/components/ui/Icon'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
 import QrCode from '@/components/ui/QrCode'
@@ -23,14 +22,14 @@ export default function PersonalInvitation({ guest }: { guest: Guest }) {
           icon="key-outline"
           title={guest.invite_code}
           subtitle={t('guests.page.code')}
-          trailing={<Icon name="copy-outline" color="textSecondary" />}
+          actionIcon="copy-outline"
           onPress={() => copyText(guest.invite_code)}
         />
         <ListItem
           icon="link-outline"
           title={t('guests.page.link')}
           subtitle={t('guests.page.linkHint')}
-          trailing={<Icon name="share-outline" color="textSecondary" />}
+          actionIcon="share-outline"
           onPress={() => Share.share({ message: guest.personal_url }).catch(showErrorToast)}
         />
         <ListItem

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import Button from '@/components/ui/Button'
 import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
@@ -20,6 +21,7 @@ interface DesignFilterBarProps {
 
 export default function DesignFilterBar({ filters, onChange }: DesignFilterBarProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function selectColorFamily(colorFamily: ColorFamily | null): void {
@@ -52,7 +54,7 @@ export default function DesignFilterBar({ filters, onChange }: DesignFilterBarPr
               key={family}
               aria-selected={family === filters.colorFamily}
               onPress={() => selectColorFamily(family)}
-              style={[styles.option, family === filters.colorFamily && styles.selected]}
+              style={[styles.option, isNarrow && styles.wideOption, family === filters.colorFamily && styles.selected]}
             >
               <View style={[styles.swatch, { backgroundColor: COLOR_FAMILY_SWATCHES[family] }]} />
               <Typography variant="label" align="center">
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     borderRadius: radii.small,
   },
+  wideOption: { width: '50%' },
   selected: { backgroundColor: colors.muted },
   swatch: { width: sizes.control, height: sizes.control, borderRadius: radii.pill },
 })

@@ -52,16 +52,16 @@ export default function LayoutPreview({ design, initialLayoutId }: { design: Des
       }
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <Row>
-          <Column isFlexible gap="none">
+        <Column gap="none">
+          <Row isSpread canWrap gap="tiny">
             <Typography variant="heading">{design.name}</Typography>
-            <Typography variant="caption" color="textSecondary">
-              {design.layouts.find(({ id }) => id === layoutId)?.palette_name} ·{' '}
-              {t(`layouts.intros.${design.intro_animation}`)}
-            </Typography>
-          </Column>
-          <DesignBadge design={design} />
-        </Row>
+            <DesignBadge design={design} />
+          </Row>
+          <Typography variant="caption" color="textSecondary">
+            {design.layouts.find(({ id }) => id === layoutId)?.palette_name} ·{' '}
+            {t(`layouts.intros.${design.intro_animation}`)}
+          </Typography>
+        </Column>
         <ChipRow>
           {VIEWS.map((option) => (
             <FilterChip

@@ -54,13 +54,17 @@ export default function SiteSample({ preview, introKey }: { preview: Schema<'Lay
         )}
       </View>
       <View style={styles.section}>
-        <Text style={[styles.text, headingStyle]}>{t('layouts.preview.sampleHeading', { lng: site.locale })}</Text>
+        <Text allowFontScaling={false} style={[styles.text, headingStyle]}>
+          {t('layouts.preview.sampleHeading', { lng: site.locale })}
+        </Text>
         <LayoutDivider presentation={presentation} />
         <View style={[styles.card, cardStyle]}>
-          <Text style={[styles.text, { fontFamily: fonts.bold, color: theme.colors.accent }]}>
+          <Text allowFontScaling={false} style={[styles.text, { fontFamily: fonts.bold, color: theme.colors.accent }]}>
             {formatDate(site.wedding_date, 'long', getRegionalLocale(site.locale, site.country_code))}
           </Text>
-          <Text style={[styles.text, { fontFamily: fonts.body, color: theme.colors.ink }]}>{site.city}</Text>
+          <Text allowFontScaling={false} style={[styles.text, { fontFamily: fonts.body, color: theme.colors.ink }]}>
+            {site.city}
+          </Text>
         </View>
       </View>
       <LayoutFooter presentation={presentation} />

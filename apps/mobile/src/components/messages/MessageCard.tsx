@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import ActionButton from '@/components/ui/ActionButton'
 import Avatar from '@/components/ui/Avatar'
 import Badge from '@/components/ui/Badge'
@@ -18,6 +19,7 @@ import { spacing } from '@/theme'
 export default function MessageCard({ message, isNew }: { message: Message; isNew: boolean }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
+  const isNarrow = useIsNarrow()
   const { approval, deletion } = useMessageActions(message.id)
 
   async function confirmDeletion(): Promise<void> {
@@ -29,9 +31,9 @@ export default function MessageCard({ message, isNew }: { message: Message; isNe
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <Avatar name={message.author} />
-        <Column isFlexible gap="none">
+      <Row canWrap>
+        {!isNarrow && <Avatar name={message.author} />}
+        <Column isFlexible gap="none" style={isNarrow && styles.fullRow}>
           <Typography variant="bodyStrong">{message.author}</Typography>
           <Typography variant="caption" color="textSecondary">
             {formatDate(message.created_at, 'dateTime')}
@@ -62,5 +64,6 @@ export default function MessageCard({ message, isNew }: { message: Message; isNe
 }
 
 const styles = StyleSheet.create({
+  fullRow: { minWidth: '100%' },
   card: { marginBottom: spacing.gap },
 })

@@ -35,7 +35,7 @@ export default function TrackList({ tracks }: { tracks: Track[] }) {
             <ListItem
               title={track.title}
               subtitle={getSubtitle(track)}
-              trailing={false}
+              actionIcon={null}
               onPress={() => router.push(`/music/${track.id}`)}
             />
           </Column>

@@ -1,12 +1,15 @@
 import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import Button, { type ButtonProps } from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
 import type { IconName } from '@/components/ui/Icon'
 import IconCircle from '@/components/ui/IconCircle'
 import Typography from '@/components/ui/Typography'
-import { cardSurface, colors, radii, spacing, type Tone } from '@/theme'
+import { cardSurface, spacing, type Tone } from '@/theme'
+
+import Wreath from './Wreath'
 
 interface EmptyStateProps {
   icon: IconName
@@ -25,18 +28,18 @@ export default function EmptyState({
   action,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
+  const isNarrow = useIsNarrow()
+  const symbol = <IconCircle icon={icon} tone={tone} size={68} />
+  const isProblem = tone === 'danger' || tone === 'warning' || tone === 'neutral'
+
   return (
-    <View style={styles.card}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
-          <IconCircle icon={icon} tone={tone} size={76} />
-        </View>
-      </View>
+    <View style={[styles.card, isNarrow && styles.narrow]}>
+      <View style={styles.symbol}>{isProblem ? symbol : <Wreath>{symbol}</Wreath>}</View>
       <Column gap="small">
         <Typography variant="heading" align="center">
           {title}
         </Typography>
-        <Typography color="textSecondary" align="center">
+        <Typography variant={isNarrow ? 'caption' : 'body'} color="textSecondary" align="center">
           {message}
         </Typography>
       </Column>
@@ -51,7 +54,7 @@ export default function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardSurface, gap: spacing.screenPadding, padding: spacing.section, paddingTop: 32 },
-  outerRing: { alignSelf: 'center', padding: 7, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.border },
-  innerRing: { padding: 6, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.gold },
+  card: { ...cardSurface, gap: spacing.screenPadding, padding: spacing.section },
+  narrow: { paddingHorizontal: spacing.gap },
+  symbol: { alignSelf: 'center' },
 })

@@ -8,6 +8,7 @@ export default function NotFoundState() {
   return (
     <EmptyState
       icon="compass-outline"
+      tone="neutral"
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
       action={{ label: t('common.notFound.action'), onPress: () => router.replace('/') }}

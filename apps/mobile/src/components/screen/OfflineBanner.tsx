@@ -6,7 +6,7 @@ import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useIsOnline } from '@/hooks/useConnection'
 import { useIsSignedIn } from '@/hooks/useUser'
-import { colors, spacing } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 export default function OfflineBanner() {
   const { t } = useTranslation()
@@ -16,11 +16,11 @@ export default function OfflineBanner() {
   return (
     <Row canWrap gap="small" accessible role="alert" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <Typography variant="label" color="warning">
+      <Typography variant="label" color="warning" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {t('common.offline.label')}
       </Typography>
       {isSignedIn && (
-        <Typography variant="caption" color="warning">
+        <Typography variant="caption" color="warning" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {t('common.offline.banner')}
         </Typography>
       )}

@@ -31,6 +31,7 @@ export default function QueryContent<Data>({ query, skeleton = <ListSkeleton />,
       return (
         <EmptyState
           icon="cloud-offline-outline"
+          tone="neutral"
           title={t('common.offline.title')}
           message={t('common.offline.message')}
         />

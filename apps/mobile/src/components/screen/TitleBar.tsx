@@ -23,7 +23,7 @@ export default function TitleBar({ rootTitle, actions }: TitleBarProps) {
         {rootTitle === undefined ? (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
         ) : (
-          <Typography variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <Typography variant="title" numberOfLines={1} maxFontSizeMultiplier={1} adjustsFontSizeToFit>
             {rootTitle}
           </Typography>
         )}

@@ -1,8 +1,9 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useIsOnline } from '@/hooks/useConnection'
 import { playTapHaptic } from '@/lib/haptics'
-import { type ColorName, colors, radii, sizes, spacing } from '@/theme'
+import { type ColorName, colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme'
 
 import Icon, { type IconName } from './Icon'
 import Touchable from './Touchable'
@@ -42,6 +43,7 @@ export default function Button({
   style,
 }: ButtonProps) {
   const isOnline = useIsOnline()
+  const isNarrow = useIsNarrow()
   const isUnavailable = Boolean(isDisabled || (needsConnection && !isOnline))
   const { text, surface } = VARIANTS[variant]
 
@@ -54,10 +56,23 @@ export default function Button({
         playTapHaptic()
         onPress()
       }}
-      style={[styles.button, surface, isCompact && styles.compact, isUnavailable && styles.unavailable, style]}
+      style={[
+        styles.button,
+        surface,
+        isNarrow && styles.narrow,
+        isCompact && styles.compact,
+        isUnavailable && styles.unavailable,
+        style,
+      ]}
     >
-      {isLoading ? <ActivityIndicator color={colors[text]} /> : icon && <Icon name={icon} color={text} />}
-      <Typography variant={isCompact ? 'label' : 'bodyStrong'} color={text} align="center" style={styles.label}>
+      {isLoading ? <ActivityIndicator color={colors[text]} /> : icon && !isNarrow && <Icon name={icon} color={text} />}
+      <Typography
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        color={text}
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -67,15 +82,17 @@ export default function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
     paddingHorizontal: spacing.section,
     paddingVertical: spacing.small,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
+  narrow: { paddingHorizontal: spacing.gap },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.cardPadding },
   unavailable: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 })

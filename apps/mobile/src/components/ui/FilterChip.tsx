@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { playTapHaptic } from '@/lib/haptics'
-import { colors, radii, sizes, spacing } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme'
 
 import Icon, { type IconName } from './Icon'
 import Touchable from './Touchable'
@@ -26,7 +26,7 @@ export default function FilterChip({ label, isSelected = false, icon, onPress }:
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Typography variant="label" color={color} style={styles.label}>
+      <Typography variant="label" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
         {label}
       </Typography>
     </Touchable>
@@ -36,6 +36,7 @@ export default function FilterChip({ label, isSelected = false, icon, onPress }:
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { spacing } from '@/theme'
 
 import Icon, { type IconName } from './Icon'
@@ -8,16 +9,19 @@ import IconCircle from './IconCircle'
 import Touchable from './Touchable'
 import Typography from './Typography'
 
-// Below this width, in points at the default font size, the texts need the whole row.
-const MIN_SIDE_BY_SIDE_WIDTH = 250
+// Keeps a 13-letter word on one line of a 320-point screen.
+const MAX_TITLE_FONT_SCALE = 1.75
 
 interface ListItemProps {
   title: string
   subtitle?: string
   icon?: IconName
+  /** Decoration, like `icon`: both are omitted where the texts need the whole row. */
   leading?: ReactNode
-  /** Replaces the chevron of a row that can be pressed. */
+  /** Replaces `actionIcon`. */
   trailing?: ReactNode
+  /** Ends a row that can be pressed; a chevron by default, and none if null. */
+  actionIcon?: IconName | null
   isDestructive?: boolean
   onPress?(): void
   onLongPress?(): void
@@ -29,17 +33,21 @@ export default function ListItem({
   icon,
   leading,
   trailing,
+  actionIcon = 'chevron-forward',
   isDestructive,
   onPress,
   onLongPress,
 }: ListItemProps) {
-  const { width, fontScale } = useWindowDimensions()
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
+  const isStacked = useIsNarrow()
   const content = (
     <>
-      {icon ? !isStacked && <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'gold'} /> : leading}
+      {!isStacked && (icon ? <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'gold'} /> : leading)}
       <View style={styles.texts}>
-        <Typography variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
+        <Typography
+          variant="bodyStrong"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Typography>
         {Boolean(subtitle) && (
@@ -50,7 +58,7 @@ export default function ListItem({
         {isStacked && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!isStacked && trailing}
-      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {!trailing && onPress && actionIcon && <Icon name={actionIcon} size={18} color="textSecondary" />}
     </>
   )
 
