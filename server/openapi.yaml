@@ -7064,7 +7064,6 @@ components:
           readOnly: true
         giver_email:
           type: string
-          format: email
           readOnly: true
       required:
       - amount_cents
@@ -7532,7 +7531,6 @@ components:
           readOnly: true
         giver_email:
           type: string
-          format: email
           readOnly: true
         note:
           type: string
@@ -7589,7 +7587,6 @@ components:
           readOnly: true
         email:
           type: string
-          format: email
           readOnly: true
         phone:
           type: string
@@ -9933,7 +9930,6 @@ components:
           readOnly: true
         email:
           type: string
-          format: email
           readOnly: true
         locale:
           enum:
@@ -10219,7 +10215,6 @@ components:
       properties:
         email:
           type: string
-          format: email
           readOnly: true
         expires_at:
           type: string
@@ -11482,7 +11477,6 @@ components:
           nullable: true
         stream_url:
           type: string
-          format: uri
           readOnly: true
         audio_url:
           type: string
@@ -11694,7 +11688,6 @@ components:
           description: The subject of this user's tokens.
         email:
           type: string
-          format: email
           readOnly: true
         name:
           type: string

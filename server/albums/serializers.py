@@ -6,7 +6,7 @@ from rest_framework import serializers
 from albums.editing import FILTER_MATRICES
 from albums.models import MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH, AlbumStyle, Photo, PhotoSource
 from albums.services.photos import MAX_PHOTO_COUNT
-from core.serializers import SingleLineField, UtcDateTimeField
+from core.serializers import BoundedListField, SingleLineField, UtcDateTimeField
 from sites.serializers import validate_finite
 from uploads.selectors import list_renditions
 from uploads.serializers import ImageSerializer, RenditionSerializer
@@ -50,7 +50,7 @@ class PhotoInputSerializer(CaptionSerializer):
 
 
 class PhotoSelectionSerializer(serializers.Serializer):
-    ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_PHOTO_COUNT)
+    ids = BoundedListField(child=serializers.UUIDField(), max_length=MAX_PHOTO_COUNT)
 
 
 class CropSerializer(serializers.Serializer):

@@ -2,12 +2,12 @@ from rest_framework import serializers
 
 from assistance.models import SetupJob, SetupSection
 from audit.models import AuditEntry
-from core.serializers import ModelOutputSerializer
+from core.serializers import BoundedListField, ModelOutputSerializer
 
 
 class SetupJobInputSerializer(serializers.Serializer):
     brief = serializers.CharField(max_length=4000)
-    sections = serializers.ListField(
+    sections = BoundedListField(
         child=serializers.ChoiceField(SetupSection.choices), max_length=len(SetupSection), default=list
     )
 

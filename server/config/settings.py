@@ -58,6 +58,7 @@ INSTALLED_APPS = [
     *API_APPS,
 ]
 MIDDLEWARE = [
+    "core.middleware.force_utf8_middleware",
     "config.probes.serve_probes_middleware",
     "django.middleware.security.SecurityMiddleware",
     "domains.middleware.limit_hsts_middleware",
@@ -153,7 +154,7 @@ EMAIL_CODE_GENERATOR = "accounts.codes.generate_random_code"
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["core.permissions.DenyAll"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "core.openapi.ApiSchema",
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",

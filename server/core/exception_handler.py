@@ -5,7 +5,7 @@ import math
 from collections.abc import Iterator
 from typing import Any
 
-from django.core.exceptions import RequestDataTooBig
+from django.core.exceptions import RequestDataTooBig, TooManyFieldsSent, TooManyFilesSent
 from django.db import InterfaceError, OperationalError
 from django.http import Http404
 from rest_framework.exceptions import APIException, ErrorDetail, ValidationError
@@ -14,6 +14,8 @@ from rest_framework.response import Response
 from core.errors import DomainError, RateLimitError
 
 logger = logging.getLogger(__name__)
+
+MAX_MESSAGE_LENGTH = 300
 
 FieldErrors = dict[str, list[dict[str, str]]]
 
@@ -30,6 +32,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
             return build_error_response(404, "not_found", "The resource does not exist.")
         case RequestDataTooBig():
             return build_error_response(413, "request_too_large", "The request body exceeds the size limit.")
+        case TooManyFieldsSent() | TooManyFilesSent():
+            return build_error_response(413, "request_too_large", "The request has too many fields or files.")
         case OperationalError() | InterfaceError():
             logger.error("The database is unavailable: %s", type(exception).__name__)
             return build_error_response(503, "service_unavailable", "The database is unavailable.")
@@ -37,7 +41,13 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
 
 def build_error_response(status_code: int, code: str, detail: str, field_errors: FieldErrors | None = None) -> Response:
-    return Response({"code": code, "detail": detail, "field_errors": field_errors or {}}, status=status_code)
+    body = {"code": code, "detail": clean_message(detail), "field_errors": field_errors or {}}
+    return Response(body, status=status_code)
+
+
+def clean_message(message: str) -> str:
+    """A message can quote the input, which may be long or hold a lone surrogate that UTF-8 cannot encode."""
+    return message[:MAX_MESSAGE_LENGTH].encode(errors="replace").decode()
 
 
 def build_domain_error_response(error: DomainError) -> Response:
@@ -51,7 +61,8 @@ def build_domain_error_response(error: DomainError) -> Response:
 def build_validation_error_response(error: ValidationError) -> Response:
     field_errors: FieldErrors = {}
     for field_path, detail in flatten_error_details(error.detail, ()):
-        field_errors.setdefault(field_path, []).append({"code": detail.code or "invalid", "message": str(detail)})
+        field_error = {"code": detail.code or "invalid", "message": clean_message(detail)}
+        field_errors.setdefault(field_path, []).append(field_error)
     return build_error_response(400, "validation_failed", f"Invalid fields: {', '.join(field_errors)}.", field_errors)
 
 

@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import cache
+from ipaddress import IPv6Address, IPv6Network
 
 from django.db.models import F, QuerySet
 from django.http import HttpRequest
@@ -78,5 +79,13 @@ def compile_count_query() -> CompiledQuery:
 
 
 def get_client_address(request: HttpRequest) -> str:
-    """Return the client's IP address. X-Forwarded-For counts only as far as TRUSTED_PROXY_COUNT allows."""
-    return str(BaseThrottle().get_ident(request))  # type: ignore[arg-type]
+    """Return the client's IP address. X-Forwarded-For counts only as far as TRUSTED_PROXY_COUNT allows.
+
+    An IPv6 client can choose any address of its /64 network, so the network stands for it.
+    """
+    address = str(BaseThrottle().get_ident(request))  # type: ignore[arg-type]
+    try:
+        ipv6_address = IPv6Address(address)
+    except ValueError:
+        return address
+    return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))

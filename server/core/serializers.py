@@ -18,6 +18,9 @@ class ModelOutputSerializer(serializers.ModelSerializer):
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.DateTimeField: UtcDateTimeField,
+        # A stored address can be blank, which the schema's email and uri formats would forbid.
+        models.EmailField: serializers.CharField,
+        models.URLField: serializers.CharField,
     }
 
     def get_extra_kwargs(self) -> dict[str, Any]:
@@ -52,8 +55,17 @@ class SingleLineField(serializers.CharField):
         return " ".join(super().to_internal_value(data).split())
 
 
+class BoundedListField(serializers.ListField):
+    """Checks `max_length` first. ListField validates every member before it does."""
+
+    def run_child_validation(self, data: list[Any]) -> list[Any]:
+        if self.max_length is not None and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return list(super().run_child_validation(data))  # type: ignore[misc]
+
+
 class OrderSerializer(serializers.Serializer):
-    ids = serializers.ListField(child=serializers.UUIDField(), max_length=2000)
+    ids = BoundedListField(child=serializers.UUIDField(), max_length=2000)
 
 
 def validate_input(

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.serializers import ModelOutputSerializer, SingleLineField
+from core.serializers import BoundedListField, ModelOutputSerializer, SingleLineField
 from guestbook.models import MAX_AUTHOR_LENGTH, MAX_BODY_LENGTH, Message
 from guestbook.services import MAX_MESSAGE_COUNT
 
@@ -40,4 +40,4 @@ class MessageApprovalSerializer(serializers.Serializer):
 
 
 class ReadMessagesSerializer(serializers.Serializer):
-    ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_MESSAGE_COUNT)
+    ids = BoundedListField(child=serializers.UUIDField(), max_length=MAX_MESSAGE_COUNT)

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.serializers import ModelOutputSerializer
+from core.serializers import BoundedListField, ModelOutputSerializer
 from guests.models import MAX_GUEST_COUNT
 from invitations.models import MAX_NOTE_LENGTH, Delivery, DeliveryStatus, Mailing, MessageKind
 from invitations.selectors import count_deliveries, list_unsent_deliveries
@@ -18,7 +18,7 @@ class TestEmailInputSerializer(MessageKindSerializer):
 
 
 class MailingInputSerializer(TestEmailInputSerializer):
-    guest_ids = serializers.ListField(
+    guest_ids = BoundedListField(
         child=serializers.UUIDField(),
         max_length=MAX_GUEST_COUNT,
         required=False,

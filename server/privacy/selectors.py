@@ -14,10 +14,11 @@ from privacy.models import DataExport
 from sites.models import Site
 from support.models import TicketMessage
 
-# Credentials and bank numbers stay out of an archive that is passed around, and so do internal columns.
+# Credentials and bank numbers stay out of an archive that is passed around, and so do internal columns
+# and the address that a giver typed for a receipt only.
 OMITTED_COLUMNS = {
     "password", "auth_id", "token", "link_token", "domain_token", "tax_id", "account", "branch", "search_text",
-    "placeholder", "content_version", "upload_id",
+    "placeholder", "content_version", "upload_id", "giver_email",
 }  # fmt: skip
 
 

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from guest_site.tests.helpers import open_page, submit_form, travel_to
 from guests.codes import issue_rsvp_token
-from guests.services.lookup import CODE_FAILURE_LIMIT
+from guests.services.lookup import SITE_CODE_FAILURE_LIMIT
 from guests.tests.factories import GuestFactory
 
 CLOSED = "Confirmações encerradas"
@@ -55,7 +55,7 @@ def test_the_code_of_another_wedding_is_not_found(browser, site):
 
 @time_machine.travel(timezone.now(), tick=False)
 def test_too_many_wrong_codes_pause_the_lookup(browser, site, guest):
-    for _ in range(CODE_FAILURE_LIMIT.max_count):
+    for _ in range(SITE_CODE_FAILURE_LIMIT.max_count):
         submit_form(browser, site, "/rsvp", {"invite_code": "ZZZZZZ"})
 
     response = submit_form(browser, site, "/rsvp", {"invite_code": guest.invite_code})

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.serializers import EmailAddressField, ModelOutputSerializer, SingleLineField
+from core.serializers import BoundedListField, EmailAddressField, ModelOutputSerializer, SingleLineField
 from guests.codes import INVITE_CODE_PATTERN, normalize_invite_code
 from guests.models import MAX_GROUP_LENGTH, MAX_GUEST_COUNT, MAX_NAME_LENGTH, MAX_SEAT_COUNT, Guest, RsvpRecord
 from guests.seats import join_dietary_notes
@@ -20,7 +20,7 @@ class GuestChangesSerializer(serializers.Serializer):
     email = EmailAddressField(allow_blank=True, allow_null=True, required=False)
     phone = serializers.CharField(max_length=40, allow_blank=True, allow_null=True, required=False)
     seats = serializers.IntegerField(min_value=1, max_value=MAX_SEAT_COUNT, required=False)
-    seat_names = serializers.ListField(
+    seat_names = BoundedListField(
         child=SingleLineField(max_length=MAX_NAME_LENGTH, allow_blank=True), max_length=MAX_SEAT_COUNT, required=False
     )
 
@@ -40,7 +40,7 @@ class GuestSearchSerializer(serializers.Serializer):
 
 
 class GuestSelectionSerializer(serializers.Serializer):
-    guest_ids = serializers.ListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_GUEST_COUNT)
+    guest_ids = BoundedListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_GUEST_COUNT)
 
 
 class RegroupInputSerializer(GuestSelectionSerializer):

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from core.serializers import SingleLineField
+from core.serializers import BoundedListField, SingleLineField
 from guests.models import MAX_DIETARY_LENGTH, MAX_NAME_LENGTH, MAX_SEAT_COUNT
 
 
@@ -11,7 +11,7 @@ class SeatAnswerInputSerializer(serializers.Serializer):
 
 
 class RsvpInputSerializer(serializers.Serializer):
-    seat_answers = serializers.ListField(
+    seat_answers = BoundedListField(
         child=SeatAnswerInputSerializer(),
         min_length=1,
         max_length=MAX_SEAT_COUNT,

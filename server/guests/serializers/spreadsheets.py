@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.serializers import BoundedListField
 from core.spreadsheets import CONTENT_TYPES
 from guests.importing.entries import WarningCode
 from guests.importing.headers import ColumnField
@@ -17,7 +18,7 @@ class ImportInputSerializer(serializers.Serializer):
         max_length=MAX_PASTED_LENGTH, required=False, trim_whitespace=False, help_text="Names, one a line."
     )
     dry_run = serializers.BooleanField(default=False)
-    column_fields = serializers.ListField(
+    column_fields = BoundedListField(
         child=serializers.ChoiceField(COLUMN_FIELDS),
         max_length=MAX_COLUMN_COUNT,
         required=False,

@@ -7,13 +7,15 @@ from guests.models import Guest
 from guests.selectors import get_guest_by_code, get_guest_by_name
 from sites.models import Site
 
-# Only failures count, so a venue's guests can share one address. Names are mistyped more often than codes.
+# Only failures count, and 300 guests on a venue's address can each make one.
+NAME_FAILURE_LIMIT = RateLimit("guest_name_lookup", 400, timedelta(minutes=15), "too_many_lookups")
+SITE_CODE_FAILURE_LIMIT = RateLimit("guest_site_code_lookup", 400, timedelta(minutes=15), "too_many_lookups")
+# A guess without a slug can match a guest of any site, so it is far more likely to succeed.
 CODE_FAILURE_LIMIT = RateLimit("guest_code_lookup", 30, timedelta(minutes=15), "too_many_lookups")
-NAME_FAILURE_LIMIT = RateLimit("guest_name_lookup", 100, timedelta(minutes=15), "too_many_lookups")
 
 
 def look_up_guest_by_code(*, invite_code: str, slug: str | None, client_address: str) -> Guest:
-    with limit_failed_reads(CODE_FAILURE_LIMIT, client_address):
+    with limit_failed_reads(SITE_CODE_FAILURE_LIMIT if slug else CODE_FAILURE_LIMIT, client_address):
         return get_guest_by_code(invite_code=invite_code, slug=slug)
 
 

@@ -3,11 +3,12 @@ from uuid import UUID
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.parsers import JSONParser, MultiPartParser
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.formatting import get_regional_locale
+from core.parsers import DepthLimitedJSONParser
 from core.serializers import validate_input
 from core.spreadsheets import CONTENT_TYPES, build_spreadsheet_response
 from core.translations import translate
@@ -23,7 +24,7 @@ ROW_BUILDERS = {"guests": build_guest_rows, "caterer": build_caterer_rows}
 
 
 class GuestImportView(SiteOwnerView):
-    parser_classes = [MultiPartParser, JSONParser]
+    parser_classes = [MultiPartParser, DepthLimitedJSONParser]
 
     @extend_schema(request=ImportInputSerializer, responses=ImportResultSerializer)
     def post(self, request: Request, site_id: UUID) -> Response:

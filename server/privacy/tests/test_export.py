@@ -7,6 +7,7 @@ from accounts.tests.factories import UserFactory
 from core.tests.clients import create_user_client
 from guests.tests.factories import GuestFactory
 from notifications.tests.smtp_server import get_text_body
+from payments.tests.helpers import give_amount
 from privacy.selectors import list_site_tables, list_user_tables
 from privacy.tests.helpers import list_stored_files, run_sweeps
 from sites.models import Site
@@ -55,6 +56,15 @@ def test_the_archive_holds_no_credentials(site, owner, owner_client):
     text = b"".join(archive.read(name) for name in archive.namelist()).decode()
     assert guest.link_token not in text
     assert owner.password not in text
+
+
+def test_the_archive_holds_a_gift_without_its_givers_address(site, owner_client):
+    give_amount(site, 5000, giver_name="Davi Rocha", giver_email="davi@example.com")
+
+    payments = download_archive(owner_client).read("data/gift_payments.json").decode()
+
+    assert "Davi Rocha" in payments
+    assert "davi@example.com" not in payments
 
 
 def test_a_user_without_a_site_gets_their_account(db):

@@ -1,0 +1,16 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponseBase
+
+
+def force_utf8_middleware(
+    get_response: Callable[[HttpRequest], HttpResponseBase],
+) -> Callable[[HttpRequest], HttpResponseBase]:
+    """Ignore the charset of Content-Type. Django accepts any codec there, and decodes even the query string with it."""
+
+    def force_utf8(request: HttpRequest) -> HttpResponseBase:
+        if request.encoding is not None:
+            request.encoding = None
+        return get_response(request)
+
+    return force_utf8
