@@ -7,7 +7,7 @@ const APPLICATION_ID = 'com.convidalia.app'
 /** Returns the Expo config for the project in `projectRoot`: this directory, or an entry point under dev/. */
 module.exports = ({ projectRoot }) => {
   const resolvePath = (filePath) => `./${path.relative(projectRoot, path.join(__dirname, filePath))}`
-  const apiOrigin = process.env.API_ORIGIN
+  const apiOrigin = process.env.API_ORIGIN && new URL(process.env.API_ORIGIN).origin
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY
 
   return {

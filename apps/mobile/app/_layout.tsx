@@ -5,7 +5,9 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
@@ -15,6 +17,9 @@ import { persistOptions, queryClient } from '@/lib/queryClient'
 
 export { default as ErrorBoundary } from '@/components/navigation/CrashScreen'
 
+// The splash screen would otherwise hide at the first frame, which is blank until the fonts have loaded.
+void SplashScreen.preventAutoHideAsync()
+
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts({
     CormorantGaramond_500Medium,
@@ -23,7 +28,13 @@ export default function RootLayout() {
     PlusJakartaSans_700Bold,
     PlusJakartaSans_800ExtraBold,
   })
-  if (!areFontsLoaded && !fontError) return null
+  const isReady = areFontsLoaded || fontError !== null
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide()
+  }, [isReady])
+
+  if (!isReady) return null
 
   return (
     <GestureHandlerRootView>

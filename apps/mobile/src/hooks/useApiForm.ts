@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { type DefaultValues, type FieldValues, get, type Path, useForm } from 'react-hook-form'
 import type { ZodType } from 'zod'
 
 import { ApiError, getErrorCode } from '@/lib/apiError'
 import { playSuccessHaptic } from '@/lib/haptics'
+
+/** After this long without a response, the user may submit again. */
+export const SLOW_REQUEST_MS = 15_000
 
 interface ApiFormOptions<Input extends FieldValues, Output, Result> {
   schema: ZodType<Output, Input>
@@ -37,6 +40,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   const { dirtyFields, errors, isDirty, isSubmitting } = form.formState
   const [saved, setSaved] = useState<{ result: Result }>()
 
+  const pendingSinceMs = useRef<number | null>(null)
   const handleSaved = useEffectEvent((result: Result) => onSaved?.(result))
   useEffect(() => {
     if (saved) handleSaved(saved.result)
@@ -51,7 +55,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     if (knownFieldCodes.length === 0) form.setError('root.server', { message: getErrorCode(error) })
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  const validateAndSave = form.handleSubmit(async (values) => {
     const changes = Object.fromEntries(Object.entries(values).filter(([name]) => get(dirtyFields, name)))
     try {
       const result = await save(values, changes as Partial<Output>)
@@ -63,8 +67,15 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     }
   })
 
+  // The return key and a filled-in code also submit, and neither is disabled during a save as the button is.
+  async function submit(): Promise<void> {
+    if (pendingSinceMs.current !== null && Date.now() - pendingSinceMs.current < SLOW_REQUEST_MS) return
+    pendingSinceMs.current = Date.now()
+    await validateAndSave().finally(() => (pendingSinceMs.current = null))
+  }
+
   const controller: FormController = {
-    submit: () => submit(),
+    submit,
     isSaving: isSubmitting,
     hasUnsavedChanges: isDirty,
     errorCode: errors.root?.server?.message,

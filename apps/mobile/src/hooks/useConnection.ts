@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 
 import { httpClient } from '@/lib/api/httpClient'
 import { connectLiveUpdates } from '@/lib/api/liveUpdates'
-import { isOnline$, isServerReachable$ } from '@/lib/connectivity'
+import { isInForeground$, isOnline$, isServerReachable$ } from '@/lib/connectivity'
 
 import { useIsSignedIn } from './useUser'
 
@@ -18,12 +18,15 @@ export function useServerConnection(): void {
   const isSignedIn = useIsSignedIn()
   const isOnline = useIsOnline()
   const isServerReachable = useSelector(isServerReachable$)
+  const isInForeground = useSelector(isInForeground$)
+  // The system can drop a suspended app's socket without a close event, so each return opens a new one.
+  const needsSocket = isSignedIn && isOnline && isInForeground
 
-  useEffect(() => (isSignedIn && isOnline ? connectLiveUpdates() : undefined), [isSignedIn, isOnline])
+  useEffect(() => (needsSocket ? connectLiveUpdates() : undefined), [needsSocket])
 
   useEffect(() => {
-    if (isServerReachable) return
+    if (isServerReachable || !isInForeground) return
     const timer = setInterval(() => void Promise.allSettled([httpClient.get('/support/status')]), PROBE_INTERVAL_MS)
     return () => clearInterval(timer)
-  }, [isServerReachable])
+  }, [isServerReachable, isInForeground])
 }

@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router'
 import { useCallback, useDeferredValue, useMemo, useState } from 'react'
-import { BackHandler } from 'react-native'
 
 import type { Guest } from '@/lib/api/guests'
 import { buildGuestListItems, filterGuests, type Rsvp } from '@/lib/guestList'
+
+import { useAndroidBack } from './useAndroidBack'
 
 export interface GuestFilter {
   search: string
@@ -41,9 +41,8 @@ export function useGuestFilter(guests: Guest[] | undefined) {
 /** `selectedIds` is null outside multi-select, which Android's back button ends. */
 export function useGuestSelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null)
-  const isSelecting = selectedIds !== null
 
-  const endSelection = useCallback(() => setSelectedIds(null), [])
+  const endSelection = () => setSelectedIds(null)
   const toggleGuest = useCallback((guestId: string) => {
     setSelectedIds((currentIds) => {
       const newIds = new Set(currentIds)
@@ -52,16 +51,7 @@ export function useGuestSelection() {
     })
   }, [])
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection()
-        return true
-      })
-      return () => subscription.remove()
-    }, [isSelecting, endSelection]),
-  )
+  useAndroidBack(selectedIds !== null, endSelection)
 
   return {
     selectedIds,

@@ -26,9 +26,15 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     player.play()
   }
 
-  function toggleTrack(track: PlaylistTrack): void {
-    // A tap asks for sound, so it overrides the silent switch. Autoplay does not.
-    void setAudioModeAsync({ playsInSilentMode: true })
+  /** A silenced phone stays silent. Android's default is to play regardless, and the mode outlives a player. */
+  async function autoplayTrack(track: PlaylistTrack): Promise<void> {
+    await setAudioModeAsync({ playsInSilentMode: false })
+    startTrack(track)
+  }
+
+  /** A tap asks for sound, so it overrides silent mode. */
+  async function toggleTrack(track: PlaylistTrack): Promise<void> {
+    await setAudioModeAsync({ playsInSilentMode: true })
     if (track.id !== currentId || status.error) startTrack(track)
     else if (status.playing) player.pause()
     else player.play()
@@ -50,7 +56,7 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     currentTrack: playableTracks.at(Math.max(currentIndex, 0)),
     playingId: status.playing ? currentId : undefined,
     failedId: status.error ? currentId : undefined,
-    startTrack,
+    autoplayTrack,
     toggleTrack,
   }
 }

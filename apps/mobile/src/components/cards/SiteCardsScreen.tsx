@@ -66,7 +66,7 @@ export default function SiteCardsScreen() {
               icon="qr-code-outline"
               title={t('cards.personal.entry')}
               subtitle={t('cards.personal.entryHint')}
-              onPress={() => router.navigate('/guests')}
+              onPress={() => router.dismissTo('/guests')}
             />
           </ListGroup>
           <Notice icon="print-outline" message={t('cards.printHint')} />

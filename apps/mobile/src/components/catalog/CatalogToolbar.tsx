@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 
 import Column from '@/components/ui/Column'
 import FilterChip from '@/components/ui/FilterChip'
@@ -48,10 +47,7 @@ export default function CatalogToolbar({
           icon="options-outline"
           variant={hasFilters ? 'primary' : 'muted'}
           label={t('gifts.catalog.filters')}
-          onPress={() => {
-            Keyboard.dismiss()
-            setIsSheetOpen(true)
-          }}
+          onPress={() => setIsSheetOpen(true)}
         />
       </Row>
       {hasFilters && (

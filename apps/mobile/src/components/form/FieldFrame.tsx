@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import Typography from '@/components/ui/Typography'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { translateErrorCode } from '@/i18n/errors'
 
 export interface FieldLabelProps {
@@ -21,6 +22,7 @@ export default function FieldFrame({
 }: PropsWithChildren<FieldLabelProps & { errorCode?: string }>) {
   const { t } = useTranslation()
   const note = errorCode ? translateErrorCode(errorCode) : hint
+  useAnnouncement(errorCode && `${label}: ${note}`)
 
   return (
     <View style={styles.field}>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input'
@@ -36,6 +37,7 @@ export default function TextField<Values extends FieldValues>({
   style,
   ...inputProps
 }: TextFieldProps<Values>) {
+  const { t } = useTranslation()
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -75,6 +77,8 @@ export default function TextField<Values extends FieldValues>({
           maxFontSizeMultiplier={2}
           {...(movesFocus && {
             returnKeyType: 'next',
+            // Number pads on iOS get a toolbar in place of the return key. Its default label is English.
+            inputAccessoryViewButtonLabel: t('common.continue'),
             submitBehavior: 'submit',
             onSubmitEditing: () => KeyboardController.setFocusTo('next'),
           })}

@@ -8,6 +8,7 @@ import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
 import ListRowFrame from '@/components/ui/ListRowFrame'
 import Notice from '@/components/ui/Notice'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { type ImportDraft, useImportReview } from '@/hooks/useGuestImport'
 import { translateError } from '@/i18n/errors'
 import { showToast } from '@/lib/feedback'
@@ -27,6 +28,7 @@ export default function ImportReviewScreen({ draft, onChangeSource }: { draft: I
   const [tab, setTab] = useState<Tab>(isFile && preview.guests.length > 0 ? 'columns' : 'guests')
   const items: ImportItem[] = tab === 'columns' ? [] : preview[tab]
   const error = correction.error ?? commit.error
+  useAndroidBack(true, onChangeSource)
   const peopleCount = preview.guests.reduce((sum, guest) => sum + guest.seats, 0)
   const totals = [
     t('guests.import.newCount', { count: preview.guests.length }),

@@ -11,6 +11,7 @@ import Column from '@/components/ui/Column'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useDesigns } from '@/hooks/useLayouts'
 import { useLeavePicker } from '@/hooks/useLeavePicker'
 import { useSite } from '@/hooks/useSite'
@@ -53,6 +54,7 @@ export default function LayoutPicker({ isOnboarding }: { isOnboarding: boolean }
   const leavePicker = useLeavePicker()
   const [filters, setFilters] = useState(NO_FILTERS)
   const openPremium = () => router.push('/premium')
+  useAndroidBack(isOnboarding, leavePicker)
 
   return (
     <ListScreen

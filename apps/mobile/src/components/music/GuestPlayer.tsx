@@ -26,7 +26,7 @@ export default function GuestPlayer({ section }: SectionProps<'music'>) {
   const [isListOpen, setIsListOpen] = useState(false)
   const { currentTrack, playingId } = playlist
 
-  const startAutoplay = useEffectEvent(() => section.autoplay && currentTrack && playlist.startTrack(currentTrack))
+  const startAutoplay = useEffectEvent(() => section.autoplay && currentTrack && playlist.autoplayTrack(currentTrack))
   useEffect(() => void startAutoplay(), [])
 
   return (

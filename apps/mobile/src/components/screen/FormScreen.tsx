@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
 import Notice from '@/components/ui/Notice'
-import type { FormController } from '@/hooks/useApiForm'
+import { type FormController, SLOW_REQUEST_MS } from '@/hooks/useApiForm'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { translateErrorCode } from '@/i18n/errors'
@@ -15,7 +15,6 @@ import { spacing } from '@/theme'
 import ScreenFrame, { type ScreenFrameProps } from './ScreenFrame'
 import ScreenIntro from './ScreenIntro'
 
-const SLOW_REQUEST_MS = 15_000
 const RETRYABLE_CODES = ['offline', 'timeout', 'unknown']
 
 interface FormScreenProps extends ScreenFrameProps {
@@ -55,7 +54,7 @@ export default function FormScreen({
   )
 
   return (
-    <ScreenFrame {...frame} footer={formFooter}>
+    <ScreenFrame {...frame} footer={formFooter} isContentKeyboardAware>
       <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" bottomOffset={footerHeight + 2 * spacing.section}>
         <View style={styles.content}>
           <ScreenIntro {...frame} />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AssistedSetupBanner from '@/components/assistance/AssistedSetupBanner'
@@ -19,23 +19,33 @@ export interface ScreenFrameProps {
   footer?: ReactNode
 }
 
+interface KeyboardProps {
+  /** Set when `children` scroll clear of the keyboard by themselves. Only the footer then moves with it. */
+  isContentKeyboardAware?: boolean
+}
+
 /** The safe areas, banners, title bar and footer that Screen, ListScreen and FormScreen share. */
 export default function ScreenFrame({
   title,
   kind = 'pushed',
   actions,
   footer,
+  isContentKeyboardAware = false,
   children,
-}: PropsWithChildren<ScreenFrameProps>) {
+}: PropsWithChildren<ScreenFrameProps & KeyboardProps>) {
   const insets = useSafeAreaInsets()
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" enabled={!isContentKeyboardAware} style={styles.frame}>
         <AssistedSetupBanner />
         <OfflineBanner />
         <TitleBar rootTitle={kind === 'pushed' ? undefined : title} actions={actions} />
         <View style={styles.frame}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <KeyboardStickyView enabled={isContentKeyboardAware} offset={{ opened: insets.bottom }} style={styles.footer}>
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   )
@@ -49,5 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     borderTopWidth: 1,
     borderTopColor: colors.border,
+    backgroundColor: colors.background,
   },
 })

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { colors, radii, spacing, type Tone, tones } from '@/theme'
 
 import Column from './Column'
@@ -24,6 +25,8 @@ interface NoticeProps {
 
 export default function Notice({ message, title, tone = 'neutral', icon, children }: PropsWithChildren<NoticeProps>) {
   const color = tones[tone].text
+  useAnnouncement(tone === 'danger' ? message : undefined)
+
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[tones[tone].fill] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />

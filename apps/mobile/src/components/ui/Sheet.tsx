@@ -1,11 +1,14 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
-import type { PropsWithChildren } from 'react'
+import { type PropsWithChildren, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, StyleSheet } from 'react-native'
+import { Keyboard, Modal, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -14,7 +17,11 @@ import { colors, radii, spacing } from '@/theme'
 import Column from './Column'
 import IconButton from './IconButton'
 import Row from './Row'
+import ToastHost from './ToastHost'
 import Typography from './Typography'
+
+// A horizontal drag fails the sheet's pan gesture, which otherwise keeps a ChipRow from scrolling on Android.
+const PAN_THRESHOLDS: [number, number] = [-8, 8]
 
 interface SheetProps {
   title: string
@@ -22,14 +29,27 @@ interface SheetProps {
   onClose(): void
 }
 
+// The library's backdrop, background and handle are stops for a screen reader, with English labels.
 function renderBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+}
+
+function renderBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />
+}
+
+function renderHandle(props: BottomSheetHandleProps) {
+  return <BottomSheetHandle {...props} indicatorStyle={styles.handle} accessible={false} />
 }
 
 /** For choices and filters; typing belongs on a FormScreen. The Modal brings Android's back button and traps focus. */
 export default function Sheet({ title, isOpen, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
 
   return (
     <Modal
@@ -40,14 +60,16 @@ export default function Sheet({ title, isOpen, onClose, children }: PropsWithChi
       animationType="fade"
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
         <BottomSheet
           accessible={false}
           enablePanDownToClose
           topInset={insets.top + spacing.section}
           backdropComponent={renderBackdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={renderBackground}
+          handleComponent={renderHandle}
+          activeOffsetY={PAN_THRESHOLDS}
+          failOffsetX={PAN_THRESHOLDS}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -62,6 +84,8 @@ export default function Sheet({ title, isOpen, onClose, children }: PropsWithChi
             </Column>
           </BottomSheetScrollView>
         </BottomSheet>
+        {/* A Modal covers the root layout's host. */}
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   )
@@ -69,7 +93,7 @@ export default function Sheet({ title, isOpen, onClose, children }: PropsWithChi
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  background: { backgroundColor: colors.background, borderRadius: radii.sheet },
+  background: { backgroundColor: colors.background, borderRadius: radii.sheet, pointerEvents: 'none' },
   handle: { backgroundColor: colors.border, width: 40 },
   content: { paddingHorizontal: spacing.screenPadding },
 })

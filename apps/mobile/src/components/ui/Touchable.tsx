@@ -1,4 +1,13 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { NavigationContext } from 'expo-router/react-navigation'
+import { use } from 'react'
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { motion } from '@/theme'
@@ -8,11 +17,19 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything that can be tapped: a button role, and feedback while pressed. */
-export default function Touchable({ style, ...props }: TouchableProps) {
+export default function Touchable({ style, onPress, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion()
+  const navigation = use(NavigationContext)
+
+  // A screen still receives touches while it slides away, so a double tap would push, pop or save twice.
+  function handlePress(event: GestureResponderEvent): void {
+    if (!navigation || navigation.isFocused()) onPress?.(event)
+  }
+
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, pressed && !isMotionReduced && styles.scaled]}
       {...props}
     />

@@ -9,7 +9,7 @@ import { buildErrorResponse } from '../../../dev/inMemoryApi/InMemoryApi'
 import { buildUser, createInMemoryApi, TOKENS } from '../../../dev/inMemoryApi/records'
 import { createTestDevice } from '../../../dev/testing/testServices'
 import { signOut } from './auth'
-import { sendRequest } from './request'
+import { sendRequest, shareUrl } from './request'
 
 const NEW_TOKENS = { access: 'access-2', refresh: 'refresh-2' }
 
@@ -73,6 +73,18 @@ test('a write times out after 20 seconds', async () => {
   await expect(sendRequest('patch', '/me', { body: { name: 'Ana' } })).rejects.toMatchObject({ code: 'timeout' })
 
   expect(httpAdapter.mock.calls[0][0].timeout).toBe(20_000)
+})
+
+test("a refused download rejects with the server's error code", async () => {
+  const { status, body } = buildErrorResponse(429, 'throttled')
+  const data = new TextEncoder().encode(JSON.stringify(body)).buffer
+  const httpAdapter = (config) => {
+    const response = { status, config, data, headers: { 'content-type': 'application/json' } }
+    return Promise.reject(new AxiosError('Status 429', AxiosError.ERR_BAD_REQUEST, config, null, response))
+  }
+  startApp(createTestDevice({ httpAdapter }).services)
+
+  await expect(shareUrl('/export', 'guests.csv')).rejects.toMatchObject({ code: 'throttled' })
 })
 
 test("signing out clears the user's storage", async () => {

@@ -46,8 +46,18 @@ function toApiError({ code, message, response }: AxiosError): ApiError {
 
   if (code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT) return buildError('timeout')
   if (!response || GATEWAY_FAILURE_STATUSES.includes(response.status)) return buildError('offline')
-  const body = response.data as ConstructorParameters<typeof ApiError>[1] | undefined
+  const body = readErrorBody(response)
   return body?.field_errors ? new ApiError(response.status, body) : buildError('unknown')
+}
+
+/** A download's error arrives as bytes too, because `responseType` applies to every status. */
+function readErrorBody({
+  config,
+  data,
+  headers,
+}: AxiosResponse): ConstructorParameters<typeof ApiError>[1] | undefined {
+  const isJsonBytes = config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json'
+  return isJsonBytes ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data
 }
 
 let pendingRefresh: Promise<void> | null = null

@@ -1,5 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { DateTime } from 'luxon'
+import { useEffect, useEffectEvent } from 'react'
 import { Platform } from 'react-native'
 
 import type { DateTimePickerProps } from '@/lib/services'
@@ -8,26 +9,51 @@ import { colors } from '@/theme'
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' }
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const
 
-/** Unfolds in place on iOS. On Android it is a dialog that closes with the choice. */
-export default function NativeDateTimePicker({ mode, value, minimum, locale, onChange, onClose }: DateTimePickerProps) {
+function toPickerProps({ mode, value, minimum, onChange }: DateTimePickerProps) {
   const parseValue = (text: string) => DateTime.fromFormat(text, VALUE_FORMATS[mode]).toJSDate()
-
-  function handleValueChange(date: Date) {
-    if (Platform.OS === 'android') onClose()
-    onChange(DateTime.fromJSDate(date).toFormat(VALUE_FORMATS[mode]))
+  return {
+    mode,
+    value: parseValue(value),
+    minimumDate: minimum ? parseValue(minimum) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(DateTime.fromJSDate(date).toFormat(VALUE_FORMATS[mode])),
   }
+}
 
+function InlinePicker(props: DateTimePickerProps) {
   return (
     <DateTimePicker
-      mode={mode}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
-      value={parseValue(value)}
-      minimumDate={minimum ? parseValue(minimum) : undefined}
-      locale={locale}
+      {...toPickerProps(props)}
+      display={IOS_DISPLAYS[props.mode]}
+      locale={props.locale}
       accentColor={colors.goldText}
       themeVariant="light"
-      onValueChange={(_event, date) => handleValueChange(date)}
-      onDismiss={onClose}
     />
   )
+}
+
+/** Opens once. The library's component opens its dialog again at each render, which resets the user's selection. */
+function DialogPicker(props: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    const { onValueChange, ...pickerProps } = toPickerProps(props)
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange: (event, date) => {
+        props.onClose()
+        onValueChange(event, date)
+      },
+      onDismiss: props.onClose,
+    })
+  })
+
+  useEffect(() => {
+    openDialog()
+    return () => void DateTimePickerAndroid.dismiss(props.mode)
+  }, [props.mode])
+
+  return null
+}
+
+/** Unfolds in place on iOS. On Android it is a dialog that closes with the choice. */
+export default function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import MapView, { type LatLng, Marker } from 'react-native-maps'
 
 import type { PinMapProps } from '@/lib/services'
@@ -14,22 +14,25 @@ export default function NativePinMap({ pin, center, onPinChange }: PinMapProps) 
   const movePin = ({ latitude, longitude }: LatLng) => onPinChange?.({ lat: latitude, lng: longitude })
 
   return (
-    <MapView
-      style={[StyleSheet.absoluteFill, { pointerEvents: isEditable ? 'auto' : 'none' }]}
-      initialRegion={region}
-      region={isEditable ? undefined : region}
-      liteMode={!isEditable}
-      toolbarEnabled={false}
-      onPress={(event) => movePin(event.nativeEvent.coordinate)}
-      onPoiClick={(event) => movePin(event.nativeEvent.coordinate)}
-    >
-      {pin && (
-        <Marker
-          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-          draggable={isEditable}
-          onDragEnd={(event) => movePin(event.nativeEvent.coordinate)}
-        />
-      )}
-    </MapView>
+    // On Android only a View honours pointerEvents, and a lite map would open Google Maps on a tap.
+    <View style={[StyleSheet.absoluteFill, { pointerEvents: isEditable ? 'auto' : 'none' }]}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        initialRegion={region}
+        region={isEditable ? undefined : region}
+        liteMode={!isEditable}
+        toolbarEnabled={false}
+        onPress={(event) => movePin(event.nativeEvent.coordinate)}
+        onPoiClick={(event) => movePin(event.nativeEvent.coordinate)}
+      >
+        {pin && (
+          <Marker
+            coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+            draggable={isEditable}
+            onDragEnd={(event) => movePin(event.nativeEvent.coordinate)}
+          />
+        )}
+      </MapView>
+    </View>
   )
 }

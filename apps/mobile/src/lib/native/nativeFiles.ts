@@ -5,8 +5,17 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import type { AppDirectory, FileServices, LocalFile } from '@/lib/files'
+
+// Android's photo picker throws for a selectionLimit above MediaStore.getPickImagesMaxLimit().
+const MAX_ANDROID_SELECTION_LIMIT = 100
+const SYSTEM_SELECTION_LIMIT = 0
+
+function getSelectionLimit(maxCount: number): number {
+  return Platform.OS === 'android' && maxCount > MAX_ANDROID_SELECTION_LIMIT ? SYSTEM_SELECTION_LIMIT : maxCount
+}
 
 function openDirectory(name: AppDirectory): Directory {
   const directory = new Directory(name === 'uploads' ? Paths.document : Paths.cache, name)
@@ -24,12 +33,12 @@ export const nativeFiles: FileServices = {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
+      selectionLimit: getSelectionLimit(maxCount),
       orderedSelection: true,
       // The server converts HEIC, which is about half the size of JPEG to send.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     })
-    return (assets ?? []).map((asset) => describeFile(new File(asset.uri), asset.fileName))
+    return (assets ?? []).slice(0, maxCount).map((asset) => describeFile(new File(asset.uri), asset.fileName))
   },
 
   async pickDocuments({ mimeTypes, allowsMultiple = false }) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useGuestTheme } from '@/hooks/useGuestSite'
 import { colors as appColors, spacing } from '@/theme'
 
@@ -10,6 +11,7 @@ export default function GuestAlert({ message, tone = 'error' }: { message: strin
   const { colors, fieldRadius } = useGuestTheme()
   const isError = tone === 'error'
   const surface = { borderRadius: fieldRadius, backgroundColor: isError ? appColors.dangerTint : colors.tint }
+  useAnnouncement(isError ? message : undefined)
 
   return (
     <View style={[styles.alert, surface]}>

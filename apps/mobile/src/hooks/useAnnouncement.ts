@@ -1,0 +1,9 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform } from 'react-native'
+
+/** Has VoiceOver read `text` whenever it changes. It complements `aria-live`, which only Android implements. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
+  }, [text])
+}
