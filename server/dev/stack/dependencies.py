@@ -10,7 +10,7 @@ from pathlib import Path
 from dev.stack.processes import LOOPBACK_ADDRESS, ServerProcess, find_free_port
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
-DATABASE_USER = "convidalia"
+DATABASE_SUPERUSER = "postgres"
 
 
 def build_postgresql(directory: Path, password: str) -> ServerProcess:
@@ -24,7 +24,7 @@ def build_postgresql(directory: Path, password: str) -> ServerProcess:
         shutil.chown(home_directory, user)
     options = ["--auth=scram-sha-256", "--pwfile=password", "--encoding=UTF8", "--no-locale", "--no-sync"]
     subprocess.run(
-        [binary_directory / "initdb", "--pgdata=data", f"--username={DATABASE_USER}", *options],
+        [binary_directory / "initdb", "--pgdata=data", f"--username={DATABASE_SUPERUSER}", *options],
         cwd=home_directory,
         user=user,
         stdout=subprocess.DEVNULL,

@@ -17,10 +17,11 @@ from typing import Any
 
 import psycopg
 
-from dev.stack.dependencies import DATABASE_USER, REPOSITORY_DIRECTORY, build_postgresql, build_redis, build_smtp
+from dev.stack.dependencies import DATABASE_SUPERUSER, REPOSITORY_DIRECTORY, build_postgresql, build_redis, build_smtp
 from dev.stack.processes import LOOPBACK_ADDRESS, ServerProcess, find_free_port, wait_until
 
 HOSTNAME = "convidalia.localhost"
+DATABASE_USER = "convidalia"
 OPERATOR_ACCOUNT = {
     "country_code": "MX",
     "currency_code": "MXN",
@@ -52,6 +53,10 @@ class Installation:
         }
         (directory / "data").mkdir()
         self.wait_for_postgresql()
+        # As in production, the server's role is no superuser.
+        superuser_url = f"postgres://{DATABASE_SUPERUSER}:{password}@{LOOPBACK_ADDRESS}:{self.postgresql.port}/postgres"
+        with psycopg.connect(superuser_url) as connection:
+            connection.execute(f"CREATE ROLE {DATABASE_USER} LOGIN CREATEDB PASSWORD '{password}'")
         self.create_database("convidalia")
 
     def start_process(self, process: ServerProcess) -> ServerProcess:
