@@ -64,6 +64,7 @@ MIDDLEWARE = [
     "domains.middleware.limit_hsts_middleware",
     "uploads.middleware.serve_media_middleware",
     "guest_site.middleware.HostMiddleware",
+    "core.middleware.prevent_api_caching_middleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]

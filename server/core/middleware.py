@@ -14,3 +14,17 @@ def force_utf8_middleware(
         return get_response(request)
 
     return force_utf8
+
+
+def prevent_api_caching_middleware(
+    get_response: Callable[[HttpRequest], HttpResponseBase],
+) -> Callable[[HttpRequest], HttpResponseBase]:
+    """Default API responses to no-store. A phone's HTTP cache is not encrypted by the app, and outlives a sign-out."""
+
+    def prevent_api_caching(request: HttpRequest) -> HttpResponseBase:
+        response = get_response(request)
+        if request.path.startswith("/api/"):
+            response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return prevent_api_caching

@@ -19,6 +19,7 @@ import { useFormatters } from '@/hooks/useFormatters'
 import { useShareSite } from '@/hooks/useShareSite'
 import { useSite } from '@/hooks/useSite'
 import { useSummary } from '@/hooks/useSummary'
+import { showErrorToast } from '@/lib/feedback'
 import { resolveUrl } from '@/lib/urls'
 
 export default function MySiteRoute() {
@@ -34,7 +35,7 @@ export default function MySiteRoute() {
         icon="eye-outline"
         label={t('site.preview')}
         needsConnection
-        onPress={() => openBrowserAsync(resolveUrl(site.preview_url))}
+        onPress={() => openBrowserAsync(resolveUrl(site.preview_url)).catch(showErrorToast)}
       />
       {isPublished && <IconButton icon="share-outline" label={t('common.share')} onPress={shareSite} />}
     </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import Screen from '@/components/screen/Screen'
 import Button from '@/components/ui/Button'
@@ -8,6 +8,7 @@ import ListGroup from '@/components/ui/ListGroup'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
+import { openExternalUrl } from '@/lib/externalLinks'
 import { colors, radii, spacing } from '@/theme'
 
 const EXPORT_PAGE_URL = 'https://accountscenter.instagram.com/info_and_permissions/dyi/'
@@ -59,7 +60,7 @@ export default function InstagramGuide({ problem, isOpening, onPickArchive }: In
         variant="secondary"
         icon="logo-instagram"
         label={t('albums.instagram.open')}
-        onPress={() => void Linking.openURL(EXPORT_PAGE_URL)}
+        onPress={() => openExternalUrl(EXPORT_PAGE_URL)}
       />
       <Notice icon="lock-closed-outline" message={t('albums.instagram.privacy')} />
     </Screen>
