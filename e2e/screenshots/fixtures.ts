@@ -5,7 +5,7 @@ import { type Page, type Route, test as baseTest } from '@playwright/test'
 
 import { InMemoryApi } from '../../apps/mobile/dev/inMemoryApi/InMemoryApi'
 import { SERVER_URL, type TestAccount } from '../../apps/mobile/dev/testServer/api'
-import { applyFontScale } from './fontScale'
+import { applyFontScale, applyRootFontScale } from './fontScale'
 import { PendingRequests } from './PendingRequests'
 import { FONT_SCALE, LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
 
@@ -48,7 +48,8 @@ export async function captureScreen(
   await page.waitForTimeout(SETTLE_DELAY_MS)
   await requests?.waitUntilIdle()
   await waitForVisibleImages(page)
-  if (FONT_SCALE !== 1) await applyFontScale(page, FONT_SCALE)
+  const isPreview = page.url().includes(`:${PREVIEW_PORT}/`)
+  if (FONT_SCALE !== 1) await (isPreview ? applyFontScale : applyRootFontScale)(page, FONT_SCALE)
   await page.waitForTimeout(SETTLE_DELAY_MS)
   await waitForVisibleImages(page)
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) })

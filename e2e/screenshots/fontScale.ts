@@ -35,3 +35,8 @@ export function applyFontScale(page: Page, fontScale: number): Promise<void> {
     }
   }, fontScale)
 }
+
+/** Imitates the browser's font size setting, which scales every `rem` length of a guest page. */
+export function applyRootFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate((scale) => document.documentElement.style.setProperty('font-size', `${scale * 100}%`), fontScale)
+}

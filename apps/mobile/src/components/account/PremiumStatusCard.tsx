@@ -8,11 +8,13 @@ import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Site } from '@/lib/api/sites'
 import { colors, radii, spacing } from '@/theme'
 
 export default function PremiumStatusCard({ site }: { site: Site }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { formatDate } = useFormatters()
   const status = site.has_premium ? 'active' : site.premium_until ? 'lapsed' : 'free'
   const date = site.premium_until ? formatDate(site.premium_until, 'long') : ''
@@ -20,9 +22,11 @@ export default function PremiumStatusCard({ site }: { site: Site }) {
   return (
     <Card onPress={() => router.push('/premium')} style={styles.card}>
       <Row>
-        <View style={styles.emblem}>
-          <Icon name="sparkles" color="gold" />
-        </View>
+        {!isNarrow && (
+          <View style={styles.emblem}>
+            <Icon name="sparkles" color="gold" />
+          </View>
+        )}
         <Column isFlexible gap="none">
           <Typography variant="bodyStrong" color="textOnPrimary">
             {t(`account.premium.${status}.title`)}

@@ -8,6 +8,7 @@ import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Album } from '@/lib/api/albums'
 import { colors, spacing } from '@/theme'
 
@@ -15,6 +16,7 @@ import StyleSketch from './StyleSketch'
 
 export default function AlbumCard({ album }: { album: Album }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { width } = useWindowDimensions()
 
   return (
@@ -35,7 +37,7 @@ export default function AlbumCard({ album }: { album: Album }) {
               : t('albums.addFirstPhotos')}
           </Typography>
         </Column>
-        <Badge tone="gold" label={t(`albums.styles.${album.style}.name`)} />
+        {!isNarrow && <Badge tone="gold" label={t(`albums.styles.${album.style}.name`)} />}
       </Row>
     </Card>
   )

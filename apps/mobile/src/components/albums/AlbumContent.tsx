@@ -52,9 +52,8 @@ export default function AlbumContent({ album }: { album: Album }) {
 
   const selectionActions = (
     <>
-      <Button
-        isCompact
-        variant="text"
+      <IconButton
+        icon="checkmark-done"
         label={t('albums.selection.all')}
         onPress={() => selectIds(photos.map(({ id }) => id))}
       />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import TextField from '@/components/form/TextField'
 import FormScreen from '@/components/screen/FormScreen'
@@ -11,6 +11,7 @@ import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import limits from '@/generated/limits.json'
 import { useAlbumForm } from '@/hooks/useAlbums'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Album } from '@/lib/api/albums'
 import { goBack } from '@/lib/navigation'
 import { ALBUM_STYLES } from '@/lib/photoRows'
@@ -20,6 +21,7 @@ import StyleSketch from './StyleSketch'
 
 export default function AlbumEditor({ album }: { album?: Album }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const form = useAlbumForm(album, (savedAlbum) => (album ? goBack() : router.replace(`/albums/${savedAlbum.id}`)))
   const { field: styleField } = useController({ control: form.control, name: 'style' })
 
@@ -47,20 +49,22 @@ export default function AlbumEditor({ album }: { album?: Album }) {
               role="radio"
               aria-checked={isChecked}
               onPress={() => styleField.onChange(albumStyle)}
-              style={[styles.option, isChecked && styles.checkedOption]}
+              style={[styles.option, isNarrow && styles.stackedOption, isChecked && styles.checkedOption]}
             >
               <StyleSketch albumStyle={albumStyle} width={68} />
-              <Column isFlexible gap="none">
+              <Column isFlexible={!isNarrow} gap="none">
                 <Typography variant="bodyStrong">{t(`albums.styles.${albumStyle}.name`)}</Typography>
                 <Typography variant="caption" color="textSecondary">
                   {t(`albums.styles.${albumStyle}.description`)}
                 </Typography>
               </Column>
-              <Icon
-                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isChecked ? 'primary' : 'inputBorder'}
-              />
+              <View style={isNarrow && styles.cornerMark}>
+                <Icon
+                  name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={24}
+                  color={isChecked ? 'primary' : 'inputBorder'}
+                />
+              </View>
             </Touchable>
           )
         })}
@@ -77,5 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.cardPadding,
     padding: spacing.cardPadding,
   },
+  stackedOption: { flexDirection: 'column', alignItems: 'stretch' },
+  cornerMark: { position: 'absolute', top: spacing.cardPadding, right: spacing.cardPadding },
   checkedOption: { borderColor: colors.primary },
 })

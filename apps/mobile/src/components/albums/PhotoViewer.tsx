@@ -14,7 +14,7 @@ import Typography from '@/components/ui/Typography'
 import type { PublicPhoto } from '@/lib/api/albums'
 import { fitSize } from '@/lib/images'
 import { goBack } from '@/lib/navigation'
-import { colors, spacing } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 const SLIDESHOW_INTERVAL_MS = 4000
 const MAX_ZOOM_SCALE = 4
@@ -120,7 +120,7 @@ export default function PhotoViewer({
           <Column style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + spacing.gap }]}>
             {Boolean(photo.caption) && (
               <ScrollView style={styles.caption}>
-                <Typography color="textOnPrimary" align="center">
+                <Typography color="textOnPrimary" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                   {photo.caption}
                 </Typography>
               </ScrollView>
@@ -144,5 +144,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     backgroundColor: `${colors.primary}B3`,
   },
-  caption: { maxHeight: 120 },
+  caption: { maxHeight: 160 },
 })

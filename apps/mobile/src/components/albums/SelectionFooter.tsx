@@ -38,7 +38,6 @@ export default function SelectionFooter({ albumId, photos, selectedIds, onDone }
         variant="muted"
         icon="arrow-up"
         label={t('albums.selection.moveToStart')}
-
         onPress={moveToStart}
       />
       <Button

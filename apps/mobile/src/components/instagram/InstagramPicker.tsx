@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import ListScreen from '@/components/screen/ListScreen'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
+import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import { useQueueInstagramPhotos } from '@/hooks/useInstagramImport'
 import { useSelection } from '@/hooks/useSelection'
@@ -36,9 +37,9 @@ export default function InstagramPicker({ albumId, archive }: { albumId: string;
       subtitle={t('albums.instagram.found', { count: photos.length })}
       query={{ data: photos, error: null, refetch: async () => {} }}
       actions={
-        <Button
-          isCompact
-          variant="text"
+        <IconButton
+          icon="checkmark-done"
+          variant={areAllSelected ? 'primary' : 'muted'}
           label={t(areAllSelected ? 'albums.selection.none' : 'albums.selection.all')}
           onPress={() => selectIds(areAllSelected ? [] : photos.map(({ id }) => id))}
         />

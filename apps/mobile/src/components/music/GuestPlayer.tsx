@@ -13,7 +13,7 @@ import Touchable from '@/components/ui/Touchable'
 import { useGuestTheme } from '@/hooks/useGuestSite'
 import { usePlaylist } from '@/hooks/usePlaylist'
 import type { SectionProps } from '@/lib/api/guestSite'
-import { radii, sizes, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme'
 
 import TrackButton from './TrackButton'
 
@@ -38,7 +38,12 @@ export default function GuestPlayer({ section }: SectionProps<'music'>) {
     >
       <Touchable aria-label={t('guest.music.playlist')} onPress={() => setIsListOpen(true)} style={styles.listButton}>
         <GuestIcon name="musical-notes-outline" />
-        <GuestText variant="caption" numberOfLines={1} style={styles.title}>
+        <GuestText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.title}
+        >
           {currentTrack?.title ?? t('guest.music.title')}
         </GuestText>
         <GuestIcon name="chevron-up" size={18} color="muted" />

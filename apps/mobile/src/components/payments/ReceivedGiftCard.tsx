@@ -12,6 +12,7 @@ import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import { useIsOnline } from '@/hooks/useConnection'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useThankedMark, useThankYouShare } from '@/hooks/useReceivedGifts'
 import type { ReceivedGift } from '@/lib/api/payments'
 import { sizes, spacing } from '@/theme'
@@ -21,6 +22,7 @@ import RefundBadge from './RefundBadge'
 
 export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { formatDate, formatMoney } = useFormatters()
   const markThanked = useThankedMark()
   const shareThankYou = useThankYouShare()
@@ -30,7 +32,7 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
     <Card style={styles.card}>
       <Touchable onPress={() => router.push(`/received-gifts/${gift.id}`)} style={styles.summary}>
         <Row>
-          <Avatar name={gift.giver_name} />
+          {!isNarrow && <Avatar name={gift.giver_name} />}
           <Column isFlexible gap="none">
             <Row isSpread canWrap style={styles.heading}>
               <Typography variant="bodyStrong" style={styles.shrinking}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 
-import Icon, { type IconName } from '@/components/ui/Icon'
+import type { IconName } from '@/components/ui/Icon'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
 import SectionHeading from '@/components/ui/SectionHeading'
@@ -37,7 +37,7 @@ export default function SupportContacts() {
             icon={ICONS[contact.kind]}
             title={t(`support.contacts.${contact.kind}`)}
             subtitle={contact.label}
-            trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
+            actionIcon="open-outline"
             onPress={() => openContact(contact)}
             onLongPress={() => copyText(contact.label)}
           />

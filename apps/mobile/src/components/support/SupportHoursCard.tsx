@@ -7,6 +7,7 @@ import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useSupportStatus, useSupportStatusText } from '@/hooks/useSupport'
 import { formatClockTime, formatWeekday, SUPPORT_PERIODS } from '@/lib/supportHours'
 import { colors, radii, spacing } from '@/theme'
@@ -20,6 +21,7 @@ function formatPeriod({
 
 export default function SupportHoursCard() {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { locale } = useFormatters()
   const { isOpen, changesAt } = useSupportStatus()
   const localTime = changesAt.toLocal()
@@ -32,9 +34,11 @@ export default function SupportHoursCard() {
   return (
     <Card style={styles.card}>
       <Row>
-        <View style={[styles.emblem, isOpen && styles.openEmblem]}>
-          <Icon name={isOpen ? 'chatbubbles' : 'moon'} color={isOpen ? 'success' : 'gold'} />
-        </View>
+        {!isNarrow && (
+          <View style={[styles.emblem, isOpen && styles.openEmblem]}>
+            <Icon name={isOpen ? 'chatbubbles' : 'moon'} color={isOpen ? 'success' : 'gold'} />
+          </View>
+        )}
         <Column isFlexible gap="none">
           <Typography variant="bodyStrong" color="textOnPrimary">
             {useSupportStatusText()}

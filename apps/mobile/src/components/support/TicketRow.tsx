@@ -9,6 +9,7 @@ import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Ticket } from '@/lib/api/support'
 import { colors, radii, spacing } from '@/theme'
 
@@ -31,10 +32,11 @@ interface TicketRowProps {
 
 export default function TicketRow({ ticket, icon, caption, badge, onPress }: TicketRowProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { formatDate } = useFormatters()
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconCircle icon={icon ?? CHANNEL_ICONS[ticket.channel]} />
+      {!isNarrow && <IconCircle icon={icon ?? CHANNEL_ICONS[ticket.channel]} />}
       <Column isFlexible gap="tiny">
         <Row gap="small">
           <Column isFlexible gap="none">

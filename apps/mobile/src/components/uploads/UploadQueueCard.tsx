@@ -8,6 +8,7 @@ import IconCircle from '@/components/ui/IconCircle'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useIsOnline } from '@/hooks/useConnection'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useUploadPause } from '@/hooks/useUploadQueue'
 import { translateErrorCode } from '@/i18n/errors'
 import { cancelUploads, sendQueuedUploads } from '@/lib/api/uploadWorker'
@@ -32,6 +33,7 @@ function getStatus(isOnline: boolean, { limitCode, retryAt }: ReturnType<typeof 
 
 export default function UploadQueueCard({ uploads }: { uploads: QueuedUpload[] }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const pause = useUploadPause()
   const status = getStatus(useIsOnline(), pause)
 
@@ -48,7 +50,7 @@ export default function UploadQueueCard({ uploads }: { uploads: QueuedUpload[] }
   return (
     <Card>
       <Row>
-        <IconCircle {...STATUS_ICONS[status]} />
+        {!isNarrow && <IconCircle {...STATUS_ICONS[status]} />}
         <Column isFlexible gap="none">
           <Typography variant="bodyStrong">
             {t(status === 'sending' ? 'uploads.queue.sending' : 'uploads.queue.queued', { count: uploads.length })}

@@ -6,6 +6,7 @@ import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import { useGuestNavigation, useGuestTheme } from '@/hooks/useGuestSite'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { SectionProps } from '@/lib/api/guestSite'
 import { buildPhotoRows } from '@/lib/photoRows'
 import { spacing } from '@/theme'
@@ -17,10 +18,11 @@ import SlideshowButton from './SlideshowButton'
 
 export default function AlbumSection({ section }: SectionProps<'album'>) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { fieldRadius } = useGuestTheme()
   const { openPage } = useGuestNavigation()
   const rowWidth = useWindowDimensions().width - 2 * spacing.screenPadding
-  const coverWidth = Math.floor((rowWidth - spacing.gap) / 2)
+  const coverWidth = isNarrow ? rowWidth : Math.floor((rowWidth - spacing.gap) / 2)
   const [firstAlbum, ...otherAlbums] = section.albums
 
   return (

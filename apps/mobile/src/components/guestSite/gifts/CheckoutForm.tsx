@@ -8,6 +8,7 @@ import Row from '@/components/ui/Row'
 import { useCheckoutForm, useGuestMoneyFormat } from '@/hooks/useCheckout'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useGuestSite, useGuestTheme } from '@/hooks/useGuestSite'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { GiftOffer, GiftsSection, GiverPayment } from '@/lib/api/checkout'
 import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
@@ -33,6 +34,7 @@ interface CheckoutFormProps {
 
 export default function CheckoutForm({ section, item, previousPayment }: CheckoutFormProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { currency_code: currencyCode } = useGuestSite()
   const { fieldRadius } = useGuestTheme()
   const formatMoney = useGuestMoneyFormat()
@@ -48,12 +50,14 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
     <GuestPage title={t('guest.checkout.title')}>
       <GuestCard>
         <Row>
-          <GiftPicture
-            photo={item.photo}
-            picture={item.picture}
-            height={PICTURE_SIZE}
-            style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }}
-          />
+          {!isNarrow && (
+            <GiftPicture
+              photo={item.photo}
+              picture={item.picture}
+              height={PICTURE_SIZE}
+              style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }}
+            />
+          )}
           <Column isFlexible gap="none">
             <GuestText variant="strong">{item.title}</GuestText>
             <GiftPrice item={item} />

@@ -2,19 +2,27 @@ import { StyleSheet } from 'react-native'
 
 import Row from '@/components/ui/Row'
 import { useGuestTheme } from '@/hooks/useGuestSite'
-import { spacing } from '@/theme'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 import GuestText from '../ui/GuestText'
 
 export default function PaymentDetail({ label, value }: { label: string; value: string }) {
   const { colors } = useGuestTheme()
+  const isNarrow = useIsNarrow()
   if (!value) return null
   return (
     <Row accessible isSpread canWrap style={[styles.row, { borderColor: colors.border }]}>
       <GuestText variant="caption" color="muted">
         {label}
       </GuestText>
-      <GuestText selectable variant="strong" align="right" style={styles.value}>
+      <GuestText
+        selectable
+        variant="strong"
+        align={isNarrow ? undefined : 'right'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={[styles.value, isNarrow && styles.stackedValue]}
+      >
         {value}
       </GuestText>
     </Row>
@@ -23,5 +31,6 @@ export default function PaymentDetail({ label, value }: { label: string; value: 
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, paddingTop: spacing.gap, borderTopWidth: 1 },
-  value: { flexGrow: 1, flexShrink: 1, fontSize: 16 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, fontSize: 16 },
+  stackedValue: { width: '100%' },
 })

@@ -6,7 +6,7 @@ import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import { useGuestTheme } from '@/hooks/useGuestSite'
 import { playTapHaptic } from '@/lib/haptics'
-import { sizes } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, sizes } from '@/theme'
 
 import GuestIcon from '../ui/GuestIcon'
 import GuestText from '../ui/GuestText'
@@ -45,7 +45,13 @@ export default function ShareStepper({ value, maximum, onChange }: ShareStepperP
       </GuestText>
       <Row style={[styles.box, { borderColor: colors.muted, borderRadius: fieldRadius }]}>
         {renderButton('remove', t('guest.checkout.removeShare'), value - 1)}
-        <GuestText variant="strong" align="center" aria-live="polite" style={styles.value}>
+        <GuestText
+          variant="strong"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.value}
+        >
           {t('guest.checkout.shareCount', { count: value })}
         </GuestText>
         {renderButton('add', t('guest.checkout.addShare'), value + 1)}

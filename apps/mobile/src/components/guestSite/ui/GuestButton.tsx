@@ -4,8 +4,9 @@ import type { ButtonProps } from '@/components/ui/Button'
 import Touchable from '@/components/ui/Touchable'
 import { useIsOnline } from '@/hooks/useConnection'
 import { useGuestTheme } from '@/hooks/useGuestSite'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { playTapHaptic } from '@/lib/haptics'
-import { sizes, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme'
 
 import GuestIcon from './GuestIcon'
 import GuestText from './GuestText'
@@ -27,6 +28,7 @@ export default function GuestButton({
 }: GuestButtonProps) {
   const { colors, buttonRadius } = useGuestTheme()
   const isOnline = useIsOnline()
+  const isNarrow = useIsNarrow()
   const isUnavailable = Boolean(isDisabled || (needsConnection && !isOnline))
   const textColor = variant === 'primary' ? 'on_button' : 'ink'
 
@@ -52,12 +54,13 @@ export default function GuestButton({
       {isLoading ? (
         <ActivityIndicator color={colors[textColor]} />
       ) : (
-        icon && <GuestIcon name={icon} color={textColor} />
+        icon && !isNarrow && <GuestIcon name={icon} color={textColor} />
       )}
       <GuestText
         variant="strong"
         color={textColor}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.label, variant === 'plain' && styles.underlined]}
       >
         {label}
@@ -69,6 +72,7 @@ export default function GuestButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

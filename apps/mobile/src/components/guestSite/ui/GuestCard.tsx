@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import Touchable from '@/components/ui/Touchable'
 import { useGuestTheme } from '@/hooks/useGuestSite'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { spacing } from '@/theme'
 
 interface GuestCardProps {
@@ -14,8 +15,9 @@ interface GuestCardProps {
 
 export default function GuestCard({ onPress, isFlush, style, children }: PropsWithChildren<GuestCardProps>) {
   const { colors, cardRadius } = useGuestTheme()
+  const isNarrow = useIsNarrow()
   const surface = { backgroundColor: colors.surface, borderColor: colors.border, borderRadius: cardRadius }
-  const cardStyle = [styles.card, surface, !isFlush && styles.padded, style]
+  const cardStyle = [styles.card, surface, !isFlush && styles.padded, !isFlush && isNarrow && styles.narrow, style]
 
   return onPress ? (
     <Touchable onPress={onPress} style={cardStyle}>
@@ -29,4 +31,5 @@ export default function GuestCard({ onPress, isFlush, style, children }: PropsWi
 const styles = StyleSheet.create({
   card: { borderWidth: 1, overflow: 'hidden' },
   padded: { padding: spacing.screenPadding, gap: spacing.cardPadding },
+  narrow: { paddingHorizontal: spacing.gap },
 })
