@@ -5,7 +5,7 @@ import { createTestFiles } from './testFiles'
 
 import { createFakeBilling } from '../billing/fakeBilling'
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const values = new Map()
   return {
     getItem: (key) => values.get(key) ?? null,

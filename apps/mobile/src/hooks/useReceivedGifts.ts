@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { Share } from 'react-native'
 
 import {
   buildReceivedGiftsQuery,
@@ -9,7 +8,7 @@ import {
   refundGift,
   shareReceivedGiftsExport,
 } from '@/lib/api/payments'
-import { showErrorToast } from '@/lib/feedback'
+import { shareText, showErrorToast } from '@/lib/feedback'
 import { queryClient } from '@/lib/queryClient'
 
 import { useApiMutation } from './useApiMutation'
@@ -52,7 +51,7 @@ export function useThankYouShare(): (gift: ReceivedGift) => void {
   return (gift) => {
     const names = { giver: gift.giver_name, a: site.partner_a, b: site.partner_b }
     const message = t('payouts.received.thankYouMessage', { ...names, gift: gift.gift_title, lng: site.locale })
-    Share.share({ message }).catch(showErrorToast)
+    shareText(message)
   }
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { Share } from 'react-native'
 
-import { showErrorToast } from '@/lib/feedback'
+import { shareText } from '@/lib/feedback'
 
 import { useSite } from './useSite'
 
@@ -9,6 +8,5 @@ import { useSite } from './useSite'
 export function useShareSite(): () => void {
   const { t } = useTranslation()
   const site = useSite()
-  return () =>
-    void Share.share({ message: t('site.shareMessage', { lng: site.locale, url: site.url }) }).catch(showErrorToast)
+  return () => shareText(t('site.shareMessage', { lng: site.locale, url: site.url }))
 }

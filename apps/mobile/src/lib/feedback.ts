@@ -1,7 +1,7 @@
 import { observable } from '@legendapp/state'
 import { setStringAsync } from 'expo-clipboard'
 import { t } from 'i18next'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Share } from 'react-native'
 
 import { translateError } from '@/i18n/errors'
 
@@ -35,6 +35,10 @@ export function confirmAction(
   options: Pick<Confirmation, 'title' | 'message' | 'confirmLabel'> & Partial<Confirmation>,
 ): Promise<boolean> {
   return getServices().confirmAction({ cancelLabel: t('common.cancel'), isDestructive: true, ...options })
+}
+
+export function shareText(message: string): void {
+  Share.share({ message }).catch(showErrorToast)
 }
 
 export async function copyText(text: string): Promise<void> {

@@ -23,7 +23,7 @@ export interface PhotoRow<Item> {
 type Cell = [number, number, number, number]
 
 const COLUMN_COUNT = 6
-export const TILE_GAPS = { grid: 3, mosaic: 6, story: 0 } satisfies Record<AlbumStyle, number>
+const TILE_GAPS = { grid: 3, mosaic: 6, story: 0 } satisfies Record<AlbumStyle, number>
 
 // prettier-ignore
 const PATTERNS = {

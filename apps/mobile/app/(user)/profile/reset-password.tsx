@@ -9,7 +9,6 @@ import Screen from '@/components/screen/Screen'
 import ActionButton from '@/components/ui/ActionButton'
 import { usePasswordReset } from '@/hooks/useAccount'
 import { useUser } from '@/hooks/useUser'
-import { showToast } from '@/lib/feedback'
 
 export default function ResetPasswordRoute() {
   const { t } = useTranslation()
@@ -41,18 +40,7 @@ export default function ResetPasswordRoute() {
       submitLabel={t('common.continue')}
       confirmsDiscard={false}
     >
-      <CodeField
-        control={form.control}
-        name="code"
-        label={t('auth.code.label')}
-        hint={t('auth.code.hint')}
-        onComplete={form.submit}
-      />
-      <ActionButton
-        variant="text"
-        label={t('auth.code.resend')}
-        onAction={() => codeRequest.mutateAsync().then(() => showToast(t('auth.code.resent')))}
-      />
+      <CodeField control={form.control} name="code" onComplete={form.submit} onResend={codeRequest.mutateAsync} />
     </FormScreen>
   )
 }

@@ -8,7 +8,7 @@ import Typography from '@/components/ui/Typography'
 import { resolveUrl } from '@/lib/urls'
 import { colors, motion, spacing } from '@/theme'
 
-export const CARD_ASPECT_RATIO = 5 / 7
+const CARD_ASPECT_RATIO = 5 / 7
 
 /** A card that the server renders. Give it `key={url}`, so that another card starts from its loading state. */
 export default function CardPicture({ url, label }: { url: string; label: string }) {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Share } from 'react-native'
 
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
@@ -9,7 +8,7 @@ import QrCode from '@/components/ui/QrCode'
 import Sheet from '@/components/ui/Sheet'
 import Typography from '@/components/ui/Typography'
 import type { Guest } from '@/lib/api/guests'
-import { copyText, showErrorToast } from '@/lib/feedback'
+import { copyText, shareText } from '@/lib/feedback'
 
 export default function PersonalInvitation({ guest }: { guest: Guest }) {
   const { t } = useTranslation()
@@ -30,7 +29,7 @@ export default function PersonalInvitation({ guest }: { guest: Guest }) {
           title={t('guests.page.link')}
           subtitle={t('guests.page.linkHint')}
           actionIcon="share-outline"
-          onPress={() => Share.share({ message: guest.personal_url }).catch(showErrorToast)}
+          onPress={() => shareText(guest.personal_url)}
         />
         <ListItem
           icon="qr-code-outline"

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Share, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import EmptyState from '@/components/screen/EmptyState'
 import QueryContent from '@/components/screen/QueryContent'
@@ -13,7 +13,7 @@ import Row from '@/components/ui/Row'
 import { useReceivedGifts, useReceivedGiftsExport } from '@/hooks/useReceivedGifts'
 import { usePullToRefresh } from '@/hooks/useScreenQuery'
 import { useSite } from '@/hooks/useSite'
-import { showErrorToast } from '@/lib/feedback'
+import { shareText } from '@/lib/feedback'
 import { spacing } from '@/theme'
 
 import ReceivedGiftCard from './ReceivedGiftCard'
@@ -49,7 +49,7 @@ export default function ReceivedGiftList({ header }: { header: ReactElement }) {
   )
   const shareAction = {
     label: t('payouts.received.empty.action'),
-    onPress: () => void Share.share({ message: `${site.url}/gifts` }).catch(showErrorToast),
+    onPress: () => shareText(`${site.url}/gifts`),
   }
   const emptyState =
     gifts.length > 0 ? (

@@ -8,7 +8,7 @@ import ListItem from '@/components/ui/ListItem'
 import { useBankCodeForm, useBankCodeRequest } from '@/hooks/useBankAccount'
 import { useUser } from '@/hooks/useUser'
 import type { BankDetails } from '@/lib/api/payouts'
-import { showErrorToast, showToast } from '@/lib/feedback'
+import { showToast } from '@/lib/feedback'
 import { goBack } from '@/lib/navigation'
 
 export default function BankCodeStep({ details, onEdit }: { details: BankDetails; onEdit(): void }) {
@@ -37,18 +37,10 @@ export default function BankCodeStep({ details, onEdit }: { details: BankDetails
       <CodeField
         control={form.control}
         name="code"
-        label={t('auth.code.label')}
-        hint={t('auth.code.hint')}
         onComplete={form.submit}
+        onResend={() => codeRequest.mutateAsync(details)}
       />
       <Button variant="muted" label={t('payouts.bank.edit')} onPress={onEdit} />
-      <Button
-        variant="text"
-        label={t('auth.code.resend')}
-        isLoading={codeRequest.isPending}
-        needsConnection
-        onPress={() => codeRequest.mutateAsync(details).then(() => showToast(t('auth.code.resent')), showErrorToast)}
-      />
     </FormScreen>
   )
 }

@@ -5,10 +5,8 @@ import { TRANSIENT_QUERY } from '@/lib/queryClient'
 import { fetchAllPages, sendRequest } from './request'
 import type { QueryParams, Schema } from './types'
 
-export type Catalog = Schema<'Catalog'>
 export type CatalogIdea = Schema<'CatalogIdea'>
 export type CatalogIdeaDetail = Schema<'CatalogIdeaDetail'>
-export type CatalogChoice = Schema<'CatalogChoice'>
 export type GiftCategory = Schema<'CatalogCategory'>['id']
 export type Picture = Schema<'Picture'>
 export type Localization = NonNullable<QueryParams<'get', '/catalog'>>

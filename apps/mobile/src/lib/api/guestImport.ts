@@ -6,7 +6,7 @@ import { sendRequest } from './request'
 import type { Schema } from './types'
 
 export type ImportResult = Schema<'ImportResult'>
-export type ImportColumn = Schema<'ImportColumn'>
+type ImportColumn = Schema<'ImportColumn'>
 export type ColumnField = ImportColumn['field']
 export type ImportSource = { file: LocalFile } | { text: string }
 /** The couple's corrections to what the server detected. */

@@ -63,7 +63,7 @@ function readErrorBody({
 let pendingRefresh: Promise<void> | null = null
 
 /** Simultaneous callers share one request. Only the server's refusal signs the user out; an outage never does. */
-export function refreshTokens(): Promise<void> {
+function refreshTokens(): Promise<void> {
   pendingRefresh ??= requestNewTokens().finally(() => (pendingRefresh = null))
   return pendingRefresh
 }
