@@ -1,3 +1,4 @@
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any, TypeVar
@@ -35,7 +36,7 @@ def list_column_names(model: type[Model], prefix: str = "") -> list[str]:
 def build_instance(model: type[Instance], row: Sequence[Any]) -> Instance:
     """`row` holds the columns of `list_column_names(model)`. The driver has converted all of them except JSON."""
     values = [
-        field.from_db_value(value, None, connection) if isinstance(field, JSONField) else value
+        json.loads(value) if isinstance(field, JSONField) and value is not None else value
         for field, value in zip(model._meta.concrete_fields, row, strict=True)
     ]
     return model.from_db(connection.alias, list_column_names(model), values)
