@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import GiftTile from '@/components/gifts/GiftTile'
 import Badge from '@/components/ui/Badge'
+import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
 import type { CatalogIdea } from '@/lib/api/catalog'
@@ -21,7 +22,11 @@ export default function IdeaTile({ idea, isListed }: { idea: CatalogIdea; isList
       picture={item.picture}
       onPress={() => router.push(`/catalog/${item.id}`)}
     >
-      {isListed && <Badge tone="success" icon="checkmark" label={t('gifts.catalog.listed')} />}
+      {isListed && (
+        <Row>
+          <Badge tone="success" icon="checkmark" label={t('gifts.catalog.listed')} />
+        </Row>
+      )}
       {!isListed && hasOptions && (
         <Typography variant="badge" color="goldText">
           {t('gifts.catalog.optionCount', { optionCount: idea.item_count.toLocaleString(locale) })}

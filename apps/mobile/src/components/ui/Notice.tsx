@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { colors, radii, spacing, type Tone, tones } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing, type Tone, tones } from '@/theme'
 
 import Column from './Column'
 import Icon, { type IconName } from './Icon'
@@ -32,11 +32,16 @@ export default function Notice({ message, title, tone = 'neutral', icon, childre
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />
       <Column isFlexible gap="tiny">
         {title && (
-          <Typography variant="label" color={color}>
+          <Typography variant="label" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {title}
           </Typography>
         )}
-        <Typography variant="caption" color={color} role={tone === 'danger' ? 'alert' : undefined}>
+        <Typography
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          role={tone === 'danger' ? 'alert' : undefined}
+        >
           {message}
         </Typography>
         {children}
