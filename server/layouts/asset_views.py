@@ -43,6 +43,13 @@ def serve_artwork_webp(request: HttpRequest, version: str, layout_id: str, artwo
 
 
 @require_safe
+def serve_compact_artwork(request: HttpRequest, version: str, layout_id: str, artwork_name: str) -> HttpResponse:
+    require_artwork(layout_id, artwork_name)
+    content = assets.get_cached_raster(assets.render_compact_artwork_webp, layout_id, artwork_name)
+    return build_asset_response(content, "image/webp", is_current=version == assets.get_asset_version())
+
+
+@require_safe
 def serve_font(request: HttpRequest, version: str, typeface_id: str, extension: str) -> HttpResponse:
     if typeface_id not in TYPEFACES or extension not in ("woff2", "ttf"):
         raise Http404

@@ -7,17 +7,21 @@ from pathlib import Path
 from typing import cast
 
 from django.core.cache import caches
+from PIL import Image
 
 from layouts.content import get_sample_content
 from layouts.raster import encode_image, rasterize_svg, render_hero_image
 from layouts.registry import LAYOUTS, Layout
 from layouts.scene import list_artworks
-from layouts.svg import draw_artwork
+from layouts.svg import count_rendered_elements, draw_artwork
 from layouts.typefaces import FONT_DIRECTORY, Typeface
 
 ASSET_PREFIX = "layout-assets"
 PIXELS_PER_UNIT = 3
 MAX_ARTWORK_PIXELS = 1500
+COMPACT_PIXELS_PER_UNIT = 2
+MAX_COMPACT_PIXELS = 780
+MAX_PHONE_SVG_ELEMENT_COUNT = 700
 THUMBNAIL_SIZE = (480, 720)
 
 
@@ -55,14 +59,30 @@ def get_cached_raster(render: Callable[[str, str], bytes], layout_id: str, varia
     return cast(bytes, caches["layout_rasters"].get_or_set(key, lambda: render(layout_id, variant)))
 
 
-def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
-    """The app draws rasters, because the phones' SVG decoders differ in what they support."""
+@cache
+def is_complex_artwork(layout_id: str, artwork_name: str) -> bool:
+    """A browser builds an SVG image on its main thread, where a complex one stalls a phone for seconds."""
+    return count_rendered_elements(render_artwork_svg(layout_id, artwork_name).decode()) > MAX_PHONE_SVG_ELEMENT_COUNT
+
+
+def rasterize_artwork(layout_id: str, artwork_name: str, pixels_per_unit: int, max_pixels: int) -> Image.Image:
     layout = LAYOUTS[layout_id]
     artwork = list_artworks(layout.design)[artwork_name]
-    scale = min(PIXELS_PER_UNIT, MAX_ARTWORK_PIXELS / max(artwork.width, artwork.height))
+    scale = min(pixels_per_unit, max_pixels / max(artwork.width, artwork.height))
     size = (round(artwork.width * scale), round(artwork.height * scale))
-    image = rasterize_svg(render_artwork_svg(layout_id, artwork_name).decode(), size, layout)
+    return rasterize_svg(render_artwork_svg(layout_id, artwork_name).decode(), size, layout)
+
+
+def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
+    """The app draws rasters, because the phones' SVG decoders differ in what they support."""
+    image = rasterize_artwork(layout_id, artwork_name, PIXELS_PER_UNIT, MAX_ARTWORK_PIXELS)
     return encode_image(image, "WEBP", quality=88, method=2)
+
+
+def render_compact_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
+    """What a phone's browser loads in place of a complex SVG. It must fit the byte budget of the first view."""
+    image = rasterize_artwork(layout_id, artwork_name, COMPACT_PIXELS_PER_UNIT, MAX_COMPACT_PIXELS)
+    return encode_image(image, "WEBP", quality=72, alpha_quality=50, method=3)
 
 
 def render_thumbnail(layout_id: str, locale: str) -> bytes:

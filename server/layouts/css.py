@@ -2,7 +2,7 @@
 
 from dataclasses import asdict
 
-from layouts.assets import get_artwork_path, get_font_path
+from layouts.assets import get_artwork_path, get_font_path, is_complex_artwork
 from layouts.definitions import Layout
 from layouts.geometry import Length
 from layouts.nodes import Animation, Keyframe, Node, Text
@@ -64,10 +64,28 @@ def format_ornaments(layout: Layout) -> str:
     }
     footer_fit = "auto 100% repeat-x" if design.is_footer_repeated else "contain no-repeat"
     footer: Declarations = {
-        "height": f"{design.footer.height:g}px",
+        "content": "''",
+        "display": "block",
+        "height": "100%",
         "background": f"url({footer_url}) bottom/{footer_fit}",
     }
-    return format_rule(".layout-divider", divider) + format_rule(".layout-footer", footer)
+    rules = [
+        format_rule(".layout-divider", divider),
+        format_phone_override(layout, "divider", ".layout-divider"),
+        # The image is on skipped content, so it loads only when the footer nears the viewport.
+        format_rule(".layout-footer", {"height": f"{design.footer.height:g}px", "content-visibility": "auto"}),
+        format_rule(".layout-footer::before", footer),
+        format_phone_override(layout, "footer", ".layout-footer::before"),
+    ]
+    return "".join(rules)
+
+
+def format_phone_override(layout: Layout, artwork_name: str, selector: str) -> str:
+    """Replace a complex SVG background with its raster on narrow screens."""
+    if not is_complex_artwork(layout.id, artwork_name):
+        return ""
+    raster_url = get_artwork_path(layout, artwork_name, "compact.webp")
+    return f"@media (max-width:600px){{{format_rule(selector, {'background-image': f'url({raster_url})'})}}}"
 
 
 def build_scene_css(layout: Layout, nodes: list[Node], selector: str) -> str:
@@ -80,7 +98,10 @@ def build_scene_css(layout: Layout, nodes: list[Node], selector: str) -> str:
         if node.animation:
             placement |= describe_animation(node.animation, names[node.animation.keyframes])
         rules.append(format_rule(f"{selector}>:nth-child({position})", placement))
-        rules.append(format_rule(f"{selector}>:nth-child({position})>*", describe_paint(layout, node)))
+        paint_selector = f"{selector}>:nth-child({position})>*"
+        rules.append(format_rule(paint_selector, describe_paint(layout, node)))
+        if node.artwork_name:
+            rules.append(format_phone_override(layout, node.artwork_name, paint_selector))
     return "".join(rules)
 
 

@@ -2,7 +2,9 @@
 
 import re
 from base64 import b64encode
+from functools import cache
 from html import escape
+from xml.etree import ElementTree
 
 from layouts.definitions import Artwork, Layout, Palette
 from layouts.nodes import Node, Text
@@ -23,6 +25,19 @@ def wrap_svg(width: float, height: float, body: str) -> str:
 
 def draw_artwork(artwork: Artwork, palette: Palette) -> str:
     return wrap_svg(artwork.width, artwork.height, artwork.draw(palette))
+
+
+def count_rendered_elements(svg: str) -> int:
+    """Count the elements that a browser builds, which includes a copy of the target of each <use>."""
+    root = ElementTree.fromstring(svg)
+    elements_by_reference = {f"#{element.get('id')}": element for element in root.iterfind(".//*[@id]")}
+
+    @cache
+    def count_subtree(element: ElementTree.Element) -> int:
+        targets = [elements_by_reference[reference]] if (reference := element.get("href")) else []
+        return 1 + sum(map(count_subtree, [*element, *targets]))
+
+    return count_subtree(root)
 
 
 def draw_scene(layout: Layout, nodes: list[Node], canvas_size: tuple[float, float], cover_jpeg: bytes | None) -> str:

@@ -9,6 +9,7 @@ from layouts import assets
 from layouts.content import HeroContent, get_sample_content
 from layouts.definitions import Layout
 from layouts.registry import DEFAULT_LAYOUT_ID, DESIGNS, LAYOUTS
+from layouts.svg import count_rendered_elements
 from layouts.typefaces import TYPEFACES, list_layout_typefaces
 from layouts.web import build_theme_css, render_hero
 
@@ -77,3 +78,21 @@ def test_thumbnail_is_served(browser):
 )
 def test_unknown_file_is_not_found(browser, path):
     assert browser.get(f"/layout-assets/any/{path}").status_code == 404
+
+
+def test_phones_get_a_raster_of_complex_artwork(browser):
+    css = build_theme_css(LAYOUTS["hortensia-midnight"])
+
+    (path,) = re.findall(r"@media \(max-width:600px\)\{\.layout-divider\{background-image:url\((.+?)\)", css)
+
+    assert browser.get(path).content[8:12] == b"WEBP"
+
+
+def test_simple_artwork_stays_svg_on_phones():
+    assert ".webp" not in build_theme_css(LAYOUTS["essencial-onyx"])
+
+
+def test_each_use_counts_as_a_copy_of_its_target():
+    svg = '<svg><g id="leaf"><path/><path/></g><use href="#leaf"/><use href="#leaf"/></svg>'
+
+    assert count_rendered_elements(svg) == 12
