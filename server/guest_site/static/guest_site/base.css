@@ -1,4 +1,7 @@
-/* Page frame and typography. Colours, fonts and radii come from the layout's theme. */
+/*
+ * Page frame and typography. Colors, fonts and radii come from the layout's theme.
+ * Side padding has a minimum in px, so that a larger browser font leaves the width to the text.
+ */
 
 *,
 *::before,
@@ -88,7 +91,7 @@ main {
   width: 100%;
   max-width: 66rem;
   margin-inline: auto;
-  padding-inline: clamp(1rem, 5vw, 2rem);
+  padding-inline: clamp(16px, 5vw, 2rem);
 }
 
 .narrow {
@@ -137,14 +140,14 @@ main {
 .card-title,
 .footer-names {
   color: var(--color-heading);
-  font: 400 calc(1.75rem * var(--heading-scale)) / 1.2 var(--font-display);
+  font: 400 calc(min(1.75rem, 11vw) * var(--heading-scale)) / 1.2 var(--font-display);
   letter-spacing: var(--heading-spacing);
   text-transform: var(--heading-transform);
   text-wrap: balance;
 }
 
 .section-title {
-  font-size: calc(clamp(2rem, 8.5vw, 3rem) * var(--heading-scale));
+  font-size: calc(clamp(min(2rem, 12.5vw), 8.5vw, 3rem) * var(--heading-scale));
 }
 
 .section-lead {
@@ -160,7 +163,7 @@ main {
 }
 
 .card {
-  padding: clamp(1.25rem, 5vw, 2.25rem);
+  padding: clamp(20px, 5vw, 2.25rem);
   border: 1px solid var(--color-border);
   border-radius: var(--card-radius);
   background: var(--color-surface);
@@ -178,12 +181,12 @@ main {
 .notice-icon {
   display: grid;
   place-items: center;
-  width: 4.25rem;
-  height: 4.25rem;
+  width: 68px;
+  height: 68px;
   border-radius: 50%;
   background: var(--color-button);
   color: var(--color-on-button);
-  font-size: 1.5rem;
+  font-size: 24px;
 }
 
 .rich-text > * + *,

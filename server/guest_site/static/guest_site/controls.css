@@ -6,12 +6,12 @@
   justify-content: center;
   gap: 0.5rem;
   min-height: 3.25rem;
-  padding: 0.625rem 1.5rem;
+  padding: 0.625rem 24px;
   border: 1.5px solid var(--color-button);
   border-radius: var(--button-radius);
   background: var(--color-button);
   color: var(--color-on-button);
-  font: 600 1.0625rem/1.25 var(--font-body);
+  font: 600 min(1.0625rem, 8vw) / 1.25 var(--font-body);
   text-align: center;
   text-decoration: none;
   cursor: pointer;
@@ -36,7 +36,7 @@
 
 .button.compact {
   min-height: 2.75rem;
-  padding: 0.375rem 1rem;
+  padding: 0.375rem 16px;
   font-size: 1rem;
 }
 
@@ -93,7 +93,7 @@ legend {
 .field :is(input, textarea, select) {
   width: 100%;
   min-height: 3.25rem;
-  padding: 0.625rem 0.875rem;
+  padding: 0.625rem 14px;
   border: 1.5px solid var(--color-muted);
   border-radius: var(--field-radius);
   background: var(--color-surface);
@@ -119,7 +119,7 @@ legend {
 /* Errors bring their own background, so that they keep their contrast in every palette. */
 .field-error,
 .alert {
-  padding: 0.5rem 0.875rem;
+  padding: 0.5rem 14px;
   border-radius: var(--field-radius);
   background: #f8e1de;
   color: #8f3b36;
@@ -139,7 +139,7 @@ legend {
 
 .choices {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(6.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(6.5rem, 100%), 1fr));
   gap: 0.625rem;
 }
 
@@ -152,7 +152,7 @@ legend {
   align-items: center;
   gap: 0.625rem;
   min-height: 3.25rem;
-  padding: 0.5rem 0.75rem;
+  padding: 0.5rem 12px;
   border: 1.5px solid var(--color-muted);
   border-radius: var(--field-radius);
   font-size: 1.0625rem;

@@ -20,6 +20,7 @@
   display: flex;
   flex-direction: column;
   width: calc((100% - (var(--column-count) - 1) * var(--gap)) / var(--column-count) - 0.1px);
+  min-width: min(100%, 8rem);
   padding: 0;
   overflow: hidden;
 }
@@ -49,7 +50,7 @@
   flex: 1;
   flex-direction: column;
   gap: 0.25rem;
-  padding: 0.875rem;
+  padding: 14px;
 }
 
 .gift-title {
@@ -68,6 +69,10 @@
 .gift-caption {
   font-size: 0.875rem;
   line-height: 1.3;
+}
+
+.gift-price span {
+  white-space: nowrap;
 }
 
 .gift progress {
@@ -99,7 +104,7 @@
 }
 
 .gift > .gift-action {
-  margin: 0 0.875rem 0.875rem;
+  margin: 0 14px 14px;
   padding-inline: 0.25rem;
 }
 
@@ -134,8 +139,8 @@
 .gift-filters {
   display: flex;
   gap: 0.5rem;
-  margin-inline: calc(-1 * clamp(1rem, 5vw, 2rem));
-  padding: 0.375rem clamp(1rem, 5vw, 2rem);
+  margin-inline: calc(-1 * clamp(16px, 5vw, 2rem));
+  padding: 0.375rem clamp(16px, 5vw, 2rem);
   overflow-x: auto;
   white-space: nowrap;
 }
@@ -164,15 +169,20 @@
 }
 
 .gift-summary {
-  display: grid;
-  grid-template-columns: 5.5rem minmax(0, 1fr);
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 1rem;
   padding-bottom: 1.25rem;
   border-bottom: 1px solid var(--color-border);
 }
 
+.gift-summary > :last-child {
+  flex: 1 1 7rem;
+}
+
 .gift-summary .gift-picture {
+  width: 88px;
   aspect-ratio: 1;
   border-radius: var(--field-radius);
 }
@@ -186,7 +196,7 @@
 }
 
 .payment-amount {
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 14vw);
   font-variant-numeric: lining-nums;
   font-weight: 600;
   line-height: 1;
@@ -194,8 +204,8 @@
 
 .payment-details > div {
   display: flex;
-  justify-content: space-between;
-  gap: 1rem;
+  flex-wrap: wrap;
+  column-gap: 1rem;
   padding-block: 0.625rem;
   border-top: 1px solid var(--color-border);
   font-size: 1rem;
@@ -208,6 +218,7 @@
 }
 
 .payment-details dd {
+  flex: 1 1 7rem;
   font-variant-numeric: lining-nums;
   font-weight: 600;
   text-align: right;

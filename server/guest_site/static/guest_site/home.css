@@ -55,7 +55,14 @@
   outline-offset: -3px;
 }
 
-.section-nav a:is(:hover, [aria-current]) {
+/* A touch screen keeps :hover on whichever link scrolls under the last tap. */
+@media (hover: hover) {
+  .section-nav a:hover {
+    color: var(--color-muted);
+  }
+}
+
+.section-nav a[aria-current] {
   box-shadow: inset 0 -3px var(--color-accent);
 }
 
@@ -93,7 +100,7 @@ main > .section:nth-of-type(even) {
 .countdown-clock p {
   display: grid;
   color: var(--color-muted);
-  font-size: 1rem;
+  font-size: min(1rem, 6.5vw);
 }
 
 .countdown-clock p + p {
@@ -102,7 +109,7 @@ main > .section:nth-of-type(even) {
 
 .countdown-clock strong {
   color: var(--color-heading);
-  font: 400 clamp(2.5rem, 11vw, 3.75rem) / 1.15 var(--font-display);
+  font: 400 clamp(40px, 11vw, 3.75rem) / 1.15 var(--font-display);
   font-variant-numeric: lining-nums;
   white-space: nowrap;
 }
@@ -134,7 +141,7 @@ main > .section:nth-of-type(even) {
   flex-direction: column;
   align-items: center;
   gap: 0.75rem;
-  padding: 2rem clamp(1rem, 4vw, 2rem) 1.25rem;
+  padding: 2rem clamp(16px, 4vw, 2rem) 1.25rem;
   text-align: center;
 }
 
@@ -229,7 +236,7 @@ main > .section:nth-of-type(even) {
 }
 
 .tip {
-  padding: 0.75rem clamp(1.125rem, 4vw, 1.75rem);
+  padding: 0.75rem clamp(18px, 4vw, 1.75rem);
 }
 
 .tip[open] {

@@ -16,7 +16,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 0.75rem;
-  padding: 1.25rem 1.5rem 1.5rem;
+  padding: 1.25rem 24px 1.5rem;
   text-align: center;
 }
 .message::before {

@@ -1,22 +1,22 @@
 .player {
   position: fixed;
-  right: 1rem;
-  bottom: calc(1rem + env(safe-area-inset-bottom));
+  right: 16px;
+  bottom: calc(16px + env(safe-area-inset-bottom));
   z-index: 20;
   display: flex;
-  gap: 0.5rem;
+  gap: 8px;
 }
 .player-button {
   display: grid;
   place-items: center;
-  width: 3rem;
-  height: 3rem;
+  width: 48px;
+  height: 48px;
   padding: 0;
   border: 1px solid var(--color-border);
   border-radius: 50%;
   background: var(--color-surface);
   color: var(--color-ink);
-  font: inherit;
+  font-size: 18px;
   box-shadow: 0 2px 12px rgb(0 0 0 / 18%);
   list-style: none;
   cursor: pointer;
@@ -31,22 +31,22 @@
 .player-panel {
   position: absolute;
   right: 0;
-  bottom: 3.75rem;
-  width: min(22rem, 100vw - 2rem);
+  bottom: 60px;
+  width: min(22rem, 100vw - 32px);
   max-height: 60svh;
-  padding: 1.25rem 0.75rem 0.75rem;
+  padding: 1.25rem 12px 12px;
   overflow-y: auto;
   box-shadow: 0 8px 32px rgb(0 0 0 / 20%);
 }
 .player-panel h2 {
-  margin: 0 0.75rem 0.5rem;
+  margin: 0 12px 0.5rem;
 }
 .player-track {
   display: flex;
   align-items: center;
-  gap: 0.75rem;
+  gap: 12px;
   min-height: 3.25rem;
-  padding: 0.5rem 0.75rem;
+  padding: 0.5rem 12px;
   border-radius: var(--field-radius);
   font-size: 1rem;
   line-height: 1.3;
