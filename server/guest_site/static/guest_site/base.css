@@ -125,7 +125,7 @@ main {
 }
 
 .section {
-  padding-block: clamp(3rem, 9vw, 5.5rem);
+  padding-block: clamp(48px, 9vw, 5.5rem);
 }
 
 .section-header {
@@ -140,14 +140,14 @@ main {
 .card-title,
 .footer-names {
   color: var(--color-heading);
-  font: 400 calc(min(1.75rem, 11vw) * var(--heading-scale)) / 1.2 var(--font-display);
+  font: 400 calc(min(1.75rem, 13vw) * var(--heading-scale)) / 1.2 var(--font-display);
   letter-spacing: var(--heading-spacing);
   text-transform: var(--heading-transform);
   text-wrap: balance;
 }
 
 .section-title {
-  font-size: calc(clamp(min(2rem, 12.5vw), 8.5vw, 3rem) * var(--heading-scale));
+  font-size: calc(clamp(min(2rem, 15vw), 8.5vw, 3rem) * var(--heading-scale));
 }
 
 .section-lead {

@@ -9,9 +9,9 @@
 {% comment %}An unknown host serves no static file, so this page is self-contained.{% endcomment %}
 {% inline_style %}
 body{margin:0;background:#fcfaf6;color:#141b2d;font:1.125rem/1.6 system-ui,sans-serif;text-align:center}
-main{box-sizing:border-box;min-height:100svh;max-width:30rem;margin:auto;padding:2rem 1.5rem;display:grid;place-content:center;justify-items:center;gap:1rem}
+main{box-sizing:border-box;min-height:100svh;max-width:30rem;margin:auto;padding:2rem 24px;display:grid;place-content:center;justify-items:center;gap:1rem}
 h1,p{margin:0}
-h1{font:400 2rem/1.2 Georgia,serif;text-wrap:balance}
+h1{font:400 min(2rem,13vw)/1.2 Georgia,serif;text-wrap:balance}
 p{color:#565f70}
 .wordmark{margin-top:2rem;color:#855c1b;font:italic 1.375rem Georgia,serif}
 {% endinline_style %}

@@ -8,7 +8,7 @@
         {% for track in section.items %}
         <li>
           <a class="player-track" href="{{ track.audio_url|default:track.stream_url }}" target="_blank" rel="noopener noreferrer"{% if track.audio_url %} data-audio{% endif %}>
-            {% if track.audio_url %}{% icon "play" %}{% else %}{% icon "forward" %}{% endif %}
+            {% if track.audio_url %}{% icon "music" %}{% else %}{% icon "forward" %}{% endif %}
             <span><b>{{ track.title }}</b><span class="muted">{{ track.artist }}{% if not track.audio_url %}{% if track.artist %} · {% endif %}{% text "music.opensOutside" %}{% endif %}</span></span>
           </a>
         </li>
