@@ -101,6 +101,11 @@ legend {
   font: inherit;
 }
 
+/* An option cannot wrap, and one that is clipped shows a wrong price. */
+.field select {
+  font-size: min(1em, 6vw);
+}
+
 .field :focus-visible {
   outline-width: 2px;
   outline-offset: 0;

@@ -5,6 +5,7 @@ import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { copyText } from '@/lib/feedback'
+import { MAX_CONTROL_FONT_SCALE } from '@/theme'
 
 /** A value that staff paste into a bank's system. */
 export default function CopyRow({ label, value }: { label: string; value: string }) {
@@ -16,7 +17,7 @@ export default function CopyRow({ label, value }: { label: string; value: string
         <Typography variant="caption" color="textSecondary">
           {label}
         </Typography>
-        <Typography maxFontSizeMultiplier={1.5}>{value}</Typography>
+        <Typography maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>{value}</Typography>
       </Column>
       <IconButton
         icon="copy-outline"

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native'
 
+import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
-import { colors, spacing } from '@/theme'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
+import { colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 interface DetailRowProps {
   label: string
@@ -12,6 +14,20 @@ interface DetailRowProps {
 }
 
 export default function DetailRow({ label, value, isTotal }: DetailRowProps) {
+  const isNarrow = useIsNarrow()
+  if (isNarrow) {
+    return (
+      <Column accessible gap="none" style={isTotal && styles.total}>
+        <Typography variant="caption" color="textSecondary">
+          {label}
+        </Typography>
+        <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {value}
+        </Typography>
+      </Column>
+    )
+  }
+
   return (
     <Row accessible isSpread canWrap style={[styles.row, isTotal && styles.total]}>
       <Typography variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'textPrimary' : 'textSecondary'}>

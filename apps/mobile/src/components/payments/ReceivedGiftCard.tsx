@@ -15,7 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useThankedMark, useThankYouShare } from '@/hooks/useReceivedGifts'
 import type { ReceivedGift } from '@/lib/api/payments'
-import { sizes, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme'
 
 import GiverNote from './GiverNote'
 import RefundBadge from './RefundBadge'
@@ -65,7 +65,11 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
               size={24}
               color={gift.is_thanked ? 'success' : 'inputBorder'}
             />
-            <Typography variant="label" color={gift.is_thanked ? 'success' : 'textSecondary'}>
+            <Typography
+              variant="label"
+              color={gift.is_thanked ? 'success' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {t('payouts.received.thanked')}
             </Typography>
           </Touchable>
