@@ -127,3 +127,16 @@ test('a mutated ZIP gives the right photo or an error, never wrong bytes', async
 
   await fc.assert(property, { seed: 1, numRuns: 300 })
 })
+
+test('any JSON in the list of posts keeps the photo, with a caption that the server accepts', async () => {
+  const title = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }), fc.constant('a\0'.repeat(3000)))
+  const media = fc.record({ uri: fc.constant(PHOTO_PATH), title, creation_timestamp: fc.double() }, { requiredKeys: ['uri'] })
+  const posts = fc.oneof(fc.jsonValue(), fc.array(fc.record({ media: fc.array(media) })))
+
+  const property = fc.asyncProperty(posts, async (value) => {
+    const captions = await listCaptions({ [PHOTO_PATH]: 'a', 'content/posts_1.json': JSON.stringify(value) })
+    expect(captions).toEqual([['praia.webp', expect.stringMatching(/^[^\0\p{Surrogate}]{0,2200}$/u)]])
+  })
+
+  await fc.assert(property, { seed: 1, numRuns: 100 })
+})
