@@ -130,7 +130,10 @@ test('a mutated ZIP gives the right photo or an error, never wrong bytes', async
 
 test('any JSON in the list of posts keeps the photo, with a caption that the server accepts', async () => {
   const title = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }), fc.constant('a\0'.repeat(3000)))
-  const media = fc.record({ uri: fc.constant(PHOTO_PATH), title, creation_timestamp: fc.double() }, { requiredKeys: ['uri'] })
+  const media = fc.record(
+    { uri: fc.constant(PHOTO_PATH), title, creation_timestamp: fc.double() },
+    { requiredKeys: ['uri'] },
+  )
   const posts = fc.oneof(fc.jsonValue(), fc.array(fc.record({ media: fc.array(media) })))
 
   const property = fc.asyncProperty(posts, async (value) => {
