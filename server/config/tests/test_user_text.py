@@ -15,6 +15,7 @@ from openpyxl import load_workbook
 from cards.links import get_personal_card_path
 from config.tests.marked_wedding import MARKUP, create_marked_wedding, mark_text
 from guest_site.tests.helpers import open_page, submit_form
+from notifications.models import OutboxEmail
 from notifications.tests.smtp_server import get_html_body, get_text_body
 from payments.links import get_payment_path
 
@@ -72,6 +73,18 @@ def test_pages_show_it_as_text(wedding, browser):
 
     for path, expected_labels in labels_by_path.items():
         assert find_html_labels(open_page(browser, wedding.site, path).text) >= expected_labels, path
+
+
+@pytest.mark.parametrize("text", ["\u200b", "\x01\x1b\x7f\uffff", "👰🏽 مريم 李", "W" * 40, "=?utf-8?q?a=0Ab?="])
+def test_unusual_text_in_every_field_breaks_no_output(site, settings, smtp_server, browser, monkeypatch, text):
+    settings.EMAIL_CODE_GENERATOR = "dev.sign_in.get_fixed_code"
+    monkeypatch.setattr("config.tests.marked_wedding.mark_text", lambda label: text)
+
+    guest = create_marked_wedding(site).guest
+
+    paths = [f"/i/{guest.link_token}", "/events.ics", get_personal_card_path(guest)]
+    assert [open_page(browser, site, path).status_code for path in paths] == [200, 200, 200]
+    assert set(OutboxEmail.objects.values_list("status", flat=True)) == {"sent"}
 
 
 def test_the_unsubscribe_page_shows_it_as_text(wedding, browser):

@@ -33,9 +33,8 @@ def check_input(client: HttpClient, excessive_input: ExcessiveInput) -> bool:
     response = client.send_request("POST", excessive_input.path, headers, body=excessive_input.body)
     elapsed_seconds = time.monotonic() - started_at
     is_expected = response.status == excessive_input.expected_status and elapsed_seconds < MAX_RESPONSE_SECONDS
-    print(
-        f"{excessive_input.name:42}{response.status}{elapsed_seconds * 1000:7.0f} ms", "" if is_expected else "FAILED"
-    )
+    verdict = "ok" if is_expected else "FAILED"
+    print(f"{excessive_input.name:42}{response.status}{elapsed_seconds * 1000:7.0f} ms  {verdict}")
     return is_expected
 
 
