@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { t } from 'i18next'
 import { AccessibilityInfo, AppState, Platform } from 'react-native'
 
 import { createInMemoryApi } from '../../../dev/inMemoryApi/records'
@@ -70,4 +72,20 @@ test("a field's error is announced only where aria-live has no effect", async ()
 
   const announcements = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text)
   expect(announcements.some((text) => text.startsWith('Venue: '))).toBe(Platform.OS === 'ios')
+})
+
+test('an open sheet does not cover the screen that a notification opens', async () => {
+  await renderApp('/profile')
+  await pressButton(/Language/)
+  await screen.findByRole('radio', { name: 'Español' })
+
+  await act(async () => router.navigate('/support'))
+
+  expect(screen.queryByText('Español', { includeHiddenElements: true })).toBeNull()
+})
+
+test('a link to a private screen leads to Welcome while signed out', async () => {
+  await renderApp('/support/ticket-1', { isSignedIn: false })
+
+  expect(await screen.findByText(t('auth.welcome.tagline'))).toBeVisible()
 })

@@ -6,6 +6,7 @@ import BottomSheet, {
   type BottomSheetHandleProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
+import { useIsFocused } from 'expo-router'
 import { type PropsWithChildren, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Modal, StyleSheet, View } from 'react-native'
@@ -46,6 +47,8 @@ function renderHandle(props: BottomSheetHandleProps) {
 export default function Sheet({ title, isOpen, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  // A deep link or a notification can open another screen, which the Modal would cover.
+  const isVisible = useIsFocused() && isOpen
 
   useEffect(() => {
     if (isOpen) Keyboard.dismiss()
@@ -53,7 +56,7 @@ export default function Sheet({ title, isOpen, onClose, children }: PropsWithChi
 
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
