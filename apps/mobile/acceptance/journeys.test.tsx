@@ -12,7 +12,9 @@ jest.setTimeout(300_000)
 
 const FIRST_NAMES = 'Ângela Bruno Conceição Davi Iara João Lúcia Nara Otto Rita Téo Zeca Bia Caio Olga Rui'.split(' ')
 const SURNAMES =
-  'Araújo Barros Couto Dias Lins Melo Moura Prado Rocha Sá Teles Braga Queiroz Nóbrega Pessoa Amorim Leão Maia Cruz Reis'.split(' ')
+  'Araújo Barros Couto Dias Lins Melo Moura Prado Rocha Sá Teles Braga Queiroz Nóbrega Pessoa Amorim Leão Maia Cruz Reis'.split(
+    ' ',
+  )
 
 function buildGuestSpreadsheet() {
   const names = FIRST_NAMES.flatMap((firstName) => SURNAMES.map((surname) => `${firstName} ${surname}`))
@@ -100,7 +102,13 @@ test('a couple in Recife goes from sign-up, through 320 imported guests, to a pa
   await giveGift(couple, item.id, { shares_bought: 3 })
   await openTab('site')
   await pressButton(/^R\$\s600$/)
-  const bankFields = { holder: 'Ana Souza', 'taxIds.cpf_cnpj': '52998224725', bank: 'Nubank', branch: '0001', 'accounts.branch_account': '98765432' }
+  const bankFields = {
+    holder: 'Ana Souza',
+    'taxIds.cpf_cnpj': '52998224725',
+    bank: 'Nubank',
+    branch: '0001',
+    'accounts.branch_account': '98765432',
+  }
   await withdrawBalance(couple, bankFields, 'R\\$\\s577,86')
 
   await pressButton(t('payouts.statement.title'))
@@ -111,7 +119,12 @@ test('a couple in Recife goes from sign-up, through 320 imported guests, to a pa
 
 test('a couple in Mexico City receives pesos and withdraws them to a CLABE', async () => {
   const account = await signUp('Español')
-  const couple = await publishNewSite(account, { partnerA: 'Ximena', partnerB: 'Santiago', city: 'Ciudad de México', countryCode: 'MX' })
+  const couple = await publishNewSite(account, {
+    partnerA: 'Ximena',
+    partnerB: 'Santiago',
+    city: 'Ciudad de México',
+    countryCode: 'MX',
+  })
 
   await pressButton(t('site.checklist.guests.action'))
   await pressButton(t('guests.empty.add'))
@@ -124,7 +137,12 @@ test('a couple in Mexico City receives pesos and withdraws them to a CLABE', asy
   await giveGift(couple, item.id, { giver_name: 'Iñaki Ordóñez', shares_bought: 2 })
   await openTab('site')
   await pressButton('$3,000')
-  const bankFields = { holder: 'Ximena Núñez', 'taxIds.rfc': 'GODE561231GR8', bank: 'BBVA', 'accounts.clabe': '032180000118359719' }
+  const bankFields = {
+    holder: 'Ximena Núñez',
+    'taxIds.rfc': 'GODE561231GR8',
+    bank: 'BBVA',
+    'accounts.clabe': '032180000118359719',
+  }
   await withdrawBalance(couple, bankFields, '\\$2,889\\.30')
 
   const { data: payouts } = await couple.api.get(`/sites/${couple.site.id}/payouts`)

@@ -1,3 +1,5 @@
+export const MAX_FILE_BYTES = 20 * 1024 * 1024
+
 export interface LocalFile {
   uri: string
   name: string

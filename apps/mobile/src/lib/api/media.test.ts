@@ -1,6 +1,7 @@
 import { createTestDevice } from '../../../dev/testing/testServices'
+import { MAX_FILE_BYTES } from '../files'
 import { installServices } from '../services'
-import { MAX_FILE_BYTES, uploadMedia } from './media'
+import { uploadMedia } from './media'
 
 function startUpload(sizeBytes = 1) {
   const transfer = {}

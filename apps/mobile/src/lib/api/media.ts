@@ -1,7 +1,7 @@
 import { isCancel } from 'axios'
 
 import { ApiError } from '@/lib/apiError'
-import type { LocalFile } from '@/lib/files'
+import { type LocalFile, MAX_FILE_BYTES } from '@/lib/files'
 import { getServices } from '@/lib/services'
 
 import { httpClient } from './httpClient'
@@ -9,7 +9,6 @@ import type { Schema } from './types'
 
 export type UploadedMedia = Schema<'UploadedMedia'>
 
-export const MAX_FILE_BYTES = 20 * 1024 * 1024
 const STALL_TIMEOUT_MS = 20_000
 
 interface TransferOptions {

@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import {
+  type ImagePickerAsset,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -8,10 +10,12 @@ import {
 import { Platform } from 'react-native'
 
 import type { AppDirectory, FileServices, LocalFile } from '@/lib/files'
+import { findReducedWidth } from '@/lib/photoLimits'
 
 // Android's photo picker throws for a selectionLimit above MediaStore.getPickImagesMaxLimit().
 const MAX_ANDROID_SELECTION_LIMIT = 100
 const SYSTEM_SELECTION_LIMIT = 0
+const JPEG_QUALITY = 0.9
 
 function getSelectionLimit(maxCount: number): number {
   return Platform.OS === 'android' && maxCount > MAX_ANDROID_SELECTION_LIMIT ? SYSTEM_SELECTION_LIMIT : maxCount
@@ -27,6 +31,25 @@ function describeFile(file: File, name?: string | null): LocalFile {
   return { uri: file.uri, name: name ?? file.name, sizeBytes: file.size }
 }
 
+async function preparePhoto({ uri, fileName, width, height }: ImagePickerAsset): Promise<LocalFile> {
+  const original = describeFile(new File(uri), fileName)
+  const reducedWidth = findReducedWidth({ width, height, sizeBytes: original.sizeBytes })
+  if (reducedWidth === null) return original
+
+  const context = ImageManipulator.manipulate(uri).resize({ width: reducedWidth })
+  try {
+    const image = await context.renderAsync()
+    const reduced = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    image.release()
+    return describeFile(new File(reduced.uri), fileName)
+  } catch {
+    // The original is then refused by name, and the other chosen photos still go up.
+    return original
+  } finally {
+    context.release()
+  }
+}
+
 export const nativeFiles: FileServices = {
   async pickPhotos(maxCount) {
     if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied'
@@ -38,7 +61,10 @@ export const nativeFiles: FileServices = {
       // The server converts HEIC, which is about half the size of JPEG to send.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     })
-    return (assets ?? []).slice(0, maxCount).map((asset) => describeFile(new File(asset.uri), asset.fileName))
+    const photos = []
+    // One at a time, because a decoded photo takes hundreds of megabytes.
+    for (const asset of (assets ?? []).slice(0, maxCount)) photos.push(await preparePhoto(asset))
+    return photos
   },
 
   async pickDocuments({ mimeTypes, allowsMultiple = false }) {
