@@ -81,7 +81,7 @@ test('finance staff confirm a transfer by its reference', async () => {
   const payment = await startPayment(couple, item.id, { payment_method: 'bank_transfer', shares_bought: 2 })
   await renderAppOnServer('/staff/finance', { account: await signInWithPassword(FINANCE_LOGIN) })
 
-  await fillField('Search by reference or name', payment.reference)
+  await fillField('Reference or name', payment.reference)
   await pressButton(new RegExp(payment.reference))
   await fillField('Amount on the statement', '400')
   await pressButton('Confirm receipt')
