@@ -10,7 +10,7 @@ def force_utf8_middleware(
 
     def force_utf8(request: HttpRequest) -> HttpResponseBase:
         if request.encoding is not None:
-            request.encoding = None
+            request.encoding = "utf-8"
         return get_response(request)
 
     return force_utf8

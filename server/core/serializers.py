@@ -61,7 +61,7 @@ class BoundedListField(serializers.ListField):
     def run_child_validation(self, data: list[Any]) -> list[Any]:
         if self.max_length is not None and len(data) > self.max_length:
             self.fail("max_length", max_length=self.max_length)
-        return list(super().run_child_validation(data))  # type: ignore[misc]
+        return list(super().run_child_validation(data))
 
 
 class OrderSerializer(serializers.Serializer):
