@@ -64,7 +64,9 @@ test('a keystroke in a list of 3,000 guests re-renders only the visible rows', a
   await fillField(SEARCH_LABEL, '7')
 
   const renderedNames = new Set(RsvpBadge.mock.calls.map(([{ guest }]) => guest.name))
-  expect(renderedNames).toContain('Pessoa 17')
+  expect(screen.getByText('Pessoa 17')).toBeVisible()
+  // A match that was mounted before the keystroke is memoized, so this one is from beyond the first screenful.
+  expect(renderedNames).toContain('Pessoa 57')
   expect(RsvpBadge.mock.calls.length).toBeLessThan(30)
 })
 
