@@ -17,6 +17,7 @@ import { colors, sizes, spacing } from '@/theme'
 import RsvpBadge from './RsvpBadge'
 
 const MIN_SIDE_BY_SIDE_WIDTH = 290
+const MIN_AVATAR_WIDTH = 350
 
 interface GuestRowProps {
   guest: Guest
@@ -30,6 +31,7 @@ interface GuestRowProps {
 function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
   const { t } = useTranslation()
   const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH)
+  const hasAvatar = !useIsNarrow(MIN_AVATAR_WIDTH)
   const isSelecting = isSelected !== undefined
 
   function describeProgress(): string {
@@ -56,7 +58,7 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
             />
           </View>
         ) : (
-          !isStacked && <Avatar name={guest.name} />
+          hasAvatar && <Avatar name={guest.name} />
         )}
         <Column isFlexible gap={isStacked ? 'tiny' : 'none'}>
           <Typography variant="bodyStrong" numberOfLines={2}>
@@ -80,7 +82,13 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
 export default memo(GuestRow)
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gap },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.cardPadding,
+    paddingVertical: spacing.gap,
+  },
   selected: { backgroundColor: colors.muted },
-  checkbox: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  checkbox: { height: sizes.touchTarget, justifyContent: 'center' },
 })

@@ -14,10 +14,13 @@ import { countDaysUntil } from '@/lib/format'
 import { listRecipients } from '@/lib/recipients'
 import { colors, radii, spacing } from '@/theme'
 
+const MIN_ICON_WIDTH = 350
+
 /** Offers the next message that is due: invitations first, then reminders. */
 export default function InvitePrompt({ guests }: { guests: Guest[] }) {
   const { t } = useTranslation()
   const isNarrow = useIsNarrow()
+  const hasIcon = !useIsNarrow(MIN_ICON_WIDTH)
   const site = useSite()
   const uninvitedCount = listRecipients(guests, 'invitation', 'unsent').length
   const kind = uninvitedCount > 0 ? 'invitation' : 'reminder'
@@ -26,7 +29,7 @@ export default function InvitePrompt({ guests }: { guests: Guest[] }) {
 
   return (
     <Row canWrap style={styles.prompt}>
-      {!isNarrow && <Icon name="paper-plane-outline" size={24} color="gold" />}
+      {hasIcon && <Icon name="paper-plane-outline" size={24} color="gold" />}
       <Column isFlexible gap="none" style={isNarrow ? styles.fullRow : styles.texts}>
         <Typography variant="bodyStrong" color="textOnPrimary">
           {t(`guests.prompt.${kind}`, { count })}

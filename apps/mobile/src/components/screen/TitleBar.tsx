@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import Column from '@/components/ui/Column'
 import IconButton from '@/components/ui/IconButton'
@@ -8,6 +8,9 @@ import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { goBack } from '@/lib/navigation'
 import { sizes, spacing } from '@/theme'
+
+// Below this window width, a ten-letter title does not fit beside two actions at the full size.
+const MIN_FULL_TITLE_WIDTH = 360
 
 interface TitleBarProps {
   /** A root screen shows its title here; any other shows the back button, and its title scrolls with the content. */
@@ -17,13 +20,21 @@ interface TitleBarProps {
 
 export default function TitleBar({ rootTitle, actions }: TitleBarProps) {
   const { t } = useTranslation()
+  const hasSmallTitle = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH
+
   return (
     <Row gap="small" style={styles.bar}>
       <Column isFlexible>
         {rootTitle === undefined ? (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
         ) : (
-          <Typography variant="title" numberOfLines={1} maxFontSizeMultiplier={1} adjustsFontSizeToFit>
+          <Typography
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            adjustsFontSizeToFit
+            style={hasSmallTitle && styles.smallTitle}
+          >
             {rootTitle}
           </Typography>
         )}
@@ -34,6 +45,7 @@ export default function TitleBar({ rootTitle, actions }: TitleBarProps) {
 }
 
 const styles = StyleSheet.create({
+  smallTitle: { fontSize: 28 },
   bar: {
     minHeight: sizes.touchTarget + 2 * spacing.gap,
     paddingHorizontal: spacing.screenPadding,

@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
@@ -14,6 +14,7 @@ export default function SlugField({ form }: { form: SiteForm }) {
   const { t } = useTranslation()
   const slug = useWatch({ control: form.control, name: 'slug' })
   const { isChecking, result } = useSlugAvailability(slug)
+  const isSavedSlug = slug === useFormState({ control: form.control }).defaultValues?.slug
   const address = `${slug}.${removeScheme(getServices().apiOrigin)}`
 
   return (
@@ -21,7 +22,7 @@ export default function SlugField({ form }: { form: SiteForm }) {
       control={form.control}
       name="slug"
       label={t('site.form.slug')}
-      hint={result?.available ? t('site.form.slugAvailable', { address }) : t('site.form.slugHint')}
+      hint={result?.available && !isSavedSlug ? t('site.form.slugAvailable', { address }) : t('site.form.slugHint')}
       errorCode={result?.reason ?? undefined}
       transform={normalizeSlugInput}
       autoCapitalize="none"
