@@ -7,7 +7,7 @@ import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import type { DesignChoice } from '@/lib/designFilters'
-import { colors, spacing } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 import DesignBadge from './DesignBadge'
 import LayoutThumbnail from './LayoutThumbnail'
@@ -34,7 +34,9 @@ export default function DesignCard({ design, layout, isCurrent }: DesignChoice &
           <DesignBadge design={design} />
         )}
       </View>
-      <Typography variant="bodyStrong">{design.name}</Typography>
+      <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        {design.name}
+      </Typography>
       <Row gap="tiny" canWrap>
         {design.layouts.map((option) => (
           <PaletteSwatch key={option.id} layout={option} size={SWATCH_SIZE} />
