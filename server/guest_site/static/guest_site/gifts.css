@@ -164,6 +164,10 @@
   margin-block: 0.5rem;
 }
 
+.gift-toolbar > .button.plain {
+  padding-inline: 0;
+}
+
 .gift-toolbar h2 {
   font: inherit;
 }
@@ -218,7 +222,7 @@
 }
 
 .payment-details dd {
-  flex: 1 1 7rem;
+  flex: auto;
   font-variant-numeric: lining-nums;
   font-weight: 600;
   text-align: right;
