@@ -22,7 +22,9 @@ export default function SwitchRow({ title, subtitle, icon, value, isDisabled, on
       icon={icon}
       trailing={
         <Switch
+          accessible
           aria-label={title}
+          aria-checked={value}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
