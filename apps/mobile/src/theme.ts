@@ -72,7 +72,7 @@ export const sizes = { touchTarget: 44, control: 52, icon: 20 } as const
 /** Controls and banners stay on screen, so their text grows less under the system's font size than content does. */
 export const MAX_CONTROL_FONT_SCALE = 1.5
 
-export const motion = { fadeDurationMs: 300, pressedScale: 0.98 } as const
+export const animations = { fadeDurationMs: 300, pressedScale: 0.98 } as const
 
 export const cardSurface = {
   backgroundColor: colors.card,

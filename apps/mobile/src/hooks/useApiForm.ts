@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { type DefaultValues, type FieldValues, get, type Path, useForm } from 'react-hook-form'
 import type { ZodType } from 'zod'
 
-import { ApiError, getErrorCode } from '@/lib/apiError'
+import { RequestError, getErrorCode } from '@/lib/requestError'
 import { playSuccessHaptic } from '@/lib/haptics'
 
 /** After this long without a response, the user may submit again. */
@@ -47,7 +47,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   }, [saved])
 
   function showError(error: unknown): void {
-    const fieldCodes = error instanceof ApiError ? Object.entries(error.fieldCodes) : []
+    const fieldCodes = error instanceof RequestError ? Object.entries(error.fieldCodes) : []
     const knownFieldCodes = fieldCodes.filter(([name]) => get(form.getValues(), name) !== undefined)
     knownFieldCodes.forEach(([name, code]) =>
       form.setError(name as Path<Input>, { message: code }, { shouldFocus: true }),

@@ -14,7 +14,7 @@ import {
   type PaymentInput,
 } from '@/lib/api/checkout'
 import { invalidateGuestSite } from '@/lib/api/guestSite'
-import { ApiError } from '@/lib/apiError'
+import { RequestError } from '@/lib/requestError'
 import { showErrorToast } from '@/lib/feedback'
 import { formatMoney, getRegionalLocale } from '@/lib/format'
 import { playSuccessHaptic } from '@/lib/haptics'
@@ -61,7 +61,7 @@ export function useCheckoutForm(section: GiftsSection, item: GiftOffer, previous
       return await createPayment(input, lastAttempt.current.idempotencyKey)
     } catch (error) {
       // A refusal means that the price, the shares or the list changed since the site was loaded.
-      if (error instanceof ApiError && error.status > 0) await invalidateGuestSite()
+      if (error instanceof RequestError && error.status > 0) await invalidateGuestSite()
       throw error
     }
   }

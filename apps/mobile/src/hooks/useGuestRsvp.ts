@@ -11,7 +11,7 @@ import {
   submitRsvp,
 } from '@/lib/api/guestRsvp'
 import { invalidateGuestSite } from '@/lib/api/guestSite'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { queryClient } from '@/lib/queryClient'
 import { saveRecentSite } from '@/lib/recentSites'
 import { seatAnswersFormSchema } from '@/lib/seatAnswersForm'

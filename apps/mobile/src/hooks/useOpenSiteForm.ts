@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 import { fetchInvitation } from '@/lib/api/guestRsvp'
 import { buildPublicSiteQuery, fetchPublicSite } from '@/lib/api/guestSite'
-import { ApiError, getErrorCode } from '@/lib/apiError'
+import { RequestError, getErrorCode } from '@/lib/requestError'
 import { queryClient } from '@/lib/queryClient'
 import { type RecentSite, recentSites$, saveRecentSite } from '@/lib/recentSites'
 import { isInviteCode, parseSiteAddress, type SiteAddress } from '@/lib/siteAddress'
@@ -41,7 +41,7 @@ async function findSlug(text: string): Promise<string> {
     }
   }
   const fieldError = { code: 'wedding_not_found', message: 'address matches no site and no invite code.' }
-  throw new ApiError(404, {
+  throw new RequestError(404, {
     code: fieldError.code,
     detail: fieldError.message,
     field_errors: { address: [fieldError] },

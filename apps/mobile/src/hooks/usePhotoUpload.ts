@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { type UploadedMedia, uploadMedia } from '@/lib/api/media'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import type { LocalFile } from '@/lib/files'
 import { getServices } from '@/lib/services'
 

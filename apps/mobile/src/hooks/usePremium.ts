@@ -9,7 +9,7 @@ import {
   type PendingPurchase,
   pendingPurchases$,
 } from '@/lib/api/purchases'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { type Billing, PREMIUM_PRODUCT_ID, type Purchase } from '@/lib/billing'
 import { playSuccessHaptic } from '@/lib/haptics'
 import { TRANSIENT_QUERY } from '@/lib/queryClient'

@@ -1,6 +1,6 @@
 import { t, type TFunction } from 'i18next'
 
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 
 import { texts } from './locales/en'
 

@@ -41,17 +41,17 @@ export interface DateTimePickerProps {
   onClose(): void
 }
 
-export interface Coordinates {
+export interface GeoPoint {
   lat: number
   lng: number
 }
 
 export interface PinMapProps {
-  pin: Coordinates | null
+  pin: GeoPoint | null
   /** Where the map opens while there is no pin. */
-  center: Coordinates
+  center: GeoPoint
   /** Without it the map is a still picture. */
-  onPinChange?(pin: Coordinates): void
+  onPinChange?(pin: GeoPoint): void
 }
 
 export type PushMessage = ({ type: 'message' } | { type: 'ticket'; ticketId: string }) & {

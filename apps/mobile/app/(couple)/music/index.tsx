@@ -9,7 +9,7 @@ import ActionButton from '@/components/ui/ActionButton'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Typography from '@/components/ui/Typography'
 import { useAudioImport, useTracks } from '@/hooks/useMusic'
 import { translateErrorCode } from '@/i18n/errors'
@@ -50,7 +50,7 @@ export default function MusicRoute() {
           {current && (
             <Card>
               <Typography variant="label">{t('music.uploading', { fileName: current.fileName })}</Typography>
-              <ProgressBar segments={[{ fraction: current.progress, color: 'gold' }]} />
+              <ProgressMeter segments={[{ fraction: current.progress, color: 'gold' }]} />
             </Card>
           )}
           {tracks.length === 0 ? (

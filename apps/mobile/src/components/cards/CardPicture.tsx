@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
 import Typography from '@/components/ui/Typography'
 import { resolveUrl } from '@/lib/urls'
-import { colors, motion, spacing } from '@/theme'
+import { animations, colors, spacing } from '@/theme'
 
 const CARD_ASPECT_RATIO = 5 / 7
 
@@ -30,7 +30,7 @@ export default function CardPicture({ url, label }: { url: string; label: string
           source={resolveUrl(url)}
           accessible
           accessibilityLabel={label}
-          transition={motion.fadeDurationMs}
+          transition={animations.fadeDurationMs}
           onLoad={() => setStatus('loaded')}
           onError={() => setStatus('failed')}
           style={StyleSheet.absoluteFill}

@@ -6,7 +6,7 @@ import UploadErrorNotice from '@/components/media/UploadErrorNotice'
 import EmptyState from '@/components/screen/EmptyState'
 import ActionButton from '@/components/ui/ActionButton'
 import Card from '@/components/ui/Card'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import { useSetCover } from '@/hooks/useContent'
 import { usePhotoUpload } from '@/hooks/usePhotoUpload'
 import type { Schema } from '@/lib/api/types'
@@ -35,7 +35,7 @@ export default function CoverEditor({ photo }: { photo: Schema<'Image'> | null }
   return (
     <>
       <UploadErrorNotice code={upload.errorCode} />
-      {upload.isUploading && <ProgressBar segments={[{ fraction: upload.progress, color: 'gold' }]} />}
+      {upload.isUploading && <ProgressMeter segments={[{ fraction: upload.progress, color: 'gold' }]} />}
       {photo ? (
         <>
           <Card isFlush>

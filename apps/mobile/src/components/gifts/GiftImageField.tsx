@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import UploadErrorNotice from '@/components/media/UploadErrorNotice'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Sheet from '@/components/ui/Sheet'
 import type { usePhotoUpload } from '@/hooks/usePhotoUpload'
@@ -44,7 +44,7 @@ export default function GiftImageField({
   return (
     <Column gap="small">
       <GiftPicture picture={picture} photo={photo} height={160} style={styles.preview} />
-      {upload.isUploading && <ProgressBar segments={[{ fraction: upload.progress, color: 'gold' }]} />}
+      {upload.isUploading && <ProgressMeter segments={[{ fraction: upload.progress, color: 'gold' }]} />}
       <Row canWrap gap="small">
         <Button
           variant="muted"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 
 import Column from '@/components/ui/Column'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Typography from '@/components/ui/Typography'
 import { useGiftLabels } from '@/hooks/useGiftLabels'
 import type { GiftItem } from '@/lib/api/gifts'
@@ -21,7 +21,9 @@ export default function GiftItemTile({ item }: { item: GiftItem }) {
       onPress={() => router.push(`/gift-items/${item.id}`)}
     >
       <Column gap="small">
-        <ProgressBar segments={[{ fraction: item.shares_taken / item.shares, color: isGiven ? 'success' : 'gold' }]} />
+        <ProgressMeter
+          segments={[{ fraction: item.shares_taken / item.shares, color: isGiven ? 'success' : 'gold' }]}
+        />
         <Typography variant="caption" color={isGiven ? 'success' : 'textSecondary'}>
           {describeProgress(item)}
         </Typography>

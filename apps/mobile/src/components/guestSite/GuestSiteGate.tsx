@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { usePublicSiteQuery } from '@/hooks/useGuestSite'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import GuestSiteProvider from '@/providers/GuestSiteProvider'
 
 import HeroSkeleton from './HeroSkeleton'

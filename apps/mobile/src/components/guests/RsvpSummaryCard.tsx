@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import Badge from '@/components/ui/Badge'
 import Card from '@/components/ui/Card'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import type { RsvpCounts } from '@/lib/api/guests'
@@ -24,7 +24,7 @@ export default function RsvpSummaryCard({ counts, onPress }: { counts: RsvpCount
           </Typography>
         )}
       </Row>
-      <ProgressBar
+      <ProgressMeter
         segments={[
           { fraction: people.yes / people.total, color: 'success' },
           { fraction: people.no / people.total, color: 'danger' },

@@ -5,7 +5,7 @@ import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
 import IconCircle from '@/components/ui/IconCircle'
 import Notice from '@/components/ui/Notice'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import type { Mailing } from '@/lib/api/invitations'
@@ -34,7 +34,7 @@ export default function MailingProgress({ counts }: { counts: Mailing['counts'] 
           </Typography>
         </Column>
       </Row>
-      <ProgressBar
+      <ProgressMeter
         segments={[
           { fraction: counts.sent / emailCount, color: 'success' },
           { fraction: counts.failed / emailCount, color: 'danger' },

@@ -8,7 +8,7 @@ import Avatar from '@/components/ui/Avatar'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useWhatsappMessage, type WhatsappQueue } from '@/hooks/useInvitations'
@@ -61,7 +61,7 @@ export default function WhatsappStep({ guest, kind, guestCount, queue }: Whatsap
         </>
       }
     >
-      <ProgressBar segments={[{ fraction: queue.stepCount / guestCount, color: 'success' }]} />
+      <ProgressMeter segments={[{ fraction: queue.stepCount / guestCount, color: 'success' }]} />
       <Card>
         <Row aria-live="polite">
           <Avatar name={guest.name} />

@@ -7,7 +7,7 @@ import { useChooseLayout } from '@/hooks/useLayouts'
 import { useLeavePicker } from '@/hooks/useLeavePicker'
 import { useSite } from '@/hooks/useSite'
 import { useUser } from '@/hooks/useUser'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { showErrorToast, showToast } from '@/lib/feedback'
 
 /** Applies a layout, or opens Purchase if it is premium and the site has no unlock. */

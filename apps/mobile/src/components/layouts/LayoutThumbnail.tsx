@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import type { DesignLayout } from '@/lib/api/layouts'
 import { resolveUrl } from '@/lib/urls'
-import { colors, motion, radii } from '@/theme'
+import { animations, colors, radii } from '@/theme'
 
 export default function LayoutThumbnail({ layout, style }: { layout: DesignLayout; style?: ImageProps['style'] }) {
   return (
@@ -11,7 +11,7 @@ export default function LayoutThumbnail({ layout, style }: { layout: DesignLayou
       source={resolveUrl(layout.thumbnail_url)}
       recyclingKey={layout.id}
       cachePolicy="memory-disk"
-      transition={motion.fadeDurationMs}
+      transition={animations.fadeDurationMs}
       style={[styles.thumbnail, { backgroundColor: layout.background }, style]}
     />
   )

@@ -3,7 +3,7 @@ import { RefreshControl, StyleSheet } from 'react-native'
 import Animated, { FadeIn, useAnimatedRef } from 'react-native-reanimated'
 
 import { usePullToRefresh } from '@/hooks/useScreenQuery'
-import { colors, motion, spacing } from '@/theme'
+import { animations, colors, spacing } from '@/theme'
 
 import QueryContent, { type QueryContentProps } from './QueryContent'
 import ScreenFrame, { type ScreenFrameProps } from './ScreenFrame'
@@ -25,7 +25,7 @@ export default function Screen<Data>(props: ScreenProps<Data>) {
         keyboardShouldPersistTaps="handled"
         refreshControl={props.query && <RefreshControl {...refreshProps} tintColor={colors.goldText} />}
       >
-        <Animated.View entering={FadeIn.duration(motion.fadeDurationMs)} style={styles.content}>
+        <Animated.View entering={FadeIn.duration(animations.fadeDurationMs)} style={styles.content}>
           <ScrollViewContext value={scrollViewRef}>
             <ScreenIntro {...props} />
             {props.query ? <QueryContent {...props} /> : props.children}

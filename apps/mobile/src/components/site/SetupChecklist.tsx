@@ -6,7 +6,7 @@ import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
 import Icon from '@/components/ui/Icon'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { usePublishing } from '@/hooks/usePublishing'
@@ -42,7 +42,7 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
           {t('site.checklist.progress', { done: doneCount, total: steps.length })}
         </Typography>
       </Row>
-      <ProgressBar segments={[{ fraction: doneCount / steps.length, color: 'gold' }]} />
+      <ProgressMeter segments={[{ fraction: doneCount / steps.length, color: 'gold' }]} />
       {steps.map(({ step, isDone }) => (
         <Row key={step} accessible role="checkbox" aria-checked={isDone} style={styles.step}>
           <Icon

@@ -10,7 +10,7 @@ import {
 } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-import { motion } from '@/theme'
+import { animations } from '@/theme'
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -38,5 +38,5 @@ export default function Touchable({ style, onPress, ...props }: TouchableProps) 
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
-  scaled: { transform: [{ scale: motion.pressedScale }] },
+  scaled: { transform: [{ scale: animations.pressedScale }] },
 })

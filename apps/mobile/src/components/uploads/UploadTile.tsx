@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import Icon from '@/components/ui/Icon'
-import ProgressBar from '@/components/ui/ProgressBar'
+import ProgressMeter from '@/components/ui/ProgressMeter'
 import Touchable from '@/components/ui/Touchable'
 import { useUploadProgress } from '@/hooks/useUploadQueue'
 import { cancelUploads } from '@/lib/api/uploadWorker'
@@ -29,7 +29,7 @@ export default function UploadTile({ upload }: { upload: QueuedUpload }) {
         aria-valuemax={100}
         aria-valuenow={Math.round(progress * 100)}
       >
-        <ProgressBar segments={[{ fraction: progress, color: 'gold' }]} />
+        <ProgressMeter segments={[{ fraction: progress, color: 'gold' }]} />
       </View>
       <Touchable
         aria-label={t('uploads.queue.cancel', { name: upload.fileName })}

@@ -1,4 +1,4 @@
-import { ApiError } from '@/lib/apiError'
+import { RequestError } from '@/lib/requestError'
 import type { LocalFile } from '@/lib/files'
 
 import { postFile } from './media'
@@ -27,7 +27,7 @@ export async function importGuests(
   }
   if (source.file.sizeBytes > MAX_LIST_BYTES) {
     const detail = `sizeBytes ${source.file.sizeBytes} exceeds ${MAX_LIST_BYTES}.`
-    throw new ApiError(413, { code: 'list_too_large', detail, field_errors: {} })
+    throw new RequestError(413, { code: 'list_too_large', detail, field_errors: {} })
   }
   const { column_fields: columnFields = [], ...scalarOptions } = options
   const formFields = [

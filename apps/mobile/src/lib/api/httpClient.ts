@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosResponse, create, type InternalAxiosRequestConfig, isAxiosError, isCancel } from 'axios'
 
-import { ApiError } from '@/lib/apiError'
+import { RequestError } from '@/lib/requestError'
 import { isServerReachable$ } from '@/lib/connectivity'
 import { getServices } from '@/lib/services'
 import { endSession, getTokens, saveTokens } from '@/lib/session'
@@ -10,7 +10,7 @@ const GATEWAY_FAILURE_STATUSES = [502, 503, 504]
 
 type RetryableConfig = InternalAxiosRequestConfig & { hasRefreshedTokens?: boolean }
 
-/** Rejects with ApiError. Modules in lib/api call it through `sendRequest`, which adds the OpenAPI types. */
+/** Rejects with RequestError. Modules in lib/api call it through `sendRequest`, which adds the OpenAPI types. */
 export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS })
 
 httpClient.interceptors.request.use((config) => {
@@ -35,19 +35,19 @@ async function handleFailure(error: unknown): Promise<AxiosResponse> {
     await refreshTokens()
     return httpClient.request({ ...config, hasRefreshedTokens: true } as RetryableConfig)
   }
-  const apiError = toApiError(error)
-  if (apiError.code !== 'timeout') isServerReachable$.set(apiError.code !== 'offline')
-  throw apiError
+  const requestError = toRequestError(error)
+  if (requestError.code !== 'timeout') isServerReachable$.set(requestError.code !== 'offline')
+  throw requestError
 }
 
-function toApiError({ code, message, response }: AxiosError): ApiError {
+function toRequestError({ code, message, response }: AxiosError): RequestError {
   const buildError = (errorCode: string) =>
-    new ApiError(response?.status ?? 0, { code: errorCode, detail: message, field_errors: {} })
+    new RequestError(response?.status ?? 0, { code: errorCode, detail: message, field_errors: {} })
 
   if (code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT) return buildError('timeout')
   if (!response || GATEWAY_FAILURE_STATUSES.includes(response.status)) return buildError('offline')
   const body = readErrorBody(response)
-  return body?.field_errors ? new ApiError(response.status, body) : buildError('unknown')
+  return body?.field_errors ? new RequestError(response.status, body) : buildError('unknown')
 }
 
 /** A download's error arrives as bytes too, because `responseType` applies to every status. */
@@ -55,7 +55,7 @@ function readErrorBody({
   config,
   data,
   headers,
-}: AxiosResponse): ConstructorParameters<typeof ApiError>[1] | undefined {
+}: AxiosResponse): ConstructorParameters<typeof RequestError>[1] | undefined {
   const isJsonBytes = config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json'
   return isJsonBytes ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data
 }
@@ -74,7 +74,7 @@ async function requestNewTokens(): Promise<void> {
     const { data } = await httpClient.post('/auth/refresh', { refresh: tokens?.refresh })
     if (getTokens() === tokens) saveTokens(data)
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'session_expired' && getTokens() === tokens) endSession()
+    if (error instanceof RequestError && error.code === 'session_expired' && getTokens() === tokens) endSession()
     throw error
   }
 }

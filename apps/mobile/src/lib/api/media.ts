@@ -1,6 +1,6 @@
 import { isCancel } from 'axios'
 
-import { ApiError } from '@/lib/apiError'
+import { RequestError } from '@/lib/requestError'
 import { type LocalFile, MAX_FILE_BYTES } from '@/lib/files'
 import { getServices } from '@/lib/services'
 
@@ -44,7 +44,7 @@ export async function postFile<Body>(
     return response.data
   } catch (error) {
     if (!isCancel(error)) throw error
-    throw new ApiError(0, { code: 'timeout', detail: `The upload to ${url} was aborted.`, field_errors: {} })
+    throw new RequestError(0, { code: 'timeout', detail: `The upload to ${url} was aborted.`, field_errors: {} })
   } finally {
     clearTimeout(stallTimer)
   }
@@ -58,7 +58,7 @@ export async function uploadMedia(
 ): Promise<UploadedMedia> {
   if (file.sizeBytes > MAX_FILE_BYTES) {
     const detail = `sizeBytes ${file.sizeBytes} exceeds ${MAX_FILE_BYTES}.`
-    throw new ApiError(413, { code: 'file_too_large', detail, field_errors: {} })
+    throw new RequestError(413, { code: 'file_too_large', detail, field_errors: {} })
   }
   return postFile('/media', file, { site_id: siteId, ...(uploadId && { upload_id: uploadId }) }, options)
 }

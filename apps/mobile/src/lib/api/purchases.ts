@@ -1,5 +1,5 @@
 /** Confirms store purchases with the server. A purchase stays on the device until the server has ruled on it. */
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { createPersistentState } from '@/lib/persistentState'
 import { invalidateTopics } from '@/lib/queryClient'
 

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query'
 
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { TRANSIENT_QUERY } from '@/lib/queryClient'
 
 import { fetchAllPages, sendRequest } from './request'

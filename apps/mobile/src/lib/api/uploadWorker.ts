@@ -1,5 +1,5 @@
 /** Sends the queued photos one at a time, so that the album keeps the order in which they were picked. */
-import { ApiError, getErrorCode } from '@/lib/apiError'
+import { RequestError, getErrorCode } from '@/lib/requestError'
 import { isOnline$ } from '@/lib/connectivity'
 import { invalidateTopics, queryClient } from '@/lib/queryClient'
 import {
@@ -77,7 +77,8 @@ async function sendUpload(upload: QueuedUpload): Promise<void> {
 
 async function sendFile({ id, siteId }: QueuedUpload): Promise<string> {
   const file = findUploadFile(id)
-  if (!file) throw new ApiError(404, { code: 'photo_unreadable', detail: `File ${id} is missing.`, field_errors: {} })
+  if (!file)
+    throw new RequestError(404, { code: 'photo_unreadable', detail: `File ${id} is missing.`, field_errors: {} })
   activeController = new AbortController()
   const media = await uploadMedia(siteId, file, {
     uploadId: id,
@@ -95,7 +96,7 @@ function handleFailure(upload: QueuedUpload, error: unknown): void {
   } else if (code === 'media_not_found' && upload.mediaId) {
     // The server deletes a file that stays outside any album for a day, so the file is sent again.
     setUploadMediaId(upload.id, undefined)
-  } else if (error instanceof ApiError && PERMANENT_STATUSES.includes(error.status)) {
+  } else if (error instanceof RequestError && PERMANENT_STATUSES.includes(error.status)) {
     // A reverse proxy refuses a large body with its own page, which has no error code.
     const isProxyRefusal = error.status === 413 && code === 'unknown'
     removeUploads([upload.id])

@@ -11,7 +11,7 @@ import Column from '@/components/ui/Column'
 import { useGuestSite } from '@/hooks/useGuestSite'
 import { useMessageWall } from '@/hooks/useMessages'
 import { usePullToRefresh } from '@/hooks/useScreenQuery'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { spacing } from '@/theme'
 
 export default function MessageWallRoute() {

@@ -8,7 +8,7 @@ import Column from '@/components/ui/Column'
 import { useGuestAlbum } from '@/hooks/useGuestAlbum'
 import { useCoupleNames, useGuestTheme } from '@/hooks/useGuestSite'
 import { useScreenStatus } from '@/hooks/useScreenQuery'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 import { buildPhotoRows } from '@/lib/photoRows'
 import { spacing } from '@/theme'
 

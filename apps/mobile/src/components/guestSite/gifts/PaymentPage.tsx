@@ -6,7 +6,7 @@ import { usePayment } from '@/hooks/useCheckout'
 import { useGuestTheme } from '@/hooks/useGuestSite'
 import { useScreenStatus } from '@/hooks/useScreenQuery'
 import { translateErrorCode } from '@/i18n/errors'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 
 import GuestButton from '../ui/GuestButton'
 import GuestNotice from '../ui/GuestNotice'

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/hooks/useConnection'
 import { useSubmitRsvp } from '@/hooks/useGuestRsvp'
 import { useGuestNavigation } from '@/hooks/useGuestSite'
 import type { Invitation } from '@/lib/api/guestRsvp'
-import { getErrorCode } from '@/lib/apiError'
+import { getErrorCode } from '@/lib/requestError'
 
 import GuestButton from '../ui/GuestButton'
 import GuestErrorAlert from '../ui/GuestErrorAlert'

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { type ColorName, colors, radii } from '@/theme'
 
-interface ProgressBarProps {
+interface ProgressMeterProps {
   /** Each `fraction` is a share of the whole width, from 0 to 1. */
   segments: { fraction: number; color: ColorName }[]
 }
 
 /** Decorative: the text beside it gives the figures. */
-export default function ProgressBar({ segments }: ProgressBarProps) {
+export default function ProgressMeter({ segments }: ProgressMeterProps) {
   return (
     <View aria-hidden style={styles.track}>
       {segments.map(({ fraction, color }) => (

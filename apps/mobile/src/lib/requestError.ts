@@ -3,7 +3,7 @@ import type { components } from '@/generated/api'
 type ErrorBody = components['schemas']['Error']
 
 /** A failed request. Without a response, `status` is 0 and `code` is `offline` or `timeout`. */
-export class ApiError extends Error {
+export class RequestError extends Error {
   readonly code: string
   readonly status: number
   /** The first error code of each field, by dotted path. */
@@ -20,5 +20,5 @@ export class ApiError extends Error {
 }
 
 export function getErrorCode(error: unknown): string {
-  return error instanceof ApiError ? error.code : 'unknown'
+  return error instanceof RequestError ? error.code : 'unknown'
 }
