@@ -8,6 +8,8 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Threads keep a process responsive while it receives a slow upload or renders a card.
 worker_class = "gthread"
 threads = 4
+# Each process listens on its own socket, so that kept-alive connections spread evenly between them.
+reuse_port = True
 # The processes share the imported code, and a replacement for a dead one starts at once.
 preload_app = True
 # Longer than the proxy's idle timeout, so that the proxy never reuses a connection that gunicorn is closing.

@@ -4,9 +4,14 @@ import getPort from 'get-port'
 
 import { browserOptions } from '../e2e/support/browser'
 
-async function auditPage(debuggingPort: number, url: string) {
+// Chromium sometimes records a trace without its start, and Lighthouse then asks for another run.
+const MAX_ATTEMPT_COUNT = 3
+
+async function auditPage(debuggingPort: number, url: string, attemptNumber = 1): Promise<object> {
   const { default: lighthouse } = await import('lighthouse')
   const result = await lighthouse(url, { port: debuggingPort, onlyCategories: ['performance', 'accessibility'] })
+  if (result?.lhr.runtimeError && attemptNumber < MAX_ATTEMPT_COUNT)
+    return auditPage(debuggingPort, url, attemptNumber + 1)
   if (!result || result.lhr.runtimeError) throw new Error(`Lighthouse failed: ${result?.lhr.runtimeError?.message}`)
   const { audits, categories } = result.lhr
   const requests = (audits['network-requests'].details as unknown as { items: { url: string }[] }).items

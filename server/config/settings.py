@@ -89,6 +89,8 @@ DATABASES = {
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 3,
     "tcp_user_timeout": 10_000,
+    # Applies only to DatabaseWrapper.create_prepared_cursor.
+    "prepare_threshold": 0,
     **DATABASES["default"].get("OPTIONS", {}),
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

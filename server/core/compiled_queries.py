@@ -1,11 +1,13 @@
 import json
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from django.db import connection
 from django.db.models import JSONField, Model, QuerySet
+
+from core.postgresql.base import DatabaseWrapper
 
 Instance = TypeVar("Instance", bound=Model)
 
@@ -19,7 +21,7 @@ class CompiledQuery:
 
     def fetch_row(self, first_parameter: str | UUID) -> tuple[Any, ...] | None:
         """Run the query with `first_parameter` in place of the value of the queryset's first filter."""
-        with connection.cursor() as cursor:
+        with cast(DatabaseWrapper, connection).create_prepared_cursor() as cursor:
             cursor.execute(self.sql, (first_parameter, *self.parameters[1:]))
             row: tuple[Any, ...] | None = cursor.fetchone()
         return row

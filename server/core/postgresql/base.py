@@ -1,8 +1,9 @@
-"""Django's PostgreSQL backend, with a health check that costs no round trip while the connection is open."""
+"""Django's PostgreSQL backend, with fewer round trips and less planning for the guest site's hot requests."""
 
 import select
 
 from django.db.backends.postgresql import base
+from django.db.backends.utils import CursorWrapper
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
@@ -13,3 +14,11 @@ class DatabaseWrapper(base.DatabaseWrapper):
             poller.register(self.connection, select.POLLIN)
             self.health_check_done = not poller.poll(0)
         super().close_if_health_check_failed()
+
+    def create_prepared_cursor(self) -> CursorWrapper:
+        """Return a cursor whose statements PostgreSQL parses and plans once a connection. Django's own never are."""
+        self.close_if_health_check_failed()
+        self.ensure_connection()
+        with self.wrap_database_errors:
+            cursor = base.ServerBindingCursor(self.connection)
+        return self.make_debug_cursor(cursor) if self.queries_logged else self.make_cursor(cursor)
