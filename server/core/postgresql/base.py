@@ -1,6 +1,7 @@
 """Django's PostgreSQL backend, with fewer round trips and less planning for the guest site's hot requests."""
 
 import select
+from typing import Any
 
 from django.db.backends.postgresql import base
 from django.db.backends.utils import CursorWrapper
@@ -20,5 +21,5 @@ class DatabaseWrapper(base.DatabaseWrapper):
         self.close_if_health_check_failed()
         self.ensure_connection()
         with self.wrap_database_errors:
-            cursor = base.ServerBindingCursor(self.connection)
+            cursor: Any = base.ServerBindingCursor(self.connection)  # type: ignore[call-arg]
         return self.make_debug_cursor(cursor) if self.queries_logged else self.make_cursor(cursor)
