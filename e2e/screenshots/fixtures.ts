@@ -6,11 +6,12 @@ import { type Page, type Route, test as baseTest } from '@playwright/test'
 import { InMemoryApi } from '../../apps/mobile/dev/inMemoryApi/InMemoryApi'
 import { SERVER_URL, type TestAccount } from '../../apps/mobile/dev/testServer/api'
 import { applyFontScale, applyRootFontScale } from './fontScale'
+import { listTextDefects } from './layoutAudit'
 import { PendingRequests } from './PendingRequests'
-import { FONT_SCALE, LANGUAGE, OUTPUT_DIRECTORY, PREVIEW_PORT } from './settings'
+import { FONT_SCALE, getScreenshotPath, LANGUAGE, PREVIEW_PORT, SCREEN_WIDTHS } from './settings'
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src')
-const SETTLE_DELAY_MS = 400
+const SETTLE_DELAY_MS = 500
 
 /** Returns the app's text for a key such as `events.add`, so that a spec runs in every language. */
 export function getText(key: string): string {
@@ -36,7 +37,16 @@ async function waitForVisibleImages(page: Page): Promise<void> {
   })
 }
 
-/** Saves the page as `<name>.png`. `height` enlarges the viewport, times FONT_SCALE, to show a whole scrolling screen. */
+async function waitUntilSettled(page: Page, requests?: PendingRequests): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await requests?.waitUntilIdle()
+  await waitForVisibleImages(page)
+}
+
+/**
+ * Saves the page as `<name>.png` at each of SCREEN_WIDTHS, or at its own width if the spec has set another, and prints
+ * its text defects. `height` enlarges the viewport, times FONT_SCALE, to show a whole scrolling screen.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -44,15 +54,17 @@ export async function captureScreen(
   requests?: PendingRequests,
 ): Promise<void> {
   const viewport = page.viewportSize()!
-  if (height) await page.setViewportSize({ ...viewport, height: Math.round(height * FONT_SCALE) })
-  await page.waitForTimeout(SETTLE_DELAY_MS)
-  await requests?.waitUntilIdle()
-  await waitForVisibleImages(page)
   const isPreview = page.url().includes(`:${PREVIEW_PORT}/`)
-  if (FONT_SCALE !== 1) await (isPreview ? applyFontScale : applyRootFontScale)(page, FONT_SCALE)
-  await page.waitForTimeout(SETTLE_DELAY_MS)
-  await waitForVisibleImages(page)
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) })
+  for (const width of SCREEN_WIDTHS.includes(viewport.width) ? SCREEN_WIDTHS : [viewport.width]) {
+    await page.setViewportSize({ width, height: height ? Math.round(height * FONT_SCALE) : viewport.height })
+    await waitUntilSettled(page, requests)
+    if (FONT_SCALE !== 1) {
+      await (isPreview ? applyFontScale : applyRootFontScale)(page, FONT_SCALE)
+      await waitUntilSettled(page, requests)
+    }
+    await page.screenshot({ path: getScreenshotPath(name, width) })
+    for (const defect of await listTextDefects(page)) console.warn(`\n${name} at ${width}, ${defect}`)
+  }
   await page.setViewportSize(viewport)
 }
 
@@ -74,7 +86,7 @@ class Preview {
       ...(account && { 'secure.tokens': JSON.stringify(account.tokens) }),
     }
     await this.page.addInitScript((values) => Object.assign(localStorage, values), storage)
-    await this.page.goto(`http://localhost:${PREVIEW_PORT}${url}`, { timeout: 170_000 })
+    await this.page.goto(`http://localhost:${PREVIEW_PORT}${url}`)
   }
 
   async pressButton(key: string): Promise<void> {
