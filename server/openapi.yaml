@@ -6595,7 +6595,7 @@ components:
           type: integer
         queued:
           type: integer
-          description: Over the daily limit; they leave on the following days.
+          description: Over the daily limit; they are sent on the following days.
         skipped:
           type: integer
         failed:
@@ -9558,6 +9558,9 @@ components:
           type: string
         partner_b:
           type: string
+        couple_names:
+          type: string
+          description: Both names, joined in the site's locale.
         wedding_date:
           type: string
           format: date
@@ -9610,6 +9613,7 @@ components:
       - city
       - countdown_ends_at
       - country_code
+      - couple_names
       - cover_photo
       - currency_code
       - days_until_wedding
@@ -11564,8 +11568,6 @@ components:
       - tax_id
     UnsentDelivery:
       type: object
-      description: Base for responses built from a model. Read-only fields are all
-        `required` in the OpenAPI schema.
       properties:
         status:
           enum:
@@ -11576,7 +11578,6 @@ components:
           - skipped
           type: string
           x-spec-enum-id: d313a5d59fd8cf4c
-          readOnly: true
         skip_reason:
           enum:
           - no_email
@@ -11588,7 +11589,6 @@ components:
           - null
           type: string
           x-spec-enum-id: b249cc82875e2759
-          readOnly: true
           nullable: true
         guest_id:
           type: string
