@@ -21,7 +21,6 @@ ALLOWED_HOSTS = ["*"]
 
 API_APPS = [
     "accounts",
-    "audit",
     "layouts",
     "sites",
     "uploads",
@@ -55,6 +54,7 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "core",
     "notifications",
+    "audit",
     *API_APPS,
 ]
 MIDDLEWARE = [
