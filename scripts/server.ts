@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process'
+import { execFileSync, spawnSync } from 'node:child_process'
 import path from 'node:path'
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..')
@@ -19,9 +19,21 @@ export function runPython(args: string[], environment: Environment = {}): void {
   if (status !== 0) process.exit(status ?? 1)
 }
 
+/** Runs a management command and returns its standard output. Throws when it fails. */
+export function runManagementCommand(args: string[]): string {
+  return execFileSync('poetry', ['run', 'python', 'manage.py', ...args], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, ...DEV_SETTINGS },
+    encoding: 'utf8',
+  })
+}
+
 export function prepareDatabase(environment: Environment): void {
   runPython(['-m', 'dev.database', 'create'], environment)
   runPython(['manage.py', 'migrate', '--verbosity', '0'], environment)
+}
+
+export function seedDemo(environment: Environment): void {
   runPython(['manage.py', 'seed_demo'], environment)
 }
 

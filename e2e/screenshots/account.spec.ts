@@ -23,6 +23,14 @@ test('account', async ({ preview }) => {
   await preview.capture('account/password-reset')
 })
 
+test('an account without a site', async ({ preview }) => {
+  await preview.open('/profile', await createAccount())
+  await preview.waitForText('account.preferences')
+  await preview.capture('account/no-site')
+  await preview.pressButton('account.name.add')
+  await preview.capture('account/name')
+})
+
 test('export and deletion', async ({ preview }) => {
   await preview.open('/account', await createPublishedSite())
   await preview.pressButton('account.export.title')

@@ -1,4 +1,4 @@
-import { createAccount, DEMO_SLUG } from '../../apps/mobile/dev/testServer/api'
+import { createAccount, DEMO_SLUG, getDateInDays } from '../../apps/mobile/dev/testServer/api'
 import { test } from './fixtures'
 
 test('sign-in', async ({ preview }) => {
@@ -29,15 +29,22 @@ test('sign-in', async ({ preview }) => {
 
 test('create site', async ({ preview }) => {
   await preview.open('/create-site', await createAccount())
+  await preview.waitForText('site.create.subtitle')
+  await preview.capture('site/create-empty')
   await preview.fillField('site.form.partnerA', 'Luiza')
   await preview.fillField('site.form.partnerB', 'Caio')
   await preview.fillField('site.form.city', 'Recife')
-  await preview.page.waitForResponse(/slug-available/)
+  await preview.pressButton('site.form.date')
+  await preview.page.locator('input[type=date]').fill(getDateInDays(250))
+  await preview.pressButton('site.form.date')
   await preview.capture('site/create', 1150)
 
+  await preview.fillField('site.form.partnerA', 'Maria da Conceição')
+  await preview.fillField('site.form.partnerB', 'João Guilherme')
   await preview.fillField('site.form.slug', DEMO_SLUG)
   await preview.waitForText('site.errors.slug_taken')
-  await preview.capture('site/create-slug-taken')
+  await preview.capture('site/create-slug-taken', 1150)
+  await preview.pressButton('site.form.region')
 
   await preview.pressButton('site.form.country')
   await preview.capture('site/country-sheet')

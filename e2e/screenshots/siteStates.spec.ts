@@ -1,12 +1,10 @@
-import { buildGiftItem, GIFT_ITEMS_PATH } from '../../apps/mobile/dev/inMemoryApi/gifts'
 import { buildEvent, buildSite } from '../../apps/mobile/dev/inMemoryApi/records'
 import { getDefaultAlbum, listAlbumPhotos } from '../../apps/mobile/dev/testServer/albums'
 import { createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import limits from '../../apps/mobile/src/generated/limits.json'
 import { getText, test } from './fixtures'
 
 const SUMMARY_PATH = '/sites/{site_id}/summary'
-const MAX_EVENT_COUNT = 10
-const MAX_GIFT_COUNT = 500
 
 test('My Site loading', async ({ preview, page }) => {
   preview.api.stall('get', SUMMARY_PATH)
@@ -53,17 +51,25 @@ for (const status of ['active', 'failed'] as const) {
 }
 
 test('event limit reached', async ({ preview }) => {
-  const events = Array.from({ length: MAX_EVENT_COUNT }, (_, index) => buildEvent({ id: `event-${index}` }))
+  const events = Array.from({ length: limits.site.maxEventCount }, (_, index) => buildEvent({ id: `event-${index}` }))
   preview.api.setRows('/sites/{site_id}/events', events)
   await preview.open('/events', await signInWithPassword())
   await preview.waitForText('events.errors.event_limit_reached')
   await preview.capture('events/limit')
 })
 
-test('gift limit reached', async ({ preview }) => {
-  const items = Array.from({ length: MAX_GIFT_COUNT }, (_, index) => buildGiftItem({ id: `gift-${index}` }))
-  preview.api.setRows(GIFT_ITEMS_PATH, items)
-  await preview.open('/gifts', await signInWithPassword())
-  await preview.waitForText('gifts.errors.gift_item_limit_reached')
-  await preview.capture('gift-list/limit')
+test('a failed save', async ({ preview }) => {
+  preview.api.fail('patch', '/sites/{site_id}', 500, 'unknown')
+  await preview.open('/site-details', await createPublishedSite())
+  await preview.pressButton('site.form.country')
+  await preview.page.getByRole('radio', { name: getText('site.countries.MX') }).click()
+  await preview.pressButton('common.save')
+  await preview.waitForText('common.errors.unknown')
+  await preview.capture('site/details-failed', 1250)
+})
+
+test('an unknown route', async ({ preview }) => {
+  await preview.open('/no-such-route')
+  await preview.waitForText('common.notFound.title')
+  await preview.capture('site/not-found')
 })

@@ -107,7 +107,7 @@ def notify_invitee(email: str) -> None:
 def queue_owner_notice(notice_name: str, *, recipient: str, locale: str, site: Site, actor: User) -> None:
     values = {
         "name": actor.name or actor.email,
-        "couple": f"{site.partner_a} & {site.partner_b}",
+        "couple": site.couple_names,
         "email": recipient,
         "day_count": INVITATION_LIFETIME.days,
     }

@@ -61,7 +61,7 @@ def check_pending_domains() -> None:
 
 
 def verify_domain(site: Site) -> list[str]:
-    """Activate the domain if its records are in place, and return the types of those that are missing."""
+    """Activate the domain if its DNS records exist, and return the types of those that are missing."""
     checked_token = site.domain_token
     # The queries run before the lock is taken, because they can take seconds.
     if missing_record_types := list_missing_record_types(site, create_resolver()):

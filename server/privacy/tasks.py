@@ -1,4 +1,4 @@
-"""The sweeps of accounts and exports queue one task for each row, so a failing row holds back no other."""
+"""The sweeps of accounts and exports queue one task for each row, so a failing row blocks no other."""
 
 from uuid import UUID
 

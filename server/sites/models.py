@@ -55,6 +55,10 @@ class Site(BaseModel):
             ),
         ]
 
+    @property
+    def couple_names(self) -> str:
+        return f"{self.partner_a} & {self.partner_b}"
+
 
 class SiteOwner(BaseModel):
     """A user owns one site at most, and a site has a primary owner and at most one co-owner."""

@@ -55,7 +55,7 @@ def is_rsvp_open(site: Site) -> bool:
 
 
 def get_domain_status(site: Site) -> str:
-    """A pending domain has failed once its time is up, whether or not the sweep has recorded that."""
+    """A pending domain has failed after DOMAIN_VERIFICATION_TIMEOUT, whether or not the sweep has recorded that."""
     requested_at = site.domain_requested_at
     is_overdue = requested_at is not None and timezone.now() - requested_at >= DOMAIN_VERIFICATION_TIMEOUT
     return DomainStatus.FAILED if site.domain_status == DomainStatus.PENDING and is_overdue else site.domain_status

@@ -12,7 +12,7 @@ export const colors = {
   textSecondary: '#565F70',
   textOnPrimary: '#FFFFFF',
   textOnPrimarySecondary: '#C9CEDA',
-  /** For decoration, or on `primary`. Gold text on a light ground uses `goldText`. */
+  /** For decoration, or on `primary`. Gold text on a light background uses `goldText`. */
   gold: '#D7A35D',
   goldText: '#855C1B',
   success: '#245C3F',
@@ -72,7 +72,7 @@ export const sizes = { touchTarget: 44, control: 52, icon: 20 } as const
 /** Controls and banners stay on screen, so their text grows less under the system's font size than content does. */
 export const MAX_CONTROL_FONT_SCALE = 1.5
 
-export const animations = { fadeDurationMs: 300, pressedScale: 0.98 } as const
+export const animations = { fadeDurationMs: 300, pulseDurationMs: 900, pressedScale: 0.98 } as const
 
 export const cardSurface = {
   backgroundColor: colors.card,

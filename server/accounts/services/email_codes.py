@@ -43,7 +43,7 @@ def send_email_code(*, email: str, purpose: CodePurpose, locale: str, nonce: str
 
 
 def consume_email_code(*, email: str, purpose: CodePurpose, code: str, nonce: str = "") -> None:
-    """Use up the code, or raise. Call it outside a transaction, whose rollback would undo a wrong attempt's count."""
+    """Consume `code`, or raise. Call it outside a transaction, whose rollback would undo a wrong attempt's count."""
     with transaction.atomic(durable=True):
         email_code = lock_email_code(email, purpose)
         require_unlocked(email_code)

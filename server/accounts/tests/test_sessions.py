@@ -17,7 +17,7 @@ def refresh_tokens(refresh):
     return ApiClient().post("/api/auth/refresh", {"refresh": refresh})
 
 
-def test_a_refresh_token_dies_once_its_successor_is_used(tokens):
+def test_a_refresh_token_is_revoked_once_its_successor_is_used(tokens):
     successor = refresh_tokens(tokens.refresh).json()["refresh"]
     refresh_tokens(successor)
 

@@ -132,11 +132,11 @@ def test_a_retry_keeps_the_token(site):
 
 
 @pytest.mark.parametrize(
-    ("typed", "expected"),
+    ("input_text", "expected"),
     [("HTTPS://WWW.AnaELeo.example/rsvp", DOMAIN), ("joão.example.", "xn--joo-nla.example")],
 )
-def test_a_typed_address_is_reduced_to_its_host(site, typed, expected):
-    assert claim_domain(site, typed)["domain"] == expected
+def test_a_typed_address_is_reduced_to_its_host(site, input_text, expected):
+    assert claim_domain(site, input_text)["domain"] == expected
 
 
 @pytest.mark.parametrize("domain", ["anaeleo", "192.0.2.10", "ana leo.example", "outro.localhost", "a..example", "[x"])

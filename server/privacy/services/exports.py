@@ -25,7 +25,7 @@ from privacy.models import DataExport
 from privacy.selectors import list_available_exports, list_exported_rows, list_site_tables, list_user_tables
 from sites.models import Site
 from sites.selectors import list_owned_sites
-from uploads.models import PendingFileDeletion
+from uploads.services.deletion import queue_file_deletion
 
 EXPORT_LIFETIME = timedelta(hours=48)
 EXPORTS_PER_USER = RateLimit("exports_per_user", 3, timedelta(days=1), "export_limit_reached")
@@ -93,6 +93,5 @@ def queue_export_notice(export: DataExport) -> None:
 def delete_exports(*, exports: QuerySet[DataExport]) -> None:
     """Delete the rows now, and their archives after the commit."""
     for export in exports.select_for_update():
-        PendingFileDeletion.objects.create(file_name=export.file_name)
+        queue_file_deletion(file_names=[export.file_name])
         export.delete()
-    enqueue_after_commit("uploads.tasks.delete_files")

@@ -69,7 +69,7 @@ def purge_site(site: Site) -> None:
 def report_unsettled_balance(site: Site, balance_cents: int) -> None:
     """The ticket keeps the owners' addresses, since nothing else will say whom to contact."""
     values = {
-        "couple": f"{site.partner_a} & {site.partner_b}",
+        "couple": site.couple_names,
         "amount": format_site_money(site, balance_cents),
         "emails": ", ".join(owner.email for owner in list_owners(site=site)),
         "site_id": site.id,

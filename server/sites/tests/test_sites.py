@@ -98,14 +98,18 @@ def test_the_slug_check_offers_an_owner_their_own_slug(site, owner_client):
 
 def test_publishing_needs_an_event():
     draft = SiteFactory()
-    client = create_user_client(get_owner(draft))
 
-    refused_response = client.post(f"/api/sites/{draft.id}/publish")
-    EventFactory(site=draft)
-    accepted_response = client.post(f"/api/sites/{draft.id}/publish")
+    response = create_user_client(get_owner(draft)).post(f"/api/sites/{draft.id}/publish")
 
-    assert refused_response.json()["code"] == "event_required"
-    assert accepted_response.json()["status"] == "published"
+    assert response.json()["code"] == "event_required"
+
+
+def test_a_draft_with_an_event_is_published():
+    draft = EventFactory().site
+
+    response = create_user_client(get_owner(draft)).post(f"/api/sites/{draft.id}/publish")
+
+    assert response.json()["status"] == "published"
 
 
 def test_the_currency_is_fixed_after_the_first_payment(site, owner_client):

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import FormScreen from '@/components/screen/FormScreen'
+import RegionFields from '@/components/site/RegionFields'
 import SiteFields from '@/components/site/SiteFields'
 import Notice from '@/components/ui/Notice'
 import { useSite } from '@/hooks/useSite'
@@ -14,12 +15,14 @@ export default function SiteDetailsRoute() {
   const site = useSite()
   const form = useSiteDetailsForm(goBack)
   const countryCode = useWatch({ control: form.control, name: 'country_code' })
+  const currency = getCountry(countryCode).currency_code
 
   return (
     <FormScreen title={t('site.sections.details')} form={form}>
-      <SiteFields form={form} isCountryLocked={site.is_currency_locked} />
-      {getCountry(countryCode).currency_code !== site.currency_code && (
-        <Notice tone="warning" icon="pricetag-outline" message={t('site.form.checkPrices')} />
+      <SiteFields form={form} />
+      <RegionFields form={form} isCountryLocked={site.is_currency_locked} />
+      {currency !== site.currency_code && (
+        <Notice tone="warning" icon="pricetag-outline" message={t('site.form.checkPrices', { currency })} />
       )}
     </FormScreen>
   )

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next'
 
 import InvitationNotice from '@/components/coOwners/InvitationNotice'
 import FormScreen from '@/components/screen/FormScreen'
+import NewSitePreview from '@/components/site/NewSitePreview'
+import RegionSummary from '@/components/site/RegionSummary'
 import SiteFields from '@/components/site/SiteFields'
-import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
 import { useSiteQuery } from '@/hooks/useSite'
 import { useCreateSiteForm } from '@/hooks/useSiteForms'
-import { useUser } from '@/hooks/useUser'
-import { signOut } from '@/lib/api/auth'
 import { suggestSlug } from '@/lib/slugs'
 
 export default function CreateSiteRoute() {
   const { t } = useTranslation()
-  const user = useUser()
   const form = useCreateSiteForm(() => router.replace('/layouts?onboarding=1'))
   const suggestedSlug = useRef('')
   const ownedSite = useSiteQuery().data
@@ -39,20 +37,16 @@ export default function CreateSiteRoute() {
       title={t('site.create.title')}
       subtitle={t('site.create.subtitle')}
       actions={
-        <IconButton
-          icon="help-buoy-outline"
-          label={t('site.sections.support')}
-          onPress={() => router.push('/support')}
-        />
+        <IconButton icon="person-outline" label={t('common.tabs.account')} onPress={() => router.push('/profile')} />
       }
       form={form}
       submitLabel={t('site.create.submit')}
       confirmsDiscard={false}
     >
       <InvitationNotice />
+      <NewSitePreview form={form} />
       <SiteFields form={form} onNameChange={updateSuggestedSlug} />
-      <Button variant="text" isCompact label={t('site.create.signOut', { email: user.email })} onPress={signOut} />
-      <Button variant="text" isCompact label={t('account.manage')} onPress={() => router.push('/profile')} />
+      <RegionSummary form={form} />
     </FormScreen>
   )
 }

@@ -19,7 +19,7 @@ import {
   verifyResetCode,
 } from '@/lib/api/account'
 import { requestSignInCode } from '@/lib/api/auth'
-import { buildTextSchema, requiredValueSchema } from '@/lib/validation'
+import { buildTextSchema, emailCodeFormSchema, requiredValueSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
@@ -60,7 +60,7 @@ export function usePasswordReset(onVerified: () => void) {
   const [nonce] = useState(randomUUID)
   const codeRequest = useMutation({ mutationFn: () => requestSignInCode({ email, locale, nonce }) })
   const form = useApiForm({
-    schema: z.object({ code: z.string().length(6, 'code_incomplete') }),
+    schema: emailCodeFormSchema,
     defaultValues: { code: '' },
     save: ({ code }) => verifyResetCode({ email, code, nonce }),
     onSaved: onVerified,

@@ -9,7 +9,7 @@ import { playSuccessHaptic } from '@/lib/haptics'
 /** After this long without a response, the user may submit again. */
 export const SLOW_REQUEST_MS = 15_000
 
-interface ApiFormOptions<Input extends FieldValues, Output, Result> {
+export interface ApiFormOptions<Input extends FieldValues, Output, Result> {
   schema: ZodType<Output, Input>
   defaultValues: Input
   /** `changes` holds only the edited fields. Send it in a PATCH, so that a stale form undoes nobody's edit. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { useRef } from 'react'
 
 import { invalidateTopics, type Topic } from '@/lib/queryClient'
+import { getErrorCode } from '@/lib/requestError'
 
 /**
  * A write that resolves once `topics` are refetched, so the next screen already shows it.
@@ -16,6 +17,12 @@ export function useApiMutation<Result, Input = void>(
   return useMutation({
     mutationFn: (input: Input) => send(input, (idempotencyKey.current ??= randomUUID())),
     onSuccess: async () => {
+      idempotencyKey.current = null
+      await invalidateTopics(topics)
+    },
+    // An earlier attempt succeeded with another body, and its response was lost.
+    onError: async (error) => {
+      if (getErrorCode(error) !== 'idempotency_key_reused') return
       idempotencyKey.current = null
       await invalidateTopics(topics)
     },

@@ -7,6 +7,7 @@ import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useRecordForm } from './useRecordForm'
 import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
@@ -53,14 +54,13 @@ export function useTip(tipId: string) {
 
 export function useTipForm(tip: api.Tip | undefined, initialTitle: string, onSaved: () => void) {
   const site = useSite()
-  const creation = useApiMutation(['tips'], (input: api.TipInput, key) => api.createTip(site.id, input, key))
-  const update = useApiMutation(['tips'], ({ id, ...changes }: Partial<api.TipInput> & { id: string }) =>
-    api.updateTip(site.id, id, changes),
-  )
-  return useApiForm({
+  return useRecordForm({
+    recordId: tip?.id,
+    topics: ['tips'],
     schema: tipSchema,
     defaultValues: { title: tip?.title ?? initialTitle, body_html: tip?.body_html ?? '' },
-    save: (values, changes) => (tip ? update.mutateAsync({ id: tip.id, ...changes }) : creation.mutateAsync(values)),
+    createRecord: (values, key) => api.createTip(site.id, values, key),
+    updateRecord: (tipId, changes) => api.updateTip(site.id, tipId, changes),
     onSaved,
   })
 }

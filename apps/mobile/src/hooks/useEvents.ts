@@ -1,18 +1,15 @@
 import { useQuery } from '@tanstack/react-query'
 
-import {
-  buildEventsQuery,
-  createEvent,
-  deleteEvent,
-  type EventInput,
-  updateEvent,
-  type WeddingEvent,
-} from '@/lib/api/events'
-import { eventFormSchema, toEventChanges, toEventFormValues, toEventInput } from '@/lib/eventForm'
+import { buildEventsQuery, createEvent, deleteEvent, updateEvent, type WeddingEvent } from '@/lib/api/events'
+import { DEFAULT_START_TIME, eventFormSchema, toEventChanges, toEventFormValues, toEventInput } from '@/lib/eventForm'
+import type { Topic } from '@/lib/queryClient'
 
-import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useRecordForm } from './useRecordForm'
 import { useSite } from './useSite'
+
+// The site's publish blockers depend on its events.
+const EVENT_TOPICS: Topic[] = ['events', 'site']
 
 export function useEvents() {
   return useQuery(buildEventsQuery(useSite().id))
@@ -27,26 +24,20 @@ export function useEvent(eventId: string) {
 
 export function useEventForm(event: WeddingEvent | undefined, onSaved: () => void) {
   const site = useSite()
-  // The site's publish blockers depend on its events.
-  const creation = useApiMutation(['events', 'site'], (input: EventInput, key) => createEvent(site.id, input, key))
-  const update = useApiMutation(['events'], ({ id, ...changes }: Partial<EventInput> & { id: string }) =>
-    updateEvent(site.id, id, changes),
-  )
-
-  return useApiForm({
+  return useRecordForm({
+    recordId: event?.id,
+    topics: EVENT_TOPICS,
     schema: eventFormSchema,
     defaultValues: event
       ? toEventFormValues(event, site.time_zone)
-      : { name: '', date: site.wedding_date, time: '17:00', venue: '', address: '', pin: null },
-    save: (values, changes) =>
-      event
-        ? update.mutateAsync({ id: event.id, ...toEventChanges(values, changes) })
-        : creation.mutateAsync(toEventInput(values)),
+      : { name: '', date: site.wedding_date, time: DEFAULT_START_TIME, venue: '', address: '', pin: null },
+    createRecord: (values, key) => createEvent(site.id, toEventInput(values), key),
+    updateRecord: (eventId, changes, values) => updateEvent(site.id, eventId, toEventChanges(values, changes)),
     onSaved,
   })
 }
 
 export function useDeleteEvent() {
   const site = useSite()
-  return useApiMutation(['events', 'site'], (eventId: string) => deleteEvent(site.id, eventId))
+  return useApiMutation(EVENT_TOPICS, (eventId: string) => deleteEvent(site.id, eventId))
 }

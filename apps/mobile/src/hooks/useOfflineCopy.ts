@@ -21,7 +21,7 @@ import { buildSupportContactsQuery } from '@/lib/api/support'
 import { useIsOnline } from './useConnection'
 import { useSite } from './useSite'
 
-// The screen in front loads first.
+// Lets the focused screen's queries run first.
 const START_DELAY_MS = 1500
 
 const SITE_QUERY_BUILDERS = [

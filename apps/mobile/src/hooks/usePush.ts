@@ -11,7 +11,7 @@ function openScreen(message: PushMessage): void {
   router.navigate(message.type === 'message' ? '/messages' : `/support/${message.ticketId}`)
 }
 
-/** A tapped notification opens its screen. One that arrives with the app in front becomes a toast that does. */
+/** A tapped notification opens its screen. One that arrives with the app in the foreground becomes a toast that does. */
 export function usePush(): void {
   const { t } = useTranslation()
   const isSignedIn = useIsSignedIn()

@@ -4,7 +4,7 @@ import { z } from 'zod'
 import { getLanguage } from '@/i18n/translations'
 import { requestSignInCode, signInWithCode, signInWithPassword } from '@/lib/api/auth'
 import { createPersistentState } from '@/lib/persistentState'
-import { emailSchema, requiredValueSchema } from '@/lib/validation'
+import { emailCodeFormSchema, emailSchema, requiredValueSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 
@@ -32,7 +32,7 @@ export function useCodeRequestForm(onSent: (email: string) => void) {
 
 export function useCodeSignInForm(email: string) {
   return useApiForm({
-    schema: z.object({ code: z.string().length(6, 'code_incomplete') }),
+    schema: emailCodeFormSchema,
     defaultValues: { code: '' },
     save: async ({ code }) => {
       await signInWithCode({ email, code, nonce: attempt$.nonce.peek(), locale: getLanguage() })

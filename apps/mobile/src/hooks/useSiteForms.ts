@@ -30,7 +30,7 @@ export function useCreateSiteForm(onSaved: () => void) {
 
 export function useSiteDetailsForm(onSaved: () => void) {
   const site = useSite()
-  const update = useApiMutation(['site', 'events'], (changes: Partial<SiteFormValues>) => {
+  const update = useApiMutation(['site', 'events', 'gifts', 'payouts'], (changes: Partial<SiteFormValues>) => {
     const currency = changes.country_code && getCountry(changes.country_code).currency_code
     return updateSite(site.id, { ...changes, currency_code: currency as Schema<'SiteInputRequest'>['currency_code'] })
   })

@@ -8,6 +8,8 @@ import { buildTextSchema, requiredValueSchema } from './validation'
 
 type Schemas = components['schemas']
 
+export const DEFAULT_START_TIME = '17:00'
+
 const eventLimits = limits.EventInputRequest
 
 export const eventFormSchema = z.object({

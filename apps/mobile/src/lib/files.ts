@@ -1,4 +1,6 @@
-export const MAX_FILE_BYTES = 20 * 1024 * 1024
+import limits from '@/generated/limits.json'
+
+export const MAX_FILE_BYTES = limits.upload.maxFileBytes
 
 export interface LocalFile {
   uri: string

@@ -55,7 +55,7 @@ export interface PinMapProps {
 }
 
 export type PushMessage = ({ type: 'message' } | { type: 'ticket'; ticketId: string }) & {
-  /** True when the user tapped the system notification; false when it arrived with the app in front. */
+  /** True when the user tapped the system notification; false when it arrived in the foreground. */
   wasOpened: boolean
 }
 
@@ -85,7 +85,7 @@ export interface Services {
   shareFile(file: SharedFile): Promise<void>
   paymentBrowser: PaymentBrowser
   files: FileServices
-  /** Asks the system to call `runTask` now and then while the app is not in front. */
+  /** Asks the system to call `runTask` periodically while the app is in the background. */
   scheduleBackgroundTask(runTask: () => Promise<void>): void
   DateTimePicker: ComponentType<DateTimePickerProps>
   /** Fills its parent. Null where the platform has no map. */

@@ -4,7 +4,7 @@ type Schemas = components['schemas']
 
 export type SetupStep = 'event' | 'premium' | 'publish' | 'guests' | 'gifts' | 'invite'
 
-/** The way from a new site to sent invitations. Publishing comes as early as its rules allow. */
+/** The ordered steps from a new site to sent invitations. Publishing comes as early as its rules allow. */
 export function listSetupSteps(
   site: Schemas['Site'],
   summary: Schemas['Dashboard'],

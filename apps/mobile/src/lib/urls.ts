@@ -8,3 +8,7 @@ export function resolveUrl(url: string): string {
 export function removeScheme(url: string): string {
   return url.replace(/^https?:\/\//, '')
 }
+
+export function formatSiteHost(slug: string): string {
+  return `${slug}.${removeScheme(getServices().apiOrigin)}`
+}

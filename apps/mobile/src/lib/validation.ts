@@ -1,12 +1,14 @@
 /** Zod schemas whose messages are the server's error codes, so that one translation serves both. */
 import { z } from 'zod'
 
+import limits from '@/generated/limits.json'
+
 interface TextLimits {
   minLength?: number
   maxLength?: number
 }
 
-/** `limits` is a field of `@/generated/limits.json`. A field without `minLength` may be blank. */
+/** Takes the entry of one field in `limits`. A field without `minLength` may be blank. */
 export function buildTextSchema({ minLength = 0, maxLength = Infinity }: TextLimits) {
   return z
     .string()
@@ -15,6 +17,10 @@ export function buildTextSchema({ minLength = 0, maxLength = Infinity }: TextLim
     .min(minLength, 'min_length')
     .max(maxLength, 'max_length')
 }
+
+export const EMAIL_CODE_LENGTH = limits.CodeSignInRequest.code.maxLength
+
+export const emailCodeFormSchema = z.object({ code: z.string().length(EMAIL_CODE_LENGTH, 'code_incomplete') })
 
 export const requiredValueSchema = z.string().min(1, 'required')
 

@@ -7,16 +7,17 @@ from django.conf import settings
 from django.core.management.base import BaseCommand
 
 from core.models import Locale
-from layouts.content import get_sample_content
+from layouts.content import HeroContent, get_sample_content
 from layouts.raster import render_hero_image
-from layouts.registry import LAYOUTS
+from layouts.registry import DEFAULT_LAYOUT_ID, LAYOUTS
 
 OUTPUT_DIRECTORY = Path(settings.BASE_DIR).parent / "apps/mobile/assets"
 NAVY, GOLD, IVORY = "#141B2D", "#D7A35D", "#FCFAF6"
 WELCOME_CARD_SIZE = (630, 1120)
+BANNER_SIZE = (1120, 630)
 WELCOME_CARDS = [("azulejo", "Marina", "Tomás"), ("trancoso", "Luiza", "Caio"), ("oliveira", "Ana", "Leonardo")]
 
-# An envelope sealed with a heart, centred on the origin.
+# An envelope sealed with a heart, centered on the origin.
 MARK = f"""
 <rect x="-300" y="-205" width="600" height="410" rx="44" fill="{IVORY}"/>
 <path d="M-284 188L-70 -6M284 188L70 -6" stroke="#E3D7C0" stroke-width="12" stroke-linecap="round"/>
@@ -41,12 +42,20 @@ def write_welcome_cards(locale: str) -> None:
         image.save(OUTPUT_DIRECTORY / f"welcome/{locale}-{number}.webp", quality=78)
 
 
+def write_default_layout() -> None:
+    """Create Site writes the couple's names over this image."""
+    empty_content = HeroContent(partner_a="", partner_b="", locale=Locale.PORTUGUESE)
+    image = render_hero_image(LAYOUTS[DEFAULT_LAYOUT_ID], empty_content, BANNER_SIZE)
+    image.save(OUTPUT_DIRECTORY / "default-layout.webp", quality=78)
+
+
 class Command(BaseCommand):
-    help = "Draw the phone app's icon, splash image and Welcome cards into apps/mobile/assets."
+    help = "Draw the phone app's icon, splash image, Welcome cards and default layout into apps/mobile/assets."
 
     def handle(self, *args: Any, **options: Any) -> None:
         write_icon("icon.png", f'<rect width="1024" height="1024" fill="{NAVY}"/>', 1.15)
         write_icon("adaptive-icon.png", "", 0.8)
         write_icon("splash.png", f'<circle cx="512" cy="512" r="512" fill="{NAVY}"/>', 1)
+        write_default_layout()
         for locale in Locale.values:
             write_welcome_cards(locale)

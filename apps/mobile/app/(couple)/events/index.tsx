@@ -7,13 +7,13 @@ import Screen from '@/components/screen/Screen'
 import Skeleton from '@/components/screen/Skeleton'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
+import limits from '@/generated/limits.json'
 import { useEvents } from '@/hooks/useEvents'
-import { MAX_EVENT_COUNT } from '@/lib/api/events'
 
 export default function EventsRoute() {
   const { t } = useTranslation()
   const eventsQuery = useEvents()
-  const isFull = (eventsQuery.data?.length ?? 0) >= MAX_EVENT_COUNT
+  const isFull = (eventsQuery.data?.length ?? 0) >= limits.site.maxEventCount
   const addAction = { label: t('events.add'), needsConnection: true, onPress: () => router.push('/events/new') }
 
   return (

@@ -8,15 +8,15 @@ import IconButton from '@/components/ui/IconButton'
 import ListItem from '@/components/ui/ListItem'
 import Notice from '@/components/ui/Notice'
 import SortableList from '@/components/ui/SortableList'
+import limits from '@/generated/limits.json'
 import { useReorderTips, useTips } from '@/hooks/useContent'
-import { MAX_TIP_COUNT } from '@/lib/api/content'
 import { getPlainText } from '@/lib/richText'
 
 export default function TipsRoute() {
   const { t } = useTranslation()
   const tipsQuery = useTips()
   const reorderTips = useReorderTips()
-  const isFull = (tipsQuery.data?.length ?? 0) >= MAX_TIP_COUNT
+  const isFull = (tipsQuery.data?.length ?? 0) >= limits.site.maxTipCount
   const addAction = { label: t('content.tips.add'), needsConnection: true, onPress: () => router.push('/tips/new') }
 
   return (

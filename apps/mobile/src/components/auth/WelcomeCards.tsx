@@ -34,11 +34,15 @@ const MAX_CARD_HEIGHT = 400
 
 export default function WelcomeCards() {
   const language = useTranslation().i18n.language as Language
-  const [stageHeight, setStageHeight] = useState(0)
-  const height = Math.min(stageHeight * 0.78, MAX_CARD_HEIGHT)
+  const [containerHeight, setContainerHeight] = useState(0)
+  const height = Math.min(containerHeight * 0.78, MAX_CARD_HEIGHT)
 
   return (
-    <View aria-hidden style={styles.stage} onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}>
+    <View
+      aria-hidden
+      style={styles.container}
+      onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+    >
       {CARD_IMAGES[language].map((source, index) => (
         <View
           key={index}
@@ -52,7 +56,7 @@ export default function WelcomeCards() {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 220, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  container: { flexGrow: 1, minHeight: 220, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   card: { position: 'absolute', borderRadius: radii.small, boxShadow: '0 12px 28px rgba(20, 27, 45, 0.22)' },
   image: { flex: 1, borderRadius: radii.small },
 })

@@ -9,6 +9,7 @@ import FilterChip from '@/components/ui/FilterChip'
 import { useDeleteEvent, useEventForm } from '@/hooks/useEvents'
 import { useSite } from '@/hooks/useSite'
 import type { WeddingEvent } from '@/lib/api/events'
+import { DEFAULT_START_TIME } from '@/lib/eventForm'
 import { formatTimeZone } from '@/lib/format'
 import { goBack } from '@/lib/navigation'
 
@@ -53,10 +54,10 @@ export default function EventEditor({ event }: { event?: WeddingEvent }) {
         mode="time"
         label={t('events.form.time')}
         hint={t('events.form.timeHint', { timeZone: formatTimeZone(site.time_zone) })}
-        initialValue="17:00"
+        initialValue={DEFAULT_START_TIME}
       />
       <TextField control={control} name="venue" label={t('events.form.venue')} autoCapitalize="words" />
-      <TextField control={control} name="address" label={t('events.form.address')} autoComplete="street-address" />
+      <TextField control={control} name="address" label={t('events.form.address')} autoCapitalize="words" isLast />
       <PinField control={control} />
       {event && (
         <DeleteButton

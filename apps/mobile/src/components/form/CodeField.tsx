@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native'
 
 import ActionButton from '@/components/ui/ActionButton'
 import { showToast } from '@/lib/feedback'
+import { EMAIL_CODE_LENGTH } from '@/lib/validation'
 import { fonts } from '@/theme'
 
 import TextField from './TextField'
 import type { FieldProps } from './types'
-
-const CODE_LENGTH = 6
 
 interface CodeFieldProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control' | 'name'> {
   /** Runs when the last digit is typed, pasted or filled in. */
@@ -35,8 +34,8 @@ export default function CodeField<Values extends FieldValues>({
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
         maxFontSizeMultiplier={1.2}
-        transform={(text) => text.replace(/\D/g, '').slice(0, CODE_LENGTH)}
-        onValueChange={(code) => code.length === CODE_LENGTH && onComplete()}
+        transform={(text) => text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH)}
+        onValueChange={(code) => code.length === EMAIL_CODE_LENGTH && onComplete()}
         onSubmitEditing={onComplete}
         style={styles.code}
       />

@@ -20,9 +20,11 @@ export interface TextFieldProps<Values extends FieldValues>
   onValueChange?(text: string): void
   /** An error found outside validation, such as by a live check. */
   errorCode?: string
+  /** Set when only pickers follow this field. The return key then closes the keyboard. */
+  isLast?: boolean
 }
 
-/** The return key moves to the next field, unless `onSubmitEditing` is given. With `mask`, the value is the masked text. */
+/** The return key moves to the next field, unless `onSubmitEditing` is given. With `mask`, the value is masked. */
 export default function TextField<Values extends FieldValues>({
   control,
   name,
@@ -34,6 +36,7 @@ export default function TextField<Values extends FieldValues>({
   transform,
   onValueChange,
   errorCode: externalErrorCode,
+  isLast,
   style,
   ...inputProps
 }: TextFieldProps<Values>) {
@@ -44,7 +47,7 @@ export default function TextField<Values extends FieldValues>({
   } = useController({ control, name })
   const [isFocused, setIsFocused] = useState(false)
   const errorCode = fieldState.error?.message ?? externalErrorCode
-  const movesFocus = !inputProps.multiline && !inputProps.onSubmitEditing
+  const movesFocus = !isLast && !inputProps.multiline && !inputProps.onSubmitEditing
 
   function handleChangeText(text: string): void {
     const newValue = transform?.(text) ?? text
@@ -75,6 +78,7 @@ export default function TextField<Values extends FieldValues>({
           }}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={2}
+          {...(isLast && { returnKeyType: 'done' })}
           {...(movesFocus && {
             returnKeyType: 'next',
             // Number pads on iOS get a toolbar in place of the return key. Its default label is English.

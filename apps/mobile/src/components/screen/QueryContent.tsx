@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import Column from '@/components/ui/Column'
 import { type ScreenQuery, useScreenStatus } from '@/hooks/useScreenQuery'
 
 import EmptyState from './EmptyState'
 import ErrorState from './ErrorState'
 import ListSkeleton from './ListSkeleton'
+import SkeletonGroup from './SkeletonGroup'
 
 export interface QueryContentProps<Data> {
   query: ScreenQuery<Data>
@@ -22,11 +22,7 @@ export default function QueryContent<Data>({ query, skeleton = <ListSkeleton />,
     case 'ready':
       return children(query.data as Data)
     case 'loading':
-      return (
-        <Column accessible role="progressbar" aria-label={t('common.loading')}>
-          {skeleton}
-        </Column>
-      )
+      return <SkeletonGroup>{skeleton}</SkeletonGroup>
     case 'offline':
       return (
         <EmptyState

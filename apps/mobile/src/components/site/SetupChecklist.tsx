@@ -1,11 +1,9 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
-import Icon from '@/components/ui/Icon'
 import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
@@ -13,6 +11,8 @@ import { usePublishing } from '@/hooks/usePublishing'
 import { useSite } from '@/hooks/useSite'
 import type { Summary } from '@/lib/api/summary'
 import { listSetupSteps, type SetupStep } from '@/lib/setupSteps'
+
+import SetupStepRow from './SetupStepRow'
 
 const STEP_ROUTES = {
   event: '/events/new',
@@ -43,28 +43,18 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
         </Typography>
       </Row>
       <ProgressMeter segments={[{ fraction: doneCount / steps.length, color: 'gold' }]} />
-      {steps.map(({ step, isDone }) => (
-        <Row key={step} accessible role="checkbox" aria-checked={isDone} style={styles.step}>
-          <Icon
-            name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-            size={22}
-            color={isDone ? 'success' : 'inputBorder'}
+      <Column gap="none">
+        {steps.map(({ step, isDone }) => (
+          <SetupStepRow
+            key={step}
+            step={step}
+            isDone={isDone}
+            isNext={step === nextStep}
+            // Publishing changes what guests see, so only the labeled button does it.
+            onPress={isDone || step === 'publish' ? undefined : () => startStep(step)}
           />
-          <Column isFlexible gap="none">
-            <Typography
-              variant={step === nextStep ? 'bodyStrong' : 'body'}
-              color={step === nextStep ? 'textPrimary' : 'textSecondary'}
-            >
-              {t(`site.checklist.${step}.title`)}
-            </Typography>
-            {step === nextStep && (
-              <Typography variant="caption" color="textSecondary">
-                {t(`site.checklist.${step}.hint`)}
-              </Typography>
-            )}
-          </Column>
-        </Row>
-      ))}
+        ))}
+      </Column>
       <Button
         label={t(`site.checklist.${nextStep}.action`)}
         isLoading={isSaving}
@@ -74,7 +64,3 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  step: { alignItems: 'flex-start' },
-})

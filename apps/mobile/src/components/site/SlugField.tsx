@@ -5,9 +5,8 @@ import { ActivityIndicator } from 'react-native'
 import TextField from '@/components/form/TextField'
 import Icon from '@/components/ui/Icon'
 import { type SiteForm, useSlugAvailability } from '@/hooks/useSiteForms'
-import { getServices } from '@/lib/services'
 import { normalizeSlugInput } from '@/lib/slugs'
-import { removeScheme } from '@/lib/urls'
+import { formatSiteHost } from '@/lib/urls'
 import { colors } from '@/theme'
 
 export default function SlugField({ form }: { form: SiteForm }) {
@@ -15,7 +14,7 @@ export default function SlugField({ form }: { form: SiteForm }) {
   const slug = useWatch({ control: form.control, name: 'slug' })
   const { isChecking, result } = useSlugAvailability(slug)
   const isSavedSlug = slug === useFormState({ control: form.control }).defaultValues?.slug
-  const address = `${slug}.${removeScheme(getServices().apiOrigin)}`
+  const address = formatSiteHost(slug)
 
   return (
     <TextField
@@ -28,6 +27,7 @@ export default function SlugField({ form }: { form: SiteForm }) {
       autoCapitalize="none"
       autoCorrect={false}
       keyboardType="url"
+      isLast
       leading={<Icon name="link-outline" color="textSecondary" />}
       trailing={
         isChecking ? (

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native'
+import { use, useEffect, useState } from 'react'
+import { type LayoutRectangle, StyleSheet } from 'react-native'
 
 import { playTapHaptic } from '@/lib/haptics'
 import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme'
 
+import { ChipRowContext } from './ChipRow'
 import Icon, { type IconName } from './Icon'
 import Touchable from './Touchable'
 import Typography from './Typography'
@@ -16,9 +18,17 @@ interface FilterChipProps {
 
 export default function FilterChip({ label, isSelected = false, icon, onPress }: FilterChipProps) {
   const color = isSelected ? 'textOnPrimary' : 'textPrimary'
+  const scrollToChip = use(ChipRowContext)
+  const [layout, setLayout] = useState<LayoutRectangle>()
+
+  useEffect(() => {
+    if (isSelected && layout) scrollToChip?.(layout)
+  }, [isSelected, layout, scrollToChip])
+
   return (
     <Touchable
       aria-selected={isSelected}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       onPress={() => {
         playTapHaptic()
         onPress()

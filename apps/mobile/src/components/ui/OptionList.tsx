@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { sizes, spacing } from '@/theme'
 
 import Column from './Column'
@@ -12,6 +14,8 @@ export interface Option<Value extends string> {
   value: Value
   label: string
   description?: string
+  /** Decoration, omitted where the texts need the whole row. */
+  leading?: ReactNode
 }
 
 interface OptionListProps<Value extends string> {
@@ -21,35 +25,39 @@ interface OptionListProps<Value extends string> {
 }
 
 export default function OptionList<Value extends string>({ options, value, onChange }: OptionListProps<Value>) {
+  const isNarrow = useIsNarrow()
   return (
-    <ListGroup>
-      {options.map((option) => {
-        const isChecked = option.value === value
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChecked}
-            onPress={() => onChange(option.value)}
-            style={styles.option}
-          >
-            <Column isFlexible gap="none">
-              <Typography variant={isChecked ? 'bodyStrong' : 'body'}>{option.label}</Typography>
-              {option.description && (
-                <Typography variant="caption" color="textSecondary">
-                  {option.description}
-                </Typography>
-              )}
-            </Column>
-            <Icon
-              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={isChecked ? 'primary' : 'inputBorder'}
-            />
-          </Touchable>
-        )
-      })}
-    </ListGroup>
+    <View role="radiogroup">
+      <ListGroup>
+        {options.map((option) => {
+          const isChecked = option.value === value
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChecked}
+              onPress={() => onChange(option.value)}
+              style={styles.option}
+            >
+              {!isNarrow && option.leading}
+              <Column isFlexible gap="none">
+                <Typography variant={isChecked ? 'bodyStrong' : 'body'}>{option.label}</Typography>
+                {option.description && (
+                  <Typography variant="caption" color="textSecondary">
+                    {option.description}
+                  </Typography>
+                )}
+              </Column>
+              <Icon
+                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={isChecked ? 'primary' : 'inputBorder'}
+              />
+            </Touchable>
+          )
+        })}
+      </ListGroup>
+    </View>
   )
 }
 

@@ -6,8 +6,6 @@ import type { Schema } from './types'
 export type Tip = Schema<'Tip'>
 export type TipInput = Schema<'TipInputRequest'>
 
-export const MAX_TIP_COUNT = 30
-
 export function buildStoryQuery(siteId: string) {
   return queryOptions({
     queryKey: ['site', siteId, 'story'],

@@ -6,8 +6,6 @@ import type { Schema } from './types'
 export type WeddingEvent = Schema<'Event'>
 export type EventInput = Schema<'EventInputRequest'>
 
-export const MAX_EVENT_COUNT = 10
-
 export function buildEventsQuery(siteId: string) {
   return queryOptions({
     queryKey: ['events', siteId],

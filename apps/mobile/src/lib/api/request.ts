@@ -6,7 +6,7 @@ import type { Method, PageRow, PathParams, PathWith, QueryParams, RequestBody, R
 const MAX_PAGE_SIZE = 5000
 const DOWNLOAD_TIMEOUT_MS = 120_000
 
-type RequestOptions<M extends Method, P extends PathWith<M>> = PathParams<M, P> & {
+type OperationOptions<M extends Method, P extends PathWith<M>> = PathParams<M, P> & {
   query?: QueryParams<M, P>
   body?: RequestBody<M, P>
   idempotencyKey?: string
@@ -20,7 +20,7 @@ function fillPath(path: string, params: unknown): string {
 export async function sendRequest<M extends Method, P extends PathWith<M>>(
   method: M,
   path: P,
-  options: RequestOptions<M, P>,
+  options: OperationOptions<M, P>,
 ): Promise<ResponseBody<M, P>> {
   const response = await httpClient.request({
     method,
@@ -35,7 +35,7 @@ export async function sendRequest<M extends Method, P extends PathWith<M>>(
 
 export async function fetchAllPages<P extends PathWith<'get'>>(
   path: P,
-  options: RequestOptions<'get', P>,
+  options: OperationOptions<'get', P>,
 ): Promise<PageRow<P>[]> {
   let rows: PageRow<P>[] = []
   for (let page = 1; ; page += 1) {
@@ -49,7 +49,7 @@ export async function fetchAllPages<P extends PathWith<'get'>>(
 /** Downloads a file from the API and offers it in the system's share sheet. */
 export function shareDownload<P extends PathWith<'get'>>(
   path: P,
-  options: RequestOptions<'get', P> & { fileName: string },
+  options: OperationOptions<'get', P> & { fileName: string },
 ): Promise<void> {
   return shareUrl(fillPath(path, options.params), options.fileName, options.query)
 }

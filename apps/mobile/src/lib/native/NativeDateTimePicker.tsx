@@ -53,7 +53,7 @@ function DialogPicker(props: DateTimePickerProps) {
   return null
 }
 
-/** Unfolds in place on iOS. On Android it is a dialog that closes with the choice. */
+/** Renders inline on iOS. On Android it is a dialog that closes with the choice. */
 export default function NativeDateTimePicker(props: DateTimePickerProps) {
   return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />
 }

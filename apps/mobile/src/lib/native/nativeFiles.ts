@@ -43,7 +43,7 @@ async function preparePhoto({ uri, fileName, width, height }: ImagePickerAsset):
     image.release()
     return describeFile(new File(reduced.uri), fileName)
   } catch {
-    // The original is then refused by name, and the other chosen photos still go up.
+    // The original is then refused by name, and the other chosen photos are still uploaded.
     return original
   } finally {
     context.release()
