@@ -1,25 +1,29 @@
 import { anonymousApi, DEMO_SLUG, getDateInDays } from '../../apps/mobile/dev/testServer/api'
 import { createInvitation } from '../../apps/mobile/dev/testServer/rsvp'
 import { getText, test } from './fixtures'
+import { createSampleSite, setCoverPhoto, uploadSamplePhoto } from './sampleSite'
 import { LANGUAGE } from './settings'
 
 const SITE_PATH = '/guest/sites/{slug}'
-const locale = LANGUAGE as 'pt-BR' | 'es' | 'en'
 
 test('guest home', async ({ preview, page }) => {
+  const couple = await createSampleSite()
+  await setCoverPhoto(couple, await uploadSamplePhoto(couple))
   await preview.open('/guest')
   await preview.fillField('guestSite.open.label', 'nenhum-casal')
   await preview.pressButton('guestSite.open.submit')
   await preview.waitForText('guestSite.errors.wedding_not_found')
   await preview.capture('guest-app/open-not-found')
 
-  await preview.fillField('guestSite.open.label', DEMO_SLUG)
+  await preview.fillField('guestSite.open.label', couple.site.slug)
   await preview.pressButton('guestSite.open.submit')
   await page.getByRole('tab').first().waitFor()
   await preview.capture('guest-app/home')
-  for (const [index, tab] of (await page.getByRole('tab').all()).entries()) {
-    await tab.click()
-    if (index > 0) await preview.capture(`guest-app/section-${index}`)
+  await page.getByRole('timer').evaluate((clock) => clock.scrollIntoView({ block: 'center' }))
+  await preview.capture('guest-app/home-countdown')
+  for (const name of ['story', 'events', 'rsvp', 'tips']) {
+    await page.getByRole('tab', { name: getText(`guest.${name}.navLabel`) }).click()
+    await preview.capture(`guest-app/home-${name}`)
   }
 
   await page.goBack()
@@ -28,7 +32,7 @@ test('guest home', async ({ preview, page }) => {
 })
 
 test('guest RSVP', async ({ preview, page }) => {
-  const { site } = await createInvitation({ locale })
+  const { site } = await createInvitation({ locale: LANGUAGE })
   await preview.open(`/s/${site.slug}/rsvp`)
   await preview.fillField('guest.rsvp.lookup.name', 'Maria Souza')
   await preview.pressButton('guest.rsvp.lookup.submit')
@@ -50,7 +54,7 @@ test('guest RSVP', async ({ preview, page }) => {
 })
 
 test('guest RSVP refusals', async ({ preview }) => {
-  const { site } = await createInvitation({ locale })
+  const { site } = await createInvitation({ locale: LANGUAGE })
   preview.api.fail('post', '/guest/lookup', 409, 'namesakes', 'name')
   await preview.open(`/s/${site.slug}/rsvp`)
   await preview.fillField('guest.rsvp.lookup.name', 'Davi Rocha')
@@ -67,8 +71,20 @@ test('guest RSVP refusals', async ({ preview }) => {
   await preview.capture('guest-app/rsvp-offline')
 })
 
+test('guest RSVP with an expired token', async ({ preview, page }) => {
+  const { site } = await createInvitation({ locale: LANGUAGE })
+  preview.api.fail('post', '/guest/rsvp', 403, 'rsvp_token_expired', 'token')
+  await preview.open(`/s/${site.slug}/rsvp`)
+  await preview.fillField('guest.rsvp.lookup.name', 'Davi Rocha')
+  await preview.pressButton('guest.rsvp.lookup.submit')
+  for (const index of [1, 3, 5]) await page.getByRole('radio').nth(index).click()
+  await preview.pressButton('guest.rsvp.submit')
+  await preview.waitForText('guest.rsvp.errors.rsvp_token_expired')
+  await preview.capture('guest-app/rsvp-expired', 1100)
+})
+
 test('guest personal link', async ({ preview, page }) => {
-  const { site, guest } = await createInvitation({ locale })
+  const { site, guest } = await createInvitation({ locale: LANGUAGE })
   await preview.open(`/s/${site.slug}${new URL(guest.personal_url).pathname}`)
   await preview.waitForText('guest.rsvp.invitationFor')
   await preview.capture('guest-app/personal-home')
@@ -82,14 +98,16 @@ test('guest personal link', async ({ preview, page }) => {
 })
 
 test('guest wedding day', async ({ preview }) => {
-  const { site } = await createInvitation({ locale, wedding_date: getDateInDays(0) })
+  const { site } = await createInvitation({ locale: LANGUAGE, wedding_date: getDateInDays(0) })
   await preview.open(`/s/${site.slug}/rsvp`)
   await preview.waitForText('guest.rsvp.closed.title')
   await preview.capture('guest-app/rsvp-closed')
 })
 
 test('guest after the wedding', async ({ preview, page }) => {
-  const { data: site } = await anonymousApi.get(`/guest/sites/${(await createInvitation({ locale })).site.slug}`)
+  const { data: site } = await anonymousApi.get(
+    `/guest/sites/${(await createInvitation({ locale: LANGUAGE })).site.slug}`,
+  )
   preview.api.respond('get', SITE_PATH, () => ({ ...site, days_until_wedding: -2 }))
   await preview.open(`/s/${site.slug}`)
   await page.getByText(getText('guest.site.thankYou.body')).evaluate((text) => text.scrollIntoView({ block: 'center' }))
@@ -101,6 +119,13 @@ test('guest site not published', async ({ preview }) => {
   await preview.open(`/s/${DEMO_SLUG}`)
   await preview.waitForText('guest.site.notPublished.title')
   await preview.capture('guest-app/not-published')
+})
+
+test('guest site error', async ({ preview }) => {
+  preview.api.fail('get', SITE_PATH, 500, 'server_error')
+  await preview.open(`/s/${DEMO_SLUG}`)
+  await preview.waitForText('common.retry')
+  await preview.capture('guest-app/error')
 })
 
 test('guest site loading', async ({ preview }) => {

@@ -1,3 +1,7 @@
+import math
+from collections.abc import Callable
+from datetime import timedelta
+
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.cache import patch_cache_control
@@ -5,16 +9,24 @@ from django.views.decorators.http import require_safe
 
 from cards import links, rendering
 from cards.models import CardKind
+from core.errors import RateLimitError
+from core.rate_limits import RateLimit, consume_rate_limit, get_client_address
 from guests.models import Guest
 from layouts.registry import LAYOUTS
 from sites.models import Site
 
 CONTENT_TYPES = {"jpg": "image/jpeg", "pdf": "application/pdf"}
 CACHE_SECONDS = 24 * 60 * 60
+# 300 guests on one address can each load the link preview, and their invitation as an image and as a PDF.
+RENDER_LIMIT = RateLimit("card_rendering", 1000, timedelta(hours=1))
 
 
-def build_file_response(content: bytes, extension: str) -> HttpResponse:
-    response = HttpResponse(content, content_type=CONTENT_TYPES[extension], headers={"X-Robots-Tag": "noindex"})
+def serve_rendering(request: HttpRequest, site: Site, render: Callable[[], bytes], extension: str) -> HttpResponse:
+    try:
+        consume_rate_limit(RENDER_LIMIT, (site.id, get_client_address(request)))
+    except RateLimitError as error:
+        return HttpResponse(status=429, headers={"Retry-After": math.ceil(error.retry_after.total_seconds())})
+    response = HttpResponse(render(), content_type=CONTENT_TYPES[extension], headers={"X-Robots-Tag": "noindex"})
     patch_cache_control(response, private=True, max_age=CACHE_SECONDS)
     return response
 
@@ -28,13 +40,19 @@ def get_signed_site(token: str, sample_layout_id: str | None = None) -> Site:
 
 @require_safe
 def serve_card(request: HttpRequest, token: str, kind: str, extension: str) -> HttpResponse:
-    return build_file_response(rendering.render_card_file(get_signed_site(token), kind, extension), extension)
+    site = get_signed_site(token)
+    return serve_rendering(request, site, lambda: rendering.render_card_file(site, kind, extension), extension)
 
 
 @require_safe
 def serve_personal_card(request: HttpRequest, link_token: str, extension: str) -> HttpResponse:
     guest = get_object_or_404(Guest.objects.select_related("site__cover_photo"), link_token=link_token)
-    return build_file_response(rendering.render_card_file(guest.site, CardKind.INVITATION, extension, guest), extension)
+    return serve_rendering(
+        request,
+        guest.site,
+        lambda: rendering.render_card_file(guest.site, CardKind.INVITATION, extension, guest),
+        extension,
+    )
 
 
 @require_safe
@@ -42,9 +60,10 @@ def serve_sample_card(request: HttpRequest, token: str, layout_id: str, kind: st
     if layout_id not in LAYOUTS:
         raise Http404
     site = get_signed_site(token, layout_id)
-    return build_file_response(rendering.render_sample_card(site, LAYOUTS[layout_id], kind), "jpg")
+    return serve_rendering(request, site, lambda: rendering.render_sample_card(site, LAYOUTS[layout_id], kind), "jpg")
 
 
 @require_safe
 def serve_link_preview(request: HttpRequest, token: str) -> HttpResponse:
-    return build_file_response(rendering.render_link_preview(get_signed_site(token)), "jpg")
+    site = get_signed_site(token)
+    return serve_rendering(request, site, lambda: rendering.render_link_preview(site), "jpg")

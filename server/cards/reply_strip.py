@@ -1,4 +1,4 @@
-"""Draws the foot of an invitation."""
+"""Draws the footer of an invitation, which has the QR code."""
 
 import segno
 from PIL import Image

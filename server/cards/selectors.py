@@ -22,7 +22,7 @@ class Wording:
 
 @dataclass(frozen=True)
 class ReplyStrip:
-    """The foot of an invitation: how to answer, beside a QR of `url`."""
+    """The footer of an invitation: the RSVP instructions, beside a QR code of `url`."""
 
     title: str
     lines: tuple[str, ...]

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 from icalendar import Calendar, Event, Timezone
 
-from guest_site.selectors import PublicDocument, format_couple_names
+from guest_site.selectors import PublicDocument
 
 # Events have no end time, and calendars draw an entry without one as a line.
 EVENT_DURATION = timedelta(hours=2)
@@ -40,7 +40,7 @@ def build_calendar_event(document: PublicDocument, event: dict[str, Any]) -> Eve
     entry.add("dtstamp", timezone.now())
     entry.add("dtstart", starts_at)
     entry.add("dtend", starts_at + EVENT_DURATION)
-    entry.add("summary", f"{event['name']} · {format_couple_names(document)}")
+    entry.add("summary", f"{event['name']} · {document['couple_names']}")
     entry.add("location", f"{event['venue']}, {event['address']}")
     entry.add("url", document["url"])
     if event["lat"] is not None:

@@ -1,6 +1,8 @@
-"""What the first screen says before, on and after the wedding day."""
+"""The text of the hero before, on and after the wedding day."""
 
-from core.formatting import format_long_date, get_regional_locale
+from dataclasses import replace
+
+from cards.selectors import get_hero_content
 from core.translations import translate
 from layouts.content import HeroContent
 from sites.models import Site
@@ -23,12 +25,8 @@ def get_hero_target(site: Site) -> str | None:
 
 def build_hero_content(site: Site) -> HeroContent:
     eyebrow_key, action_key = HERO_TEXT_KEYS[get_hero_target(site)]
-    date_text = format_long_date(site.wedding_date, get_regional_locale(site.locale, site.country_code))
-    return HeroContent(
-        partner_a=site.partner_a,
-        partner_b=site.partner_b,
-        locale=site.locale,
+    return replace(
+        get_hero_content(site),
         eyebrow=translate(site.locale, eyebrow_key),
-        details=(date_text, site.city),
         action_label=translate(site.locale, action_key) if action_key else "",
     )

@@ -37,7 +37,7 @@ def render_page(template_name: str, context: dict[str, Any], form_origins: Seque
         ["script-src", "'self'"],
         ["style-src", "'self'", *style_hashes],
         ["img-src", "'self'", "data:"],
-        ["font-src", "'self'"],
+        ["font-src", "'self'", "data:"],
         ["connect-src", "'self'"],
         # A playlist may hold direct audio URLs, which load only when a guest plays them.
         ["media-src", "'self'", "https:"],

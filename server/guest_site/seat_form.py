@@ -1,5 +1,6 @@
 """Reads the RSVP form, whose fields are `attending-<index>`, `name-<index>` and `dietary-<index>`."""
 
+import re
 from dataclasses import dataclass
 from typing import Any
 
@@ -11,6 +12,7 @@ from guests.models import Guest
 from guests.serializers.seats import SeatAnswerInputSerializer
 
 ATTENDING_VALUES = {True: "yes", False: "no", None: ""}
+SEAT_FIELD_PATTERN = re.compile(r"(attending|name|dietary)-\d")
 
 
 @dataclass(frozen=True)
@@ -25,6 +27,11 @@ def build_initial_rows(guest: Guest, *, show_saved_answers: bool) -> list[SeatRo
     if not show_saved_answers:
         return [SeatRow({}, {}) for _ in range(guest.seats)]
     return [SeatRow({**seat, "attending": ATTENDING_VALUES[seat["attending"]]}, {}) for seat in guest.seat_answers]
+
+
+def get_seat_fields(data: QueryDict) -> dict[str, str]:
+    """Return the seat fields of a submitted form, without validating them."""
+    return {name: str(data[name]) for name in data if SEAT_FIELD_PATTERN.fullmatch(name)}
 
 
 def parse_seat_form(data: QueryDict, seat_count: int) -> tuple[list[dict[str, Any]] | None, list[SeatRow]]:

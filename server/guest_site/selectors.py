@@ -8,13 +8,13 @@ from django.conf import settings
 
 from cards.links import get_link_preview_path
 from core.compiled_queries import CompiledQuery, compile_query
-from core.translations import translate
 from guest_site.hero import build_hero_content, get_hero_target
 from guest_site.sections.events import format_weekday_date
 from guest_site.sections.registry import SECTIONS
 from guest_site.serializers import PublicSiteSerializer
 from guest_site.site_state import SiteState
 from guests.models import Guest
+from layouts.content import join_names
 from layouts.presentation import build_presentation
 from sites.links import get_site_url
 from sites.models import Site
@@ -35,6 +35,7 @@ def get_public_document(state: SiteState) -> PublicDocument:
         "url": get_site_url(site),
         "partner_a": site.partner_a,
         "partner_b": site.partner_b,
+        "couple_names": join_names(site.locale, site.partner_a, site.partner_b),
         "wedding_date": site.wedding_date,
         "wedding_date_text": format_weekday_date(site, site.wedding_date),
         "days_until_wedding": (site.wedding_date - get_local_date(site.time_zone)).days,
@@ -76,4 +77,4 @@ def compile_invitation_query() -> CompiledQuery:
 
 
 def format_couple_names(document: PublicDocument) -> str:
-    return translate(document["locale"], "site.coupleNames", a=document["partner_a"], b=document["partner_b"])
+    return str(document["couple_names"])

@@ -19,6 +19,7 @@ class PublicSiteSerializer(serializers.Serializer):
     url = serializers.URLField()
     partner_a = serializers.CharField()
     partner_b = serializers.CharField()
+    couple_names = serializers.CharField(help_text="Both names, joined in the site's locale.")
     wedding_date = serializers.DateField()
     wedding_date_text = serializers.CharField()
     days_until_wedding = serializers.IntegerField(help_text="In the site's time zone; negative after the wedding.")

@@ -1,4 +1,4 @@
-"""The files that pages and the app load for a layout. Their paths hold a version, so they can be cached for good."""
+"""The files that pages and the app load for a layout. Their paths hold a version, so the files are immutable."""
 
 import hashlib
 from collections.abc import Callable
@@ -27,7 +27,7 @@ THUMBNAIL_SIZE = (480, 720)
 
 @cache
 def get_asset_version() -> str:
-    """Return a digest of everything that decides how a layout looks."""
+    """Return a digest of the sources and fonts that the layout files are built from."""
     sources = [path for path in Path(__file__).parent.rglob("*.py") if "tests" not in path.parts[-2:]]
     digest = hashlib.sha256()
     for path in sorted([*sources, *FONT_DIRECTORY.glob("*.woff2")]):
@@ -80,7 +80,7 @@ def render_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
 
 
 def render_compact_artwork_webp(layout_id: str, artwork_name: str) -> bytes:
-    """What a phone's browser loads in place of a complex SVG. It must fit the byte budget of the first view."""
+    """Return the raster that replaces a complex SVG on phones. It must fit the size limit of the first view."""
     image = rasterize_artwork(layout_id, artwork_name, COMPACT_PIXELS_PER_UNIT, MAX_COMPACT_PIXELS)
     return encode_image(image, "WEBP", quality=72, alpha_quality=50, method=3)
 

@@ -1,9 +1,12 @@
+import re
 import unicodedata
 from dataclasses import dataclass
 
 from core.translations import translate
 
 UNPRINTABLE_CATEGORIES = {"Cc", "Cs", "Cn"}
+# A name that starts with the vowel /i/, such as Inés or Hilda. In Hierónides and Iago, "i" starts a diphthong.
+INITIAL_I_PATTERN = re.compile(r"h?(í|i(?![aeoáéó]))", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -25,6 +28,17 @@ def clean_text(text: str) -> str:
     composed = unicodedata.normalize("NFC", text)
     characters = (" " if unicodedata.category(item) in UNPRINTABLE_CATEGORIES else item for item in composed)
     return " ".join("".join(characters).split())
+
+
+def get_connector(locale: str, second_name: str) -> str:
+    """Return the word between two names. Spanish replaces "y" with "e" before the vowel /i/."""
+    if locale == "es" and INITIAL_I_PATTERN.match(clean_text(second_name)):
+        return "e"
+    return translate(locale, "hero.connector")
+
+
+def join_names(locale: str, first_name: str, second_name: str) -> str:
+    return f"{first_name} {get_connector(locale, second_name)} {second_name}"
 
 
 def get_sample_content(locale: str) -> HeroContent:

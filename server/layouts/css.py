@@ -1,9 +1,9 @@
 """Writes a layout's theme and its scenes as CSS. No user text enters it."""
 
-from dataclasses import asdict
+from dataclasses import fields
 
 from layouts.assets import get_artwork_path, get_font_path, is_complex_artwork
-from layouts.definitions import Layout
+from layouts.definitions import Layout, PageColors
 from layouts.geometry import Length
 from layouts.nodes import Animation, Keyframe, Node, Text
 from layouts.theme import build_theme
@@ -29,10 +29,10 @@ def format_length(length: Length) -> str:
 
 def build_theme_css(layout: Layout) -> str:
     theme, typefaces = build_theme(layout), list_layout_typefaces(layout)
+    roles = [field.name for field in fields(PageColors)]
     variables: Declarations = {
-        **{f"--color-{role.replace('_', '-')}": color for role, color in asdict(theme.colors).items()},
+        **{f"--color-{role.replace('_', '-')}": getattr(theme.colors, role) for role in roles},
         "--font-display": f"{typefaces['display'].family},Georgia,serif",
-        "--font-accent": f"{typefaces['accent'].family},Georgia,serif",
         "--font-body": f"{typefaces['body'].family},system-ui,sans-serif",
         "--heading-transform": "uppercase" if theme.is_heading_uppercase else "none",
         "--heading-spacing": f"{theme.heading_spacing}em",
@@ -42,9 +42,18 @@ def build_theme_css(layout: Layout) -> str:
         "color-scheme": "dark" if theme.is_dark else "light",
         "font-synthesis": "none",
     }
-    font_faces = [format_font_faces(typeface, typeface.family, "400") for typeface in dict.fromkeys(typefaces.values())]
-    font_faces.append(format_font_faces(typefaces["bold"], typefaces["body"].family, "500 800"))
+    font_faces = [
+        format_connector_font_face(typefaces["accent"]),
+        *(format_font_faces(typefaces[role], typefaces[role].family, "400") for role in ("display", "body", "bold")),
+        format_font_faces(typefaces["bold"], typefaces["body"].family, "500 800"),
+    ]
     return "".join([*font_faces, format_rule(":root", variables), format_ornaments(layout)])
+
+
+def format_connector_font_face(typeface: Typeface) -> str:
+    """The accent typeface sets only the word between the names, so a page loads only those glyphs."""
+    source = f"url({get_font_path(typeface, 'connector.woff2')})"
+    return format_rule("@font-face", {"font-family": typeface.family, "font-display": "swap", "src": source})
 
 
 def format_font_faces(typeface: Typeface, family: str, weight: str) -> str:

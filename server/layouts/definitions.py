@@ -30,15 +30,13 @@ IntroId = Literal[
 
 
 @dataclass(frozen=True)
-class Palette:
-    """Colours as #rrggbb. The name is the text `palettes.<id>`.
+class PageColors:
+    """The #rrggbb colours of text, controls and surfaces.
 
     `ink`, `muted`, `heading`, `accent` and `button` reach a contrast of 4.5 on both `background` and `surface`,
-    and `on_button` on `button`. `line` and the roles after it are decoration only.
+    and `on_button` on `button`. `line` and `border` are decoration only.
     """
 
-    id: str
-    family: ColorFamily
     background: str
     surface: str
     ink: str
@@ -48,6 +46,15 @@ class Palette:
     button: str
     on_button: str
     line: str
+    border: str
+
+
+@dataclass(frozen=True)
+class Palette(PageColors):
+    """The page colours and the colours of artwork. The name is the text `palettes.<id>`."""
+
+    id: str
+    family: ColorFamily
     primary: str
     secondary: str
     tertiary: str

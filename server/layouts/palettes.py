@@ -31,15 +31,16 @@ def create_palette(palette_id: str, family: ColorFamily, page_colors: str, artwo
     heading, accent = ensure_contrast(heading, background, surface), ensure_contrast(accent, background, surface)
     ink = heading if is_dark else mix_colors(heading, "#24211f", 0.7)
     return Palette(
-        palette_id, family, background=background, surface=surface, ink=ink,
+        id=palette_id, family=family, background=background, surface=surface, ink=ink,
         muted=ensure_contrast(mix_colors(ink, background, 0.25), background, surface), heading=heading, accent=accent,
-        button=accent if is_dark else heading, on_button=background if is_dark else WHITE, line=line, primary=primary,
-        secondary=secondary, tertiary=tertiary, highlight=highlight, foliage=foliage, foliage_light=foliage_light,
+        button=accent if is_dark else heading, on_button=background if is_dark else WHITE, line=line,
+        border=mix_colors(background, ink, 0.14), primary=primary, secondary=secondary, tertiary=tertiary,
+        highlight=highlight, foliage=foliage, foliage_light=foliage_light,
     )  # fmt: skip
 
 
 PALETTE_COLORS: list[tuple[str, ColorFamily, str, str]] = [
-    # Soft colours on a light ground
+    # Soft colours on a light background
     ("blush", "pink", "#fdf6f3 #7d3b48 #94652f #cfab78", "#e89fa6 #f5c6a5 #b9566b #e6b657 #587358 #a9bc9c"),
     ("peach", "orange", "#fff8f0 #96492c #6b7045 #d6b079", "#f4ac85 #f7d7b0 #dc7766 #e9b44c #68794d #b7c298"),
     ("lavender", "purple", "#faf7fc #54407a #7b6396 #bfae8f", "#ae96d2 #e4bfdc #7663ab #e8c774 #56705f #a9bdb0"),
@@ -58,7 +59,7 @@ PALETTE_COLORS: list[tuple[str, ColorFamily, str, str]] = [
     ("lemon", "yellow", "#fffdf5 #1f4590 #8a6a0c #d9b84e", "#f7d038 #fbe58f #3a66b8 #f0b429 #38693c #8fb56a"),
     ("tangerine", "orange", "#fffaf1 #2f5a3c #ad5116 #dcae62", "#f59a2e #fbcb87 #5f9372 #f2b53a #35633f #90b56f"),
     ("mist", "neutral", "#f5f6f5 #2f3d45 #626f75 #aeb0a6", "#93a8b3 #d5dcdc #5e7686 #dfc795 #48625f #a4b8b3"),
-    # One strong ink on a light ground
+    # One saturated colour on a light background
     ("cobalt", "blue", "#fcfbf6 #1c418f #8c6418 #d9ae55", "#21489c #7fa1dc #d9772f #ecb445 #2f6d62 #8fbba6"),
     ("jade", "green", "#fafaf3 #17573f #8a6420 #d0ac5c", "#1f6a4d #86b99c #cf6a45 #e6b64f #2d6648 #97bd94"),
     ("ruby", "red", "#fdf7f1 #9c2230 #7d5a24 #d4a760", "#b02a38 #e8a09a #2d5f6b #e9b24c #3d6a4e #a0bb93"),
@@ -76,7 +77,7 @@ PALETTE_COLORS: list[tuple[str, ColorFamily, str, str]] = [
     ("sorbet", "pink", "#fffaf6 #a8425e #3b7370 #e2bb86", "#f291a8 #f9b382 #ab9adc #f7d372 #5aa89b #a9d8bd"),
     ("earth", "red", "#f9f0e1 #82291f #2b5860 #c79a55", "#a83428 #d9803a #264f63 #e5b04a #56683d #a7ae78"),
     ("jacaranda", "purple", "#fbf7fb #53308f #a82a6c #d6b06a", "#7a52c0 #dd569d #3f7fd0 #f5bd45 #2c8374 #8fcbb0"),
-    # Dark grounds
+    # Dark backgrounds
     ("midnight", "dark", "#101b33 #f7eed8 #dcb974 #c9a663", "#7f9fd4 #e9d9bd #b58fb8 #e2bd72 #2f5273 #7197ad"),
     ("emerald", "dark", "#0d2b25 #f8f2e0 #e0bf78 #c9a660", "#ee9c84 #f3dfbf #d46a5c #dfb560 #1d5f4a #5aa57d"),
     ("onyx", "dark", "#171617 #f6efe2 #d9b877 #c2a164", "#d98a92 #f1d9c4 #a83a52 #dcb467 #39503f #7f9878"),

@@ -6,7 +6,7 @@ from layouts.compositions import COMPOSITIONS, Arrangement
 from layouts.content import HeroContent
 from layouts.definitions import Artwork, Design, Layer, LayerTarget, Layout, Orientation
 from layouts.geometry import ANCHOR_FRACTIONS, CANVAS, Box, Length
-from layouts.intros.props import PROPS
+from layouts.intros.overlay_artwork import OVERLAY_ARTWORKS
 from layouts.nodes import Node, NodeRole
 from layouts.typesetting import typeset_area
 
@@ -44,7 +44,7 @@ def list_artworks(design: Design) -> dict[str, Artwork]:
     artworks = {get_artwork_name(design, layer.artwork): layer.artwork for layer in design.layers}
     if design.photo_fallback:
         artworks[PHOTO_FALLBACK_NAME] = design.photo_fallback
-    return {**artworks, "divider": design.divider, "footer": design.footer, **PROPS}
+    return {**artworks, "divider": design.divider, "footer": design.footer, **OVERLAY_ARTWORKS}
 
 
 def get_artwork_name(design: Design, artwork: Artwork) -> str:

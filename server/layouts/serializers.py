@@ -1,11 +1,12 @@
 """The JSON form of `layouts.presentation`, `layouts.nodes` and the list of designs."""
 
+import dataclasses
 from typing import Any, get_args
 
 from rest_framework import serializers
 
 from core.models import Locale
-from layouts.definitions import ColorFamily, DesignStyle, IntroId
+from layouts.definitions import ColorFamily, DesignStyle, IntroId, PageColors
 from layouts.nodes import NodeKind, NodeRole, TextAlignment
 
 
@@ -82,16 +83,8 @@ class SceneSerializer(serializers.Serializer):
 
 
 class ThemeColorsSerializer(serializers.Serializer):
-    background = serializers.CharField()
-    surface = serializers.CharField()
-    ink = serializers.CharField()
-    muted = serializers.CharField()
-    heading = serializers.CharField()
-    accent = serializers.CharField()
-    button = serializers.CharField()
-    on_button = serializers.CharField()
-    line = serializers.CharField()
-    border = serializers.CharField()
+    def get_fields(self) -> dict[str, serializers.Field]:
+        return {field.name: serializers.CharField() for field in dataclasses.fields(PageColors)}
 
 
 class LayoutThemeSerializer(serializers.Serializer):

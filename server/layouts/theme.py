@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 
 from layouts.artwork.colors import is_dark_color
-from layouts.colors import mix_colors
-from layouts.definitions import ButtonShape, Layout
+from layouts.definitions import ButtonShape, Layout, PageColors
 from layouts.typefaces import TYPEFACES
 from layouts.typesetting import BUTTON_RADII
 
@@ -12,24 +11,10 @@ CARD_RADII: dict[ButtonShape, int] = {"pill": 20, "rounded": 12, "square": 2}
 
 
 @dataclass(frozen=True)
-class ThemeColors:
-    background: str
-    surface: str
-    ink: str
-    muted: str
-    heading: str
-    accent: str
-    button: str
-    on_button: str
-    line: str
-    border: str
-
-
-@dataclass(frozen=True)
 class Theme:
     """`heading_scale` multiplies a heading's font size, and `heading_spacing` is in em."""
 
-    colors: ThemeColors
+    colors: PageColors
     is_dark: bool
     is_heading_uppercase: bool
     heading_spacing: float
@@ -40,20 +25,8 @@ class Theme:
 
 def build_theme(layout: Layout) -> Theme:
     design, palette, typography = layout.design, layout.palette, layout.design.typography
-    colors = ThemeColors(
-        background=palette.background,
-        surface=palette.surface,
-        ink=palette.ink,
-        muted=palette.muted,
-        heading=palette.heading,
-        accent=palette.accent,
-        button=palette.button,
-        on_button=palette.on_button,
-        line=palette.line,
-        border=mix_colors(palette.background, palette.ink, 0.14),
-    )
     return Theme(
-        colors=colors,
+        colors=palette,
         is_dark=is_dark_color(palette.background),
         is_heading_uppercase=typography.is_uppercase,
         heading_spacing=typography.letter_spacing,

@@ -13,6 +13,9 @@ from layouts.definitions import Layout
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 # The web files hold this range. A browser loads the TTF only for a character outside it.
 WEB_UNICODE_RANGE = "U+20-7E,U+A0-FF,U+2013-2014,U+2018-201D,U+2022,U+2026,U+20AC"
+# The words between two names in every locale: "&", "e" and "y".
+CONNECTOR_UNICODE_RANGE = "U+26,U+65,U+79"
+FONT_CONTENT_TYPES = {"ttf": "font/ttf", "woff2": "font/woff2", "connector.woff2": "font/woff2"}
 FALLBACK_ADVANCE = 0.6
 LINE_BOX_HEIGHT = 1.6
 

@@ -2,10 +2,9 @@
 
 from dataclasses import dataclass, replace
 
-from core.translations import translate
 from layouts import name_fitting
 from layouts.compositions import TextArea, TextPart
-from layouts.content import HeroContent, clean_text
+from layouts.content import HeroContent, clean_text, get_connector
 from layouts.definitions import ButtonShape, Layout
 from layouts.geometry import Box, Length
 from layouts.nodes import Node, NodeRole, Text, TextAlignment
@@ -113,7 +112,7 @@ def get_names(layout: Layout, content: HeroContent) -> tuple[str, str]:
 
 def build_name_rows(layout: Layout, area: TextArea, content: HeroContent, height: float) -> list[Row]:
     typography, names = layout.design.typography, get_names(layout, content)
-    connector = "&" if typography.uses_ampersand else translate(content.locale, "hero.connector")
+    connector = "&" if typography.uses_ampersand else get_connector(content.locale, content.partner_b)
     fitted = name_fitting.fit_names(
         names, connector, typography, width=area.box.width.units, height=height, max_size=area.max_name_size
     )
@@ -134,8 +133,8 @@ def build_inline_row(layout: Layout, area: TextArea, names: tuple[str, str], con
     typography = layout.design.typography
     first_width, second_width = (name_fitting.measure_name(name, typography) * size for name in names)
     connector_width = name_fitting.measure_connector(connector, typography) * size
-    slack = area.box.width.units - first_width - connector_width - second_width
-    start = 0 if area.alignment == "left" else slack / 2
+    free_width = area.box.width.units - first_width - connector_width - second_width
+    start = 0 if area.alignment == "left" else free_width / 2
     first, second = (create_name_text(layout, name, size) for name in names)
     connector_text = create_connector_text(layout, connector, size)
     nodes = (

@@ -8,14 +8,14 @@ from django.template.loader import render_to_string
 from django.utils.safestring import SafeString
 
 from layouts.compositions import COMPOSITIONS
-from layouts.content import HeroContent
+from layouts.content import HeroContent, join_names
 from layouts.css import build_scene_css, build_theme_css
 from layouts.definitions import Layout
 from layouts.geometry import MINIMUM_CANVAS_SIZES
 from layouts.intros.catalog import add_intro, get_intro_duration
 from layouts.scene import build_scene
 
-__all__ = ["HeroContent", "HeroMarkup", "build_theme_css", "render_hero"]
+__all__ = ["HeroMarkup", "build_theme_css", "render_hero"]
 
 
 @dataclass(frozen=True)
@@ -35,7 +35,7 @@ def render_hero(
     renditions = cover["renditions"] if cover else []
     context = {
         "locale": content.locale,
-        "content": content,
+        "couple_names": join_names(content.locale, content.partner_a, content.partner_b),
         "summary": ". ".join(filter(None, [content.eyebrow, content.message, *content.details])),
         "scenes": scenes,
         "cover": cover,

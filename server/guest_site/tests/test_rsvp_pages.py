@@ -1,3 +1,4 @@
+import re
 from datetime import time, timedelta
 
 import pytest
@@ -18,7 +19,7 @@ def guest(site):
     return GuestFactory(site=site, name="Davi Luís Rocha", seats=3, invite_code="AB12CD")
 
 
-def answer(browser, guest, data, token=None):
+def submit_answer(browser, guest, data, token=None):
     response = submit_form(browser, guest.site, f"/rsvp/{token or guest.link_token}", data)
     guest.refresh_from_db()
     return response
@@ -73,19 +74,19 @@ def test_a_malformed_lookup_shows_the_form_again(browser, site, data):
 
 
 def test_an_answer_records_the_seats_and_the_source_site(browser, guest):
-    answer(browser, guest, TWO_OF_THREE)
+    submit_answer(browser, guest, TWO_OF_THREE)
 
     assert (guest.rsvp, guest.seats_confirmed, guest.rsvp_source) == ("yes", 2, "site")
 
 
 def test_an_answer_records_the_name_and_dietary_note_of_a_companion(browser, guest):
-    answer(browser, guest, {**TWO_OF_THREE, "name-1": "Bia", "dietary-1": "Sem glúten"})
+    submit_answer(browser, guest, {**TWO_OF_THREE, "name-1": "Bia", "dietary-1": "Sem glúten"})
 
     assert guest.seat_answers[1] == {"name": "Bia", "attending": True, "dietary": "Sem glúten"}
 
 
 def test_the_confirmation_offers_the_calendar_file(browser, site, guest):
-    confirmation = open_page(browser, site, answer(browser, guest, TWO_OF_THREE).url)
+    confirmation = open_page(browser, site, submit_answer(browser, guest, TWO_OF_THREE).url)
 
     assert "2 lugares estão confirmados" in confirmation.text
     assert 'href="/events.ics"' in confirmation.text
@@ -93,13 +94,13 @@ def test_the_confirmation_offers_the_calendar_file(browser, site, guest):
 
 @pytest.mark.parametrize(("value", "expected"), [("yes", ("yes", 3)), ("no", ("no", 0))])
 def test_one_button_answers_for_everyone(browser, guest, value, expected):
-    answer(browser, guest, {"everyone": value})
+    submit_answer(browser, guest, {"everyone": value})
 
     assert (guest.rsvp, guest.seats_confirmed) == expected
 
 
 def test_an_unanswered_seat_is_refused_and_the_typed_text_is_kept(browser, guest):
-    response = answer(browser, guest, {"attending-0": "yes", "dietary-0": "Vegano"})
+    response = submit_answer(browser, guest, {"attending-0": "yes", "dietary-0": "Vegano"})
 
     assert guest.rsvp == "pending"
     assert "Marque se esta pessoa vai" in response.text
@@ -107,13 +108,13 @@ def test_an_unanswered_seat_is_refused_and_the_typed_text_is_kept(browser, guest
 
 
 def test_a_personal_link_shows_the_saved_notes(browser, site, guest):
-    answer(browser, guest, {**TWO_OF_THREE, "dietary-0": "Vegano"})
+    submit_answer(browser, guest, {**TWO_OF_THREE, "dietary-0": "Vegano"})
 
     assert 'value="Vegano"' in open_page(browser, site, f"/rsvp/{guest.link_token}").text
 
 
 def test_a_lookup_does_not_show_the_saved_notes(browser, site, guest):
-    answer(browser, guest, {**TWO_OF_THREE, "dietary-0": "Vegano"})
+    submit_answer(browser, guest, {**TWO_OF_THREE, "dietary-0": "Vegano"})
 
     page = open_page(browser, site, f"/rsvp/{issue_rsvp_token(guest.id)}")
 
@@ -125,21 +126,50 @@ def test_an_expired_lookup_returns_to_the_search(browser, guest):
     token = issue_rsvp_token(guest.id)
 
     with time_machine.travel(timezone.now() + timedelta(hours=2)):
-        response = answer(browser, guest, TWO_OF_THREE, token)
+        response = submit_answer(browser, guest, TWO_OF_THREE, token)
 
     assert "Busque seu convite de novo" in response.text
 
 
+def submit_expired_form(browser, guest, data):
+    with time_machine.travel(timezone.now() - timedelta(hours=2)):
+        expired_token = issue_rsvp_token(guest.id)
+    return submit_answer(browser, guest, data, expired_token)
+
+
+def get_hidden_fields(response):
+    return dict(re.findall(r'<input type="hidden" name="(.+?)" value="(.*?)">', response.text))
+
+
+@pytest.mark.parametrize("credential", [{"name": "davi rocha"}, {"invite_code": "AB12CD"}])
+def test_a_new_lookup_restores_the_answers_of_an_expired_form(browser, site, guest, credential):
+    lookup_page = submit_expired_form(browser, guest, {**TWO_OF_THREE, "dietary-1": "Vegano"})
+
+    form_page = submit_form(browser, site, "/rsvp", {**get_hidden_fields(lookup_page), **credential})
+
+    assert 'value="Vegano" id="field-dietary-1"' in form_page.text
+    assert re.findall(r'value="(yes|no)" required checked', form_page.text) == ["yes", "yes", "no"]
+
+
+def test_a_failed_lookup_keeps_the_answers_of_an_expired_form(browser, site, guest):
+    answers = {**TWO_OF_THREE, "dietary-1": "Vegano"}
+    lookup_page = submit_expired_form(browser, guest, answers)
+
+    response = submit_form(browser, site, "/rsvp", {**get_hidden_fields(lookup_page), "name": "Maria Souza"})
+
+    assert get_hidden_fields(response) == answers
+
+
 def test_an_answer_late_on_the_last_day_is_accepted(browser, site, guest):
     with travel_to(site, -1, time(23, 59)):
-        answer(browser, guest, TWO_OF_THREE)
+        submit_answer(browser, guest, TWO_OF_THREE)
 
     assert guest.rsvp == "yes"
 
 
 def test_an_answer_on_the_wedding_day_is_refused(browser, site, guest):
     with travel_to(site, 0, time.min):
-        response = answer(browser, guest, TWO_OF_THREE)
+        response = submit_answer(browser, guest, TWO_OF_THREE)
 
     assert (response.status_code, guest.rsvp) == (409, "pending")
     assert CLOSED in response.text
@@ -154,7 +184,7 @@ def test_a_personal_link_greets_the_guest_by_name(browser, site, guest):
 
 def test_a_personal_link_shows_the_current_answer(browser, site, guest):
     open_page(browser, site, f"/i/{guest.link_token}")
-    answer(browser, guest, TWO_OF_THREE)
+    submit_answer(browser, guest, TWO_OF_THREE)
 
     assert "2 lugares estão confirmados" in open_page(browser, site, f"/i/{guest.link_token}").text
 

@@ -4,7 +4,7 @@ from core.errors import DomainError
 from core.rate_limits import get_client_address
 from guest_site.pages import SitePageView
 from guest_site.requests import SiteRequest
-from guest_site.seat_form import SeatRow, build_initial_rows, parse_seat_form
+from guest_site.seat_form import SeatRow, build_initial_rows, get_seat_fields, parse_seat_form
 from guest_site.selectors import get_public_document
 from guests.codes import is_link_token, issue_rsvp_token
 from guests.models import MAX_DIETARY_LENGTH, MAX_NAME_LENGTH, Guest, RsvpSource
@@ -31,7 +31,23 @@ class RsvpPageView(SitePageView):
     def render_lookup(self, status: int = 200, **context: object) -> HttpResponse:
         if not self.is_rsvp_open():
             return self.render_closed()
+        # The answers of a form whose token expired pass through the look-up as hidden fields.
+        context["seat_fields"] = get_seat_fields(self.request.POST)
         return self.render("guest_site/rsvp/lookup_page.html", context, status=status)
+
+    def render_form(
+        self, guest: Guest, token: str, rows: list[SeatRow], *, status: int = 200, alert_key: str = ""
+    ) -> HttpResponse:
+        context = {
+            "guest": guest,
+            "seat_rows": rows,
+            "alert_key": alert_key,
+            "form_path": self.get_form_path(token),
+            "home_path": self.get_home_path(token),
+            "max_name_length": MAX_NAME_LENGTH,
+            "max_dietary_length": MAX_DIETARY_LENGTH,
+        }
+        return self.render("guest_site/rsvp/answer_page.html", context, status=status)
 
     def render_token_error(self, error: DomainError) -> HttpResponse:
         error_code = "link_invalid" if error.code == "guest_not_found" else error.code
@@ -62,7 +78,12 @@ class LookupView(RsvpPageView):
             guest = self.look_up_guest(field_name, serializer.validated_data[field_name])
         except DomainError as error:
             return self.render_lookup_error(field_name, value, error.code, error.status_code)
-        return HttpResponseRedirect(self.get_form_path(issue_rsvp_token(guest.id)))
+
+        token = issue_rsvp_token(guest.id)
+        if get_seat_fields(request.POST):
+            _, rows = parse_seat_form(request.POST, guest.seats)
+            return self.render_form(guest, token, rows)
+        return HttpResponseRedirect(self.get_form_path(token))
 
     def look_up_guest(self, field_name: str, value: str) -> Guest:
         client_address = get_client_address(self.request)
@@ -114,20 +135,6 @@ class AnswerView(RsvpPageView):
                 return self.render_closed()
             return self.render_form(guest, token, rows, status=409, alert_key="rsvp.errors.invitation_changed")
         return HttpResponseRedirect(f"{self.get_form_path(token)}/confirmed/{guest.seats_confirmed}")
-
-    def render_form(
-        self, guest: Guest, token: str, rows: list[SeatRow], *, status: int = 200, alert_key: str = ""
-    ) -> HttpResponse:
-        context = {
-            "guest": guest,
-            "seat_rows": rows,
-            "alert_key": alert_key,
-            "form_path": self.get_form_path(token),
-            "home_path": self.get_home_path(token),
-            "max_name_length": MAX_NAME_LENGTH,
-            "max_dietary_length": MAX_DIETARY_LENGTH,
-        }
-        return self.render("guest_site/rsvp/answer_page.html", context, status=status)
 
 
 class ConfirmationView(RsvpPageView):

@@ -7,7 +7,7 @@ BLACK = "#000000"
 
 
 def shade_color(color: str, density: float) -> str:
-    """Return `color` as `density` coats of a transparent pigment: lighter below 1, darker and richer above."""
+    """Raise each channel of `color` to the power `density`: lighter below 1, darker and more saturated above."""
     return "#" + bytes(round(255 * min(channel / 255, 0.97) ** density) for channel in parse_color(color)).hex()
 
 

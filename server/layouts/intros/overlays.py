@@ -7,7 +7,7 @@ from random import Random
 
 from layouts.definitions import Orientation, Palette
 from layouts.geometry import CANVAS, Box, Length, create_box, create_canvas_part
-from layouts.intros.props import get_cover_color
+from layouts.intros.overlay_artwork import get_cover_color
 from layouts.nodes import Animation, Keyframe, Node
 
 LEFT_HALF = Box(Length(), Length(), Length(0.5, 0.5), Length(1))
@@ -52,7 +52,7 @@ def build_petals(palette: Palette, orientation: Orientation) -> list[Node]:
     return petals
 
 
-def build_pair(artwork_name: str, keyframes: tuple[Keyframe, ...]) -> list[Node]:
+def build_mirrored_halves(artwork_name: str, keyframes: tuple[Keyframe, ...]) -> list[Node]:
     """Two mirrored halves that open from the centre."""
     left = create_overlay(artwork_name, LEFT_HALF, Animation(350, 1400, keyframes, origin=(0, 0.5)))
     right = create_overlay(artwork_name, RIGHT_HALF, Animation(350, 1400, keyframes, origin=(1, 0.5)))
@@ -60,11 +60,13 @@ def build_pair(artwork_name: str, keyframes: tuple[Keyframe, ...]) -> list[Node]
 
 
 def build_gates(palette: Palette, orientation: Orientation) -> list[Node]:
-    return build_pair("gate", (Keyframe(0), Keyframe(1, scale_x=0, scale_y=1.12)))
+    return build_mirrored_halves("gate", (Keyframe(0), Keyframe(1, scale_x=0, scale_y=1.12)))
 
 
 def build_curtain(palette: Palette, orientation: Orientation) -> list[Node]:
-    return build_pair("curtain", (Keyframe(0), Keyframe(0.75, scale_x=0.14), Keyframe(1, opacity=0, scale_x=0)))
+    return build_mirrored_halves(
+        "curtain", (Keyframe(0), Keyframe(0.75, scale_x=0.14), Keyframe(1, opacity=0, scale_x=0))
+    )
 
 
 def build_tiles(palette: Palette, orientation: Orientation) -> list[Node]:

@@ -2,10 +2,12 @@ from itertools import product
 from typing import get_args
 
 import pytest
+from fontTools.ttLib import TTFont
 
 from core.models import Locale
 from layouts.colors import get_contrast
 from layouts.compositions import COMPOSITIONS
+from layouts.content import get_connector
 from layouts.definitions import CompositionId, IntroId
 from layouts.intros.catalog import INTROS
 from layouts.registry import DEFAULT_LAYOUT_ID, DESIGNS, LAYOUTS
@@ -24,10 +26,10 @@ def test_contrast_of_black_on_white_is_21():
 
 def test_every_palette_passes_aa():
     failures = [
-        (layout.id, text_role, ground_role)
+        (layout.id, text_role, background_role)
         for layout in LAYOUTS.values()
-        for text_role, ground_role in TEXT_ROLE_PAIRS
-        if get_contrast(layout.palette.get_color(text_role), layout.palette.get_color(ground_role)) < 4.5
+        for text_role, background_role in TEXT_ROLE_PAIRS
+        if get_contrast(layout.palette.get_color(text_role), layout.palette.get_color(background_role)) < 4.5
     ]
     assert failures == []
 
@@ -58,6 +60,12 @@ def test_typeface_has_the_letters_of_portuguese_and_spanish(typeface_id):
     assert set(letters + letters.upper() + "&") - load_advances(typeface_id).keys() == set()
 
 
+@pytest.mark.parametrize("locale", Locale.values)
+def test_connector_font_has_the_connector_of_the_locale(locale):
+    with TTFont(TYPEFACES["pinyon"].get_path("connector.woff2")) as font:
+        assert set(map(ord, get_connector(locale, "Leo"))) <= font.getBestCmap().keys()
+
+
 def test_every_typeface_has_its_licence():
     packages = {typeface.package for typeface in TYPEFACES.values()}
     assert {path.stem for path in (FONT_DIRECTORY / "licenses").iterdir()} == packages
@@ -67,7 +75,12 @@ def test_layouts_route_lists_every_layout(anonymous_client):
     page = anonymous_client.get("/api/layouts?page_size=500").json()
 
     assert [layout["id"] for layout in page["results"]] == list(LAYOUTS)
-    assert page["results"][0].items() >= {"premium": False, "intro_animation": "branches"}.items()
+
+
+def test_layouts_route_gives_the_tier_and_the_intro(anonymous_client):
+    first_layout = anonymous_client.get("/api/layouts").json()["results"][0]
+
+    assert first_layout.items() >= {"premium": False, "intro_animation": "branches"}.items()
 
 
 @pytest.mark.parametrize("locale", Locale.values)

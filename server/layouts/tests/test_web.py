@@ -10,7 +10,7 @@ from layouts.content import HeroContent, get_sample_content
 from layouts.definitions import Layout
 from layouts.registry import DEFAULT_LAYOUT_ID, DESIGNS, LAYOUTS
 from layouts.svg import count_rendered_elements
-from layouts.typefaces import TYPEFACES, list_layout_typefaces
+from layouts.typefaces import FONT_DIRECTORY, TYPEFACES
 from layouts.web import build_theme_css, render_hero
 
 DEFAULT_LAYOUT = LAYOUTS[DEFAULT_LAYOUT_ID]
@@ -33,7 +33,7 @@ def test_fonts_and_artwork_of_a_page_fit_the_first_view(design_id):
     css = build_theme_css(layout) + hero.css
     artworks = [assets.render_artwork_svg(layout.id, name) for name in set(re.findall(r"([\w-]+)\.svg", css))]
 
-    font_bytes = sum(font.get_path("woff2").stat().st_size for font in set(list_layout_typefaces(layout).values()))
+    font_bytes = sum((FONT_DIRECTORY / name).stat().st_size for name in set(re.findall(r"[\w.-]+\.woff2", css)))
     text_bytes = sum(len(gzip.compress(content)) for content in [*artworks, (hero.html + css).encode()])
 
     assert font_bytes + text_bytes < MAX_LAYOUT_BYTES

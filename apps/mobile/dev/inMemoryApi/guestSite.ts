@@ -34,6 +34,7 @@ export function buildPublicSite({ sections, ...fields }: PublicSiteFields = {}):
     url: 'https://ana-e-leo.example.com',
     partner_a: 'Ana',
     partner_b: 'Leo',
+    couple_names: 'Ana & Leo',
     wedding_date: '2090-09-16',
     wedding_date_text: 'Saturday, September 16, 2090',
     days_until_wedding: 200,

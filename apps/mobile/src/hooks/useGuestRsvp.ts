@@ -14,12 +14,16 @@ import { invalidateGuestSite } from '@/lib/api/guestSite'
 import { getErrorCode } from '@/lib/requestError'
 import { queryClient } from '@/lib/queryClient'
 import { saveRecentSite } from '@/lib/recentSites'
-import { seatAnswersFormSchema } from '@/lib/seatAnswersForm'
+import { seatAnswersFormSchema, type SeatAnswersFormValues } from '@/lib/seatAnswersForm'
 import { buildTextSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useGuestSite } from './useGuestSite'
 import { useRecentSites } from './useOpenSiteForm'
+
+export type SeatDraft = SeatAnswersFormValues['seat_answers']
+
+const BLANK_SEAT = { attending: null, name: '', dietary: '' }
 
 /** The invitation of the personal link or code that opened this site on this device, if any. */
 export function useRememberedInvitation() {
@@ -56,8 +60,9 @@ export function useCodeLookupForm(onFound: (invitation: Invitation) => void) {
 function rememberAnswer(answered: Required<Invitation>): void {
   const { slug, credential, rsvp, seats_confirmed } = answered
   queryClient.setQueryData(buildInvitationQuery(slug, credential).queryKey, answered)
-  if ('invite_code' in credential)
+  if ('invite_code' in credential) {
     saveRecentSite(slug, { guest: { credential, lastAnswer: { rsvp, seats_confirmed } } })
+  }
 }
 
 /** Resolves to the invitation with its new answer. */
@@ -79,12 +84,20 @@ export function useSubmitRsvp(invitation: Invitation) {
   })
 }
 
-export function useAnswerForm(invitation: Invitation, onSaved: (answered: Invitation) => void) {
+/** `draft` holds unsent answers, which take precedence over the saved ones. */
+export function useAnswerForm(
+  invitation: Invitation,
+  draft: SeatDraft | undefined,
+  onSaved: (answered: Invitation) => void,
+) {
   const submission = useSubmitRsvp(invitation)
-  const blankSeats = Array.from({ length: invitation.seats }, () => ({ attending: null, name: '', dietary: '' }))
+  const seatAnswers = Array.from(
+    { length: invitation.seats },
+    (_, index) => draft?.[index] ?? invitation.seat_answers?.[index] ?? BLANK_SEAT,
+  )
   return useApiForm({
     schema: seatAnswersFormSchema,
-    defaultValues: { seat_answers: invitation.seat_answers ?? blankSeats },
+    defaultValues: { seat_answers: seatAnswers },
     save: (values) => submission.mutateAsync(values.seat_answers),
     onSaved,
   })

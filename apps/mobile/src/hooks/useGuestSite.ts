@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { use } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { buildPublicSiteQuery, type PublicSite, type SectionName } from '@/lib/api/guestSite'
 import { openExternalUrl } from '@/lib/externalLinks'
@@ -25,9 +24,7 @@ export function useGuestSite(): PublicSite {
 }
 
 export function useCoupleNames(): string {
-  const { t } = useTranslation()
-  const site = useGuestSite()
-  return t('guest.site.coupleNames', { a: site.partner_a, b: site.partner_b })
+  return useGuestSite().couple_names
 }
 
 export function useGuestTheme() {

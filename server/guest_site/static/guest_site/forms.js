@@ -1,16 +1,23 @@
-// Marks a submitted form as busy, so that a second tap on a slow connection sends nothing.
 const BUSY_TIMEOUT_MS = 20_000
+const offlineAlert = document.getElementById('offline-alert').content.firstElementChild
 
+// Blocks a submission while offline, which would lose the typed text, and a second one on a slow connection.
 document.addEventListener('submit', (event) => {
   const form = event.target
   if (event.defaultPrevented || form.method !== 'post') return
-  if (form.ariaBusy === 'true') {
+  if (!navigator.onLine) {
     event.preventDefault()
-    return
+    form.append(offlineAlert)
+    offlineAlert.scrollIntoView({ block: 'nearest' })
+  } else if (form.ariaBusy === 'true') {
+    event.preventDefault()
+  } else {
+    form.ariaBusy = 'true'
+    setTimeout(() => form.removeAttribute('aria-busy'), BUSY_TIMEOUT_MS)
   }
-  form.ariaBusy = 'true'
-  setTimeout(() => form.removeAttribute('aria-busy'), BUSY_TIMEOUT_MS)
 })
+
+window.addEventListener('online', () => offlineAlert.remove())
 
 // The back button can restore the page as it was during the submission.
 window.addEventListener('pageshow', () => {

@@ -35,6 +35,7 @@
   <p class="footer-credit">{% text "site.credit" %}</p>
   <div class="layout-footer"></div>
 </footer>
+<template id="offline-alert"><p class="alert info" role="alert">{% text "site.offline" %}</p></template>
 {% block after_footer %}{% endblock %}
 </body>
 </html>

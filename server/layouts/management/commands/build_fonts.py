@@ -5,7 +5,14 @@ from django.core.management.base import BaseCommand, CommandError
 from fontTools import subset
 from fontTools.ttLib import TTFont
 
-from layouts.typefaces import FONT_DIRECTORY, LINE_BOX_HEIGHT, TYPEFACES, WEB_UNICODE_RANGE, Typeface
+from layouts.typefaces import (
+    CONNECTOR_UNICODE_RANGE,
+    FONT_DIRECTORY,
+    LINE_BOX_HEIGHT,
+    TYPEFACES,
+    WEB_UNICODE_RANGE,
+    Typeface,
+)
 
 PACKAGE_DIRECTORY = FONT_DIRECTORY / "node_modules" / "@expo-google-fonts"
 # Latin Extended-A, and the nasal vowels of Guaraní.
@@ -26,6 +33,7 @@ class Command(BaseCommand):
         for typeface in TYPEFACES.values():
             write_subset(typeface, FULL_UNICODE_RANGE, "ttf")
             write_subset(typeface, WEB_UNICODE_RANGE, "woff2")
+            write_subset(typeface, CONNECTOR_UNICODE_RANGE, "connector.woff2")
             license_text = (PACKAGE_DIRECTORY / typeface.package / "LICENSE_FONT").read_bytes()
             (FONT_DIRECTORY / "licenses" / f"{typeface.package}.txt").write_bytes(license_text)
 
@@ -36,6 +44,7 @@ def get_source_path(typeface: Typeface) -> Path:
 
 def write_subset(typeface: Typeface, unicode_range: str, extension: str) -> None:
     font = TTFont(get_source_path(typeface), recalcTimestamp=False)
+    center_capitals(font)
     options = subset.Options(
         hinting=False, layout_features=["kern", "liga", "calt", "ccmp", "mark", "lnum"], name_IDs=LEGAL_NAME_IDS
     )
@@ -44,8 +53,7 @@ def write_subset(typeface: Typeface, unicode_range: str, extension: str) -> None
     subsetter.populate(unicodes=subset.parse_unicodes(unicode_range))
     subsetter.subset(font)
     rename_font(font, typeface.family)
-    center_capitals(font)
-    font.flavor = "woff2" if extension == "woff2" else None
+    font.flavor = "woff2" if extension.endswith("woff2") else None
     font.save(typeface.get_path(extension))
 
 

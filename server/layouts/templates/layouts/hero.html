@@ -1,7 +1,7 @@
 {% load translations %}{% spaceless %}
 <div class="hero">
   <div class="hero-summary">
-    <h1>{{ content.partner_a }} {% text "hero.connector" %} {{ content.partner_b }}</h1>
+    <h1>{{ couple_names }}</h1>
     <p>{{ summary }}</p>
   </div>
   {% for orientation, nodes in scenes.items %}

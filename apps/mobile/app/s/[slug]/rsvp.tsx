@@ -7,19 +7,23 @@ import ConfirmationPage from '@/components/guestSite/rsvp/ConfirmationPage'
 import LookupPage from '@/components/guestSite/rsvp/LookupPage'
 import SupportPhone from '@/components/guestSite/rsvp/SupportPhone'
 import GuestPage from '@/components/guestSite/ui/GuestPage'
-import { useRememberedInvitation } from '@/hooks/useGuestRsvp'
+import { type SeatDraft, useRememberedInvitation } from '@/hooks/useGuestRsvp'
 import { useGuestSite } from '@/hooks/useGuestSite'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
-type RsvpStep = { name: 'lookup' } | { name: 'answer' | 'confirmation'; invitation: Invitation }
+type RsvpStep =
+  | { name: 'lookup'; draft?: SeatDraft }
+  | { name: 'answer'; invitation: Invitation; draft?: SeatDraft }
+  | { name: 'confirmation'; invitation: Invitation }
 
 export default function GuestRsvpRoute() {
   const { t } = useTranslation()
   const { sections } = useGuestSite()
-  const remembered = useRememberedInvitation()
-  const [step, setStep] = useState<RsvpStep>(
-    remembered.invitation ? { name: 'answer', invitation: remembered.invitation } : { name: 'lookup' },
-  )
+  const { invitation: rememberedInvitation } = useRememberedInvitation()
+  const [chosenStep, setStep] = useState<RsvpStep>()
+  // After a deep link, the remembered invitation loads later than the first render.
+  const step: RsvpStep =
+    chosenStep ?? (rememberedInvitation ? { name: 'answer', invitation: rememberedInvitation } : { name: 'lookup' })
 
   if (step.name === 'confirmation') {
     return (
@@ -37,12 +41,20 @@ export default function GuestRsvpRoute() {
       </GuestPage>
     )
   }
-  if (step.name === 'lookup') return <LookupPage onFound={(invitation) => setStep({ name: 'answer', invitation })} />
+  if (step.name === 'lookup') {
+    return (
+      <LookupPage
+        hasDraft={Boolean(step.draft)}
+        onFound={(invitation) => setStep({ name: 'answer', invitation, draft: step.draft })}
+      />
+    )
+  }
   return (
     <AnswerPage
       invitation={step.invitation}
+      draft={step.draft}
       onAnswered={(invitation) => setStep({ name: 'confirmation', invitation })}
-      onSearchAgain={() => setStep({ name: 'lookup' })}
+      onSearchAgain={(draft) => setStep({ name: 'lookup', draft })}
     />
   )
 }

@@ -236,6 +236,19 @@ describe('RSVP', () => {
     expect(screen.getByDisplayValue('Vegan')).toBeVisible()
   })
 
+  test('a new look-up after the token has expired restores what was typed', async () => {
+    const api = createGuestApi()
+    api.fail('post', '/guest/rsvp', 403, 'rsvp_token_expired', 'token')
+    await openAsGuest(`${HOME_URL}/rsvp`, api)
+    await fillSeats()
+    await pressButton('Send answer')
+
+    await pressButton('Find my invitation')
+    await searchByName()
+
+    expect(await screen.findByDisplayValue('Vegan')).toBeVisible()
+  })
+
   test('a cutoff that passes while the form is open shows the closed state', async () => {
     const api = createGuestApi()
     await openAsGuest(`${HOME_URL}/rsvp`, api)

@@ -16,11 +16,10 @@ interface LayoutHeroProps {
   /** The window's width by default. */
   width?: number
   onAction?(): void
-  onIntroTap?(): void
 }
 
 /** The first screen of a wedding site. Its intro plays once on mount, and a tap skips it. */
-export default function LayoutHero({ presentation, cover, height, width, onAction, onIntroTap }: LayoutHeroProps) {
+export default function LayoutHero({ presentation, cover, height, width, onAction }: LayoutHeroProps) {
   const { t } = useTranslation()
   const window = useWindowDimensions()
   const { elapsedMs, isFinished, skipIntro } = useIntro(presentation)
@@ -38,14 +37,7 @@ export default function LayoutHero({ presentation, cover, height, width, onActio
         onAction={onAction}
       />
       {!isFinished && (
-        <Pressable
-          role="button"
-          style={[StyleSheet.absoluteFill, styles.skipArea]}
-          onPress={() => {
-            skipIntro()
-            onIntroTap?.()
-          }}
-        >
+        <Pressable role="button" style={[StyleSheet.absoluteFill, styles.skipArea]} onPress={skipIntro}>
           <View style={[styles.skipLabel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
             <Typography variant="label" style={{ color: colors.ink }}>
               {t('guest.hero.skip_intro')}

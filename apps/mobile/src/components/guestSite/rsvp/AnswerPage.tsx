@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useAnswerForm } from '@/hooks/useGuestRsvp'
+import { type SeatDraft, useAnswerForm } from '@/hooks/useGuestRsvp'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
 import GuestButton from '../ui/GuestButton'
@@ -15,17 +15,19 @@ const STALE_INVITATION_CODES = ['rsvp_token_expired', 'guest_not_found', 'invita
 
 interface AnswerPageProps {
   invitation: Invitation
+  /** The unsent answers from before a new look-up. */
+  draft: SeatDraft | undefined
   onAnswered(answered: Invitation): void
-  onSearchAgain(): void
+  onSearchAgain(draft: SeatDraft): void
 }
 
-export default function AnswerPage({ invitation, onAnswered, onSearchAgain }: AnswerPageProps) {
+export default function AnswerPage({ invitation, draft, onAnswered, onSearchAgain }: AnswerPageProps) {
   const { t } = useTranslation()
-  const form = useAnswerForm(invitation, onAnswered)
+  const form = useAnswerForm(invitation, draft, onAnswered)
   const count = invitation.seats
   const hasInvalidSeat = Boolean(form.formState.errors.seat_answers)
   const errorCode = hasInvalidSeat ? 'seats_incomplete' : form.errorCode
-  useDiscardGuard(form.hasUnsavedChanges)
+  useDiscardGuard(form.hasUnsavedChanges || Boolean(draft))
 
   const getSeatTitle = (index: number) =>
     invitation.seat_answers?.[index].name ||
@@ -47,7 +49,11 @@ export default function AnswerPage({ invitation, onAnswered, onSearchAgain }: An
       ))}
       <GuestSubmit form={{ ...form, errorCode }} label={t('guest.rsvp.submit')} />
       {STALE_INVITATION_CODES.includes(errorCode ?? '') && (
-        <GuestButton variant="secondary" label={t('guest.rsvp.lookup.submit')} onPress={onSearchAgain} />
+        <GuestButton
+          variant="secondary"
+          label={t('guest.rsvp.lookup.submit')}
+          onPress={() => onSearchAgain(form.getValues('seat_answers'))}
+        />
       )}
       <SupportPhone />
     </GuestPage>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useGuestNavigation, useGuestSite } from '@/hooks/useGuestSite'
 
 import GuestButton from '../ui/GuestButton'
@@ -18,12 +19,14 @@ export default function ConfirmationPage({ confirmedCount, onChange }: Confirmat
   const { sections } = useGuestSite()
   const { addToCalendar, returnHome } = useGuestNavigation()
   const isAttending = confirmedCount > 0
+  const title = t(isAttending ? 'guest.rsvp.confirmed.yesTitle' : 'guest.rsvp.confirmed.noTitle')
+  useAnnouncement(title)
 
   return (
     <GuestPage>
       <GuestNotice
         icon={isAttending ? 'checkmark' : 'heart-outline'}
-        title={t(isAttending ? 'guest.rsvp.confirmed.yesTitle' : 'guest.rsvp.confirmed.noTitle')}
+        title={title}
         message={
           isAttending ? t('guest.rsvp.confirmed.yesBody', { count: confirmedCount }) : t('guest.rsvp.confirmed.noBody')
         }

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useCodeLookupForm, useNameLookupForm } from '@/hooks/useGuestRsvp'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
@@ -12,7 +13,13 @@ import GuestSubmit from '../ui/GuestSubmit'
 import GuestTextField from '../ui/GuestTextField'
 import SupportPhone from './SupportPhone'
 
-export default function LookupPage({ onFound }: { onFound(invitation: Invitation): void }) {
+interface LookupPageProps {
+  /** Whether leaving the page would discard unsent answers. */
+  hasDraft: boolean
+  onFound(invitation: Invitation): void
+}
+
+export default function LookupPage({ hasDraft, onFound }: LookupPageProps) {
   const { t } = useTranslation()
   const [prefersCode, setPrefersCode] = useState(false)
   const nameForm = useNameLookupForm(onFound)
@@ -20,6 +27,7 @@ export default function LookupPage({ onFound }: { onFound(invitation: Invitation
   const hasNamesakes = nameForm.formState.errors.name?.message === 'namesakes'
   // The API has one error code for an unknown name and an unknown code.
   const codeErrorCode = codeForm.errorCode === 'guest_not_found' ? 'code_not_found' : codeForm.errorCode
+  useDiscardGuard(hasDraft)
 
   function showNameForm(): void {
     nameForm.clearErrors()
@@ -37,6 +45,7 @@ export default function LookupPage({ onFound }: { onFound(invitation: Invitation
             label={t('guest.rsvp.lookup.code')}
             hint={t('guest.rsvp.lookup.codeHint')}
             autoCapitalize="characters"
+            autoComplete="off"
             autoCorrect={false}
             returnKeyType="search"
             onSubmitEditing={codeForm.submit}

@@ -11,7 +11,7 @@ export default function GuestAlert({ message, tone = 'error' }: { message: strin
   const { colors, fieldRadius } = useGuestTheme()
   const isError = tone === 'error'
   const surface = { borderRadius: fieldRadius, backgroundColor: isError ? appColors.dangerTint : colors.tint }
-  useAnnouncement(isError ? message : undefined)
+  useAnnouncement(message)
 
   return (
     <View style={[styles.alert, surface]}>

@@ -1,35 +1,20 @@
-import type { PropsWithChildren } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import type { ComponentProps } from 'react'
+import { StyleSheet } from 'react-native'
 
-import Touchable from '@/components/ui/Touchable'
+import Card from '@/components/ui/Card'
 import { useGuestTheme } from '@/hooks/useGuestSite'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { spacing } from '@/theme'
 
-interface GuestCardProps {
-  onPress?(): void
-  /** Lets pictures reach the card's edges. */
-  isFlush?: boolean
-  style?: StyleProp<ViewStyle>
-}
-
-export default function GuestCard({ onPress, isFlush, style, children }: PropsWithChildren<GuestCardProps>) {
+/** A Card in the colors and radius of the site's layout. */
+export default function GuestCard({ style, ...props }: ComponentProps<typeof Card>) {
   const { colors, cardRadius } = useGuestTheme()
   const isNarrow = useIsNarrow()
   const surface = { backgroundColor: colors.surface, borderColor: colors.border, borderRadius: cardRadius }
-  const cardStyle = [styles.card, surface, !isFlush && styles.padded, !isFlush && isNarrow && styles.narrow, style]
-
-  return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle}>
-      {children}
-    </Touchable>
-  ) : (
-    <View style={cardStyle}>{children}</View>
-  )
+  return <Card {...props} style={[surface, !props.isFlush && [styles.padded, isNarrow && styles.narrow], style]} />
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, overflow: 'hidden' },
   padded: { padding: spacing.screenPadding, gap: spacing.cardPadding },
   narrow: { paddingHorizontal: spacing.gap },
 })

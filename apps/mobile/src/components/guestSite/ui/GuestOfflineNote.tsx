@@ -7,5 +7,5 @@ import GuestAlert from './GuestAlert'
 /** Explains why the buttons beside it are disabled. */
 export default function GuestOfflineNote() {
   const { t } = useTranslation()
-  return useIsOnline() ? null : <GuestAlert tone="info" message={t('guestSite.needsConnection')} />
+  return useIsOnline() ? null : <GuestAlert tone="info" message={t('guest.site.offline')} />
 }

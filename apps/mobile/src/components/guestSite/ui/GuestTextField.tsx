@@ -46,6 +46,7 @@ export default function GuestTextField<Values extends FieldValues>({
       <TextInput
         ref={ref}
         aria-label={label}
+        accessibilityHint={hint}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

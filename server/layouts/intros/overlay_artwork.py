@@ -111,7 +111,7 @@ def draw_wave(color: str, palette: Palette) -> str:
     )
 
 
-PROPS = {
+OVERLAY_ARTWORKS = {
     "envelope-pocket": Artwork(400, 600, draw_envelope_pocket),
     "envelope-flap": Artwork(400, 320, draw_envelope_flap),
     "wax-seal": Artwork(100, 100, draw_wax_seal),

@@ -1,0 +1,1 @@
+{% for name, value in seat_fields.items %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
