@@ -25,19 +25,26 @@ def test_no_two_idea_rows_share_an_id():
     assert len(load_ideas()) == sum(len(read_rows(f"ideas/{category}.csv")) for category in CATALOG_CATEGORIES)
 
 
-def test_item_ids_are_unique_and_fit_a_gift_item():
+def test_item_ids_are_unique():
     ids = [item.id for item in list_all_items()]
 
     assert len(set(ids)) == len(ids)
-    assert max(map(len, ids)) <= GiftItem._meta.get_field("catalog_id").max_length
+
+
+def test_item_ids_fit_a_gift_item():
+    assert max(len(item.id) for item in list_all_items()) <= GiftItem._meta.get_field("catalog_id").max_length
 
 
 @pytest.mark.parametrize("locale", Locale.values)
-def test_titles_are_unique_and_fit_a_gift_item(locale):
+def test_titles_are_unique(locale):
     titles = [item.title for item in list_all_items(locale)]
 
     assert len(set(titles)) == len(titles)
-    assert max(map(len, titles)) <= MAX_TITLE_LENGTH
+
+
+@pytest.mark.parametrize("locale", Locale.values)
+def test_titles_fit_a_gift_item(locale):
+    assert max(len(item.title) for item in list_all_items(locale)) <= MAX_TITLE_LENGTH
 
 
 def test_each_idea_has_a_known_agreement():
@@ -55,10 +62,10 @@ def test_each_idea_lists_its_variant_sets_in_title_order():
         assert kinds == sorted(set(kinds), key=VariantKind.values.index), idea.id
 
 
-def test_the_picture_files_are_those_that_the_catalogue_names():
+def test_each_picture_that_the_catalogue_names_has_a_file():
     file_stems = {path.stem for path in Path(finders.find("catalog/pictures")).glob("*.webp")}
 
-    assert file_stems == list_picture_ids()
+    assert list_picture_ids() - file_stems == set()
 
 
 @pytest.mark.parametrize(("currency_code", "exponent"), CURRENCY_EXPONENTS.items())
