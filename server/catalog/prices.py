@@ -10,8 +10,16 @@ PRICE_STEPS_USD = [20, 50, 100, 200, 500]
 
 def convert_price(price_usd: float, currency_code: str, *, digit_count: int = 2) -> int:
     """Return a whole amount of `currency_code` with `digit_count` significant digits, in minor units."""
-    amount = round(price_usd * load_json("exchange_rates.json")[currency_code])
-    return int(round(amount, digit_count - len(str(amount))) * 10 ** CURRENCY_EXPONENTS[currency_code])
+    amount = price_usd * load_json("exchange_rates.json")[currency_code]
+    rounded_amount = round(amount, min(digit_count - len(str(int(amount))), 0))
+    return int(rounded_amount * 10 ** CURRENCY_EXPONENTS[currency_code])
+
+
+def convert_currency(amount_cents: int, source_currency_code: str, target_currency_code: str) -> int:
+    """Return `amount_cents` as a suggested price in `target_currency_code`, of at least one whole unit."""
+    amount = amount_cents / 10 ** CURRENCY_EXPONENTS[source_currency_code]
+    price_usd = amount / load_json("exchange_rates.json")[source_currency_code]
+    return max(convert_price(price_usd, target_currency_code), int(10 ** CURRENCY_EXPONENTS[target_currency_code]))
 
 
 def suggest_share_count(price_usd: float) -> int:

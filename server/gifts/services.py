@@ -3,14 +3,15 @@ from uuid import UUID
 
 from accounts.models import User
 from catalog.loading import load_starter_lists
+from catalog.prices import convert_currency
 from catalog.selectors import find_idea, list_picture_ids, list_starter_items
 from core.errors import ConflictError, InvalidInputError, NotFoundError
 from core.models import update_instance
 from core.ordering import get_next_order, reorder_rows
-from gifts.models import GiftItem
+from gifts.models import MAX_UNIT_PRICE_CENTS, GiftItem
 from notifications.live_updates import Topic
 from sites.models import Site
-from sites.services.editing import edit_site
+from sites.services.editing import edit_site, notify_owners
 from uploads.models import MediaKind
 from uploads.selectors import get_site_media
 from uploads.services.deletion import release_media
@@ -84,6 +85,17 @@ def remove_gift_item(*, item: GiftItem, actor: User) -> GiftItem | None:
 def reorder_gift_items(*, site: Site, actor: User, ids: list[UUID]) -> None:
     with edit_site(site=site, actor=actor, topic=Topic.GIFTS, action="gift_items_reordered"):
         reorder_rows(site.gift_items.all(), ids)
+
+
+def convert_gift_prices(*, site: Site, previous_currency_code: str, **signal_arguments: Any) -> None:
+    """Receive `currency_changed`. No item has a payment, since the first one locks the currency."""
+    items = list(site.gift_items.all())
+    for item in items:
+        price_cents = convert_currency(item.unit_price_cents, previous_currency_code, site.currency_code)
+        item.unit_price_cents = min(price_cents, MAX_UNIT_PRICE_CENTS)
+    GiftItem.objects.bulk_update(items, ["unit_price_cents"])
+    notify_owners(site_id=site.id, topic=Topic.GIFTS)
+    notify_owners(site_id=site.id, topic=Topic.PAYOUTS)
 
 
 def lock_gift_item(item_id: UUID) -> GiftItem:

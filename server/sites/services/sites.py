@@ -13,6 +13,7 @@ from sites.countries import COUNTRIES
 from sites.models import Site, SiteOwner, SiteStatus, SlugClaim
 from sites.selectors import get_local_date, is_layout_unlocked, list_publish_blockers
 from sites.services.editing import edit_site, notify_owners
+from sites.signals import currency_changed
 from sites.slugs import find_slug_format_error
 
 
@@ -46,7 +47,10 @@ def update_site(*, site: Site, actor: User, changes: dict[str, Any]) -> Site:
             site.slug_claims.filter(slug=site.slug, was_published=False).delete()
         if "time_zone" in changes:
             move_events_to_time_zone(site, changes["time_zone"])
+        previous_currency_code = site.currency_code
         update_instance(site, changes)
+        if site.currency_code != previous_currency_code:
+            currency_changed.send(sender=Site, site=site, previous_currency_code=previous_currency_code)
     return site
 
 
