@@ -9,10 +9,8 @@ from decimal import Decimal
 from babel import Locale, numbers
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
 from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
 CellValue = str | int | Decimal
 Rows = Sequence[Sequence[CellValue]]
@@ -57,26 +55,17 @@ def unescape_formula(text: str) -> str:
 
 
 def write_xlsx(rows: Rows) -> bytes:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet()
-    sheet.freeze_panes = "A2"
-    for column_number, column in enumerate(zip(*rows, strict=False), start=1):
-        text_width = max(len(str(value)) for value in column)
-        sheet.column_dimensions[get_column_letter(column_number)].width = min(text_width + 2, MAX_COLUMN_WIDTH)
-
-    def build_cell(value: CellValue) -> object:
-        if not isinstance(value, str):
-            return value
-        text = ILLEGAL_CHARACTERS_RE.sub("", value)
-        if not text.startswith(("=", "#")):
-            return text or None
-        # openpyxl would store this text as a formula or as an error value.
-        cell = WriteOnlyCell(sheet, text)
-        cell.data_type = "s"
-        return cell
-
-    for row in rows:
-        sheet.append([build_cell(value) for value in row])
     output = io.BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"in_memory": True}) as workbook:
+        sheet = workbook.add_worksheet()
+        sheet.freeze_panes(1, 0)
+        for column_index, column in enumerate(zip(*rows, strict=False)):
+            text_width = max(len(str(value)) for value in column)
+            sheet.set_column(column_index, column_index, min(text_width + 2, MAX_COLUMN_WIDTH))
+        for row_index, row in enumerate(rows):
+            for column_index, value in enumerate(row):
+                if not isinstance(value, str):
+                    sheet.write_number(row_index, column_index, value)
+                elif value:
+                    sheet.write_string(row_index, column_index, ILLEGAL_CHARACTERS_RE.sub("", value))
     return output.getvalue()

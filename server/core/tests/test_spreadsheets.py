@@ -30,3 +30,10 @@ def test_xlsx_stores_a_formula_as_text():
     cell = load_workbook(io.BytesIO(write_xlsx([["=1+1\x07"]]))).active["A1"]
 
     assert (cell.value, cell.data_type) == ("=1+1", "s")
+
+
+@pytest.mark.parametrize("text", ["<r>&</r>", "{=1+1}", "#N/A", "https://example.com", "007"])
+def test_xlsx_keeps_text_that_resembles_another_type(text):
+    cell = load_workbook(io.BytesIO(write_xlsx([[text]]))).active["A1"]
+
+    assert (cell.value, cell.data_type, cell.hyperlink) == (text, "s", None)

@@ -55,7 +55,7 @@ def create_payment(
     fee_rate = get_fee_rate(payment_method)
     return GiftPayment.objects.create(
         site_id=site.id,
-        couple_names=f"{site.partner_a} & {site.partner_b}",
+        couple_names=site.couple_names,
         country_code=site.country_code,
         currency_code=site.currency_code,
         gift_item=item,

@@ -19,24 +19,24 @@ from support.services import open_staff_ticket
 STAFF_LOCALE = Locale.PORTUGUESE
 
 
-def mail_owners(site: Site, build_notice: Callable[[str], Notice]) -> None:
+def queue_owner_notices(site: Site, build_notice: Callable[[str], Notice]) -> None:
     """Send each owner the notice that `build_notice` makes for their locale."""
     for owner in list_owners(site=site):
         queue_notice(recipient=owner.email, locale=owner.locale, notice=build_notice(owner.locale))
 
 
 def send_gift_notices(site: Site, payment: GiftPayment) -> None:
-    mail_owners(site, partial(build_gift_notice, site, payment))
-    mail_giver(site, payment, "receipt")
+    queue_owner_notices(site, partial(build_gift_notice, site, payment))
+    queue_giver_notice(site, payment, "receipt")
 
 
 def send_refund_requested_notices(site: Site, payment: GiftPayment) -> None:
-    mail_owners(site, partial(build_refund_notice, site, payment, "refund_requested"))
+    queue_owner_notices(site, partial(build_refund_notice, site, payment, "refund_requested"))
 
 
 def send_refund_completed_notices(site: Site, payment: GiftPayment) -> None:
-    mail_owners(site, partial(build_refund_notice, site, payment, "refund_completed"))
-    mail_giver(site, payment, "refund_receipt")
+    queue_owner_notices(site, partial(build_refund_notice, site, payment, "refund_completed"))
+    queue_giver_notice(site, payment, "refund_receipt")
 
 
 def translate_mail(site: Site, payment: GiftPayment, locale: str, key: str) -> str:
@@ -65,18 +65,18 @@ def build_gift_notice(site: Site, payment: GiftPayment, locale: str) -> Notice:
     )
 
 
-def build_refund_notice(site: Site, payment: GiftPayment, name: str, locale: str) -> Notice:
+def build_refund_notice(site: Site, payment: GiftPayment, text_key: str, locale: str) -> Notice:
     get_text = partial(translate_mail, site, payment, locale)
-    return Notice(subject=get_text(f"{name}.subject"), paragraphs=[get_text(f"{name}.body")])
+    return Notice(subject=get_text(f"{text_key}.subject"), paragraphs=[get_text(f"{text_key}.body")])
 
 
-def mail_giver(site: Site, payment: GiftPayment, name: str) -> None:
+def queue_giver_notice(site: Site, payment: GiftPayment, text_key: str) -> None:
     if not payment.giver_email:
         return
     get_text = partial(translate_mail, site, payment, site.locale)
     notice = Notice(
-        subject=get_text(f"{name}.subject"),
-        paragraphs=[get_text(f"{name}.body")],
+        subject=get_text(f"{text_key}.subject"),
+        paragraphs=[get_text(f"{text_key}.body")],
         highlight=format_site_money(site, payment.amount_cents),
         button_label=get_text("view_receipt"),
         button_url=get_site_url(site) + get_payment_path(payment),

@@ -15,7 +15,7 @@ from payments.services.locking import lock_payment
 from payments.services.notices import format_staff_money, open_purged_site_ticket, open_return_ticket, send_gift_notices
 from sites.models import Site
 
-# The audit log files each entry under a site, and money with an unknown reference has none.
+# AuditEntry.site_id is required, and a receipt with an unknown reference has no site.
 NO_SITE_ID = UUID(int=0)
 
 

@@ -42,7 +42,7 @@ def test_a_failed_callback_takes_no_share(item):
 
 
 @pytest.mark.parametrize("signature", ["", "0" * 64, "é"])
-def test_a_callback_without_the_right_signature_changes_nothing(item, signature):
+def test_a_callback_with_an_invalid_signature_changes_nothing(item, signature):
     payment = start_payment(item)
 
     response = post_callback_body("card", build_event_body(payment, "paid"), signature)

@@ -26,6 +26,11 @@ def test_an_abandoned_checkout_takes_no_share(item):
     start_payment(item, shares_bought=10)
 
     assert reload_row(item).shares_taken == 0
+
+
+def test_an_unpaid_checkout_blocks_no_other_guest(item):
+    start_payment(item, shares_bought=10)
+
     assert post_checkout(item, shares_bought=10).status_code == 201
 
 
@@ -105,6 +110,14 @@ def test_after_30_minutes_a_payment_is_expired_but_stays_created(item, anonymous
 
     polled = poll_payment(anonymous_client, payment)
     assert (polled["status"], polled["checkout_state"]) == ("created", "expired")
+
+
+def test_an_expired_payment_offers_no_way_to_pay(item, anonymous_client):
+    payment = start_payment(item, payment_method="bank_transfer")
+
+    update_instance(payment, {"expires_at": timezone.now()})
+
+    polled = poll_payment(anonymous_client, payment)
     assert (polled["payment_url"], polled["transfer_instructions"]) == (None, None)
 
 

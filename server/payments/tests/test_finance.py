@@ -44,10 +44,15 @@ def test_the_queue_holds_only_unpaid_transfers(item, transfer, finance_client):
     assert list_references(finance_client, "transfers") == [transfer.reference]
 
 
-def test_a_search_finds_a_transfer_that_has_left_the_queue(transfer, finance_client):
+def test_a_transfer_leaves_the_queue_after_7_days(transfer, finance_client):
     update_instance(transfer, {"expires_at": timezone.now() - timedelta(days=8)})
 
     assert list_references(finance_client, "transfers") == []
+
+
+def test_a_search_finds_a_transfer_that_has_left_the_queue(transfer, finance_client):
+    update_instance(transfer, {"expires_at": timezone.now() - timedelta(days=8)})
+
     assert list_references(finance_client, "transfers", search=transfer.reference.lower()) == [transfer.reference]
 
 
@@ -84,6 +89,13 @@ def test_a_returned_receipt_leaves_the_queue(transfer, finance_client):
     finance_client.post(f"/api/finance/receipts/{Receipt.objects.get().id}/return")
 
     assert list_references(finance_client, "receipts") == []
+
+
+def test_returning_a_receipt_is_logged(transfer, finance_client):
+    send_callback(transfer, reference="")
+
+    finance_client.post(f"/api/finance/receipts/{Receipt.objects.get().id}/return")
+
     assert AuditEntry.objects.get().action == "receipt_returned"
 
 

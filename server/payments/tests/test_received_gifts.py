@@ -76,6 +76,12 @@ def test_the_export_has_exact_amounts_and_no_live_formula(item, site, owner_clie
     assert row.endswith(";'=1+1;Noites em Noronha;1;50,00;1,85;48,15;BRL;Cartão;Pago;Não;Viva!")
 
 
+def test_the_export_names_a_brazilian_transfer_pix(item, site, owner_client):
+    give_gift(item, payment_method="bank_transfer")
+
+    assert ";BRL;Pix;" in read_export_lines(owner_client, site)[1]
+
+
 def test_the_export_gives_a_refunded_gift_no_net_amount(item, site, owner_client):
     post_refund(owner_client, give_gift(item))
 

@@ -12,6 +12,7 @@ from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
 from core.serializers import validate_input
 from core.spreadsheets import CONTENT_TYPES, build_spreadsheet_response
 from core.translations import translate
+from payments.export import build_export_rows
 from payments.fees import get_fee_rate
 from payments.selectors import list_payment_methods, list_received_gifts
 from payments.serializers.owners import (
@@ -20,7 +21,7 @@ from payments.serializers.owners import (
     ReceivedGiftSerializer,
     ThankedMarkSerializer,
 )
-from payments.services.received_gifts import build_export_rows, mark_gift_thanked
+from payments.services.received_gifts import mark_gift_thanked
 from payments.services.refunds import request_refund
 from sites.access import SiteEditorView, SiteOwnerView
 

@@ -8,7 +8,7 @@ from accounts.models import CodePurpose, User
 from accounts.services.email_codes import consume_email_code, send_email_code
 from core.hashing import hash_values
 from notifications.live_updates import Topic
-from payments.services.notices import mail_owners
+from payments.services.notices import queue_owner_notices
 from payouts.models import BankAccount
 from payouts.services.notices import build_bank_account_notice
 from sites.models import Site
@@ -31,6 +31,6 @@ def change_bank_account(*, site: Site, actor: User, details: dict[str, str], cod
         bank_account, _ = BankAccount.objects.update_or_create(
             site=site, defaults={**details, "hold_until": timezone.now() + PAYOUT_HOLD}
         )
-        mail_owners(site, partial(build_bank_account_notice, bank_account, actor))
+        queue_owner_notices(site, partial(build_bank_account_notice, bank_account, actor))
         notify_owners(site_id=site.id, topic=Topic.PAYOUTS)
     return bank_account

@@ -11,7 +11,7 @@ from notifications.live_updates import STAFF_GROUP, Topic, broadcast_change
 from payments.models import LedgerEntryKind
 from payments.services.ledger import append_ledger_entries
 from payments.services.locking import lock_site_by_id
-from payments.services.notices import format_staff_money, mail_owners, open_purged_site_ticket
+from payments.services.notices import format_staff_money, open_purged_site_ticket, queue_owner_notices
 from payouts.models import Payout, PayoutStatus
 from payouts.selectors import find_bank_account, find_payout_blocker, get_balance_cents
 from payouts.services.notices import build_payout_notice
@@ -32,14 +32,14 @@ def request_payout(*, site: Site, actor: User) -> Payout:
 
     payout = Payout.objects.create(
         site_id=site.id,
-        couple_names=f"{site.partner_a} & {site.partner_b}",
+        couple_names=site.couple_names,
         amount_cents=balance_cents,
         currency_code=site.currency_code,
         requested_by=actor,
         **{name: getattr(bank_account, name) for name in BANK_DETAIL_NAMES},
     )
     append_payout_entry(payout, LedgerEntryKind.PAYOUT, -payout.amount_cents)
-    mail_owners(site, partial(build_payout_notice, site, payout))
+    queue_owner_notices(site, partial(build_payout_notice, site, payout))
     return payout
 
 
@@ -54,7 +54,7 @@ def mark_payout_sent(*, payout: Payout, actor: User) -> Payout:
     update_instance(payout, {"status": PayoutStatus.SENT, "finished_at": timezone.now()})
     record_staff_action(site_id=payout.site_id, actor=actor, action="payout_sent", subject=format_amount(payout))
     if site:
-        mail_owners(site, partial(build_payout_notice, site, payout))
+        queue_owner_notices(site, partial(build_payout_notice, site, payout))
     notify_owners(site_id=payout.site_id, topic=Topic.PAYOUTS)
     broadcast_change(STAFF_GROUP, Topic.FINANCE)
     return payout
@@ -72,7 +72,7 @@ def mark_payout_failed(*, payout: Payout, actor: User, failure_reason: str) -> P
     append_payout_entry(payout, LedgerEntryKind.PAYOUT_REVERSAL, payout.amount_cents)
     record_staff_action(site_id=payout.site_id, actor=actor, action="payout_failed", subject=format_amount(payout))
     if site:
-        mail_owners(site, partial(build_payout_notice, site, payout))
+        queue_owner_notices(site, partial(build_payout_notice, site, payout))
     else:
         open_purged_site_ticket(site_id=payout.site_id, couple_names=payout.couple_names, amount=format_amount(payout))
     return payout
