@@ -11,7 +11,7 @@ from core.errors import ConflictError
 
 
 class BillingUnavailableError(ConflictError):
-    """The store gave no verdict. The app keeps the purchase and submits it again later."""
+    """The store did not answer. The app keeps the purchase and submits it again later."""
 
     def __init__(self, detail: str) -> None:
         super().__init__("billing_unavailable", detail)

@@ -2,7 +2,7 @@
 
 from django.urls import path, re_path
 
-from guest_site.views import album, calendar, gift_payments, gifts, home, messages, rsvp
+from guest_site.views import album, calendar, gift_checkout, gift_payments, gifts, home, messages, rsvp
 
 urlpatterns = [
     path("", home.HomeView.as_view()),
@@ -14,7 +14,7 @@ urlpatterns = [
     path("events.ics", calendar.CalendarFileView.as_view()),
     path("events/<uuid:event_id>.ics", calendar.CalendarFileView.as_view()),
     path("gifts", gifts.GiftListView.as_view()),
-    path("gifts/<uuid:item_id>", gifts.CheckoutView.as_view()),
+    path("gifts/<uuid:item_id>", gift_checkout.CheckoutView.as_view()),
     path("gifts/payments/<uuid:payment_id>", gift_payments.PaymentView.as_view()),
     path("gifts/payments/<uuid:payment_id>/state", gift_payments.PaymentStateView.as_view()),
     path("gifts/payments/<uuid:payment_id>/pay", gift_payments.PayView.as_view()),

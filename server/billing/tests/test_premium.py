@@ -91,7 +91,7 @@ def test_premium_layout_is_refused_before_a_purchase(site, premium_layout_id):
     assert choose_layout(site, premium_layout_id).json()["code"] == "premium_required"
 
 
-def test_lapse_falls_back_to_the_default_layout_and_the_site_stays_online(site, browser, clock, premium_layout_id):
+def test_lapse_falls_back_to_the_default_layout(site, clock, premium_layout_id):
     submit_purchase(site)
     choose_layout(site, premium_layout_id)
     clock.move_to(EXPIRES_AT + timedelta(seconds=1))
@@ -99,6 +99,14 @@ def test_lapse_falls_back_to_the_default_layout_and_the_site_stays_online(site, 
     body = get_site_body(site)
 
     assert (body["layout_id"], body["effective_layout_id"]) == (premium_layout_id, DEFAULT_LAYOUT_ID)
+
+
+def test_the_site_stays_online_after_a_lapse(site, browser, clock, premium_layout_id):
+    submit_purchase(site)
+    choose_layout(site, premium_layout_id)
+
+    clock.move_to(EXPIRES_AT + timedelta(seconds=1))
+
     assert browser.get(f"/s/{site.slug}", follow=True).status_code == 200
 
 

@@ -1,9 +1,13 @@
+import re
 from datetime import timedelta
+from functools import partial
 
 import pytest
+from django.test import Client
 from django.utils import timezone
 
 from core.models import update_instance
+from core.tests.concurrency import run_concurrently
 from gifts.tests.factories import GiftItemFactory
 from guest_site.tests.helpers import open_page, submit_form
 from payments.links import get_pay_path, get_payment_path
@@ -25,6 +29,10 @@ def read_page(browser, site, path="/"):
 
 def submit_checkout(browser, item, **fields):
     return submit_form(browser, item.site, f"/gifts/{item.id}", {**FORM, **fields})
+
+
+def read_idempotency_key(browser, item):
+    return re.search(r'name="idempotency_key" value="(.+?)"', read_page(browser, item.site, f"/gifts/{item.id}"))[1]
 
 
 def test_the_home_page_is_current_after_a_payment(browser, site, item):
@@ -94,6 +102,34 @@ def test_a_pix_checkout_shows_the_qr_code_and_the_amount(browser, site, item):
 
     assert 'class="pix-qr" src="data:image/svg+xml' in page
     assert "5406600.00" in page
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_form_submitted_twice_makes_one_payment(browser, item):
+    idempotency_key = read_idempotency_key(browser, item)
+
+    responses = run_concurrently(
+        *(partial(submit_checkout, Client(), item, idempotency_key=idempotency_key) for _ in range(2))
+    )
+
+    expected_location = f"{get_payment_path(GiftPayment.objects.get())}&forward=1"
+    assert [response["Location"] for response in responses] == [expected_location] * 2
+
+
+def test_two_guests_who_type_the_same_form_make_two_payments(browser, item):
+    for _ in range(2):
+        submit_checkout(browser, item, idempotency_key=read_idempotency_key(browser, item))
+
+    assert GiftPayment.objects.count() == 2
+
+
+def test_a_form_edited_after_its_submission_makes_another_payment(browser, item):
+    idempotency_key = read_idempotency_key(browser, item)
+    submit_checkout(browser, item, idempotency_key=idempotency_key, shares_bought="1")
+
+    submit_checkout(browser, item, idempotency_key=idempotency_key, shares_bought="2")
+
+    assert sorted(GiftPayment.objects.values_list("shares_bought", flat=True)) == [1, 2]
 
 
 def test_an_invalid_form_keeps_what_was_typed(browser, item):

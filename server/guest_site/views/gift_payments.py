@@ -10,7 +10,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpRespons
 from core.errors import NotFoundError
 from core.formatting import format_local_time, format_long_date, get_regional_locale
 from guest_site.requests import SiteRequest
-from guest_site.views.gifts import GiftPageView
+from guest_site.views.gift_checkout import CheckoutPageView
 from payments.links import get_pay_path, get_payment_path
 from payments.models import CheckoutState, GiftPayment
 from payments.selectors import get_giver_payment, get_transfer_instructions, has_checkout_page
@@ -26,7 +26,7 @@ STATE_ICONS = {
 }
 
 
-class PaymentPageView(GiftPageView):
+class PaymentPageView(CheckoutPageView):
     payment: GiftPayment
 
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: UUID) -> HttpResponseBase:

@@ -10,7 +10,7 @@ def record_answers(client, guest, *answers):
     return client.put(f"/api/staff/sites/{guest.site_id}/guests/{guest.id}/rsvp", {"seat_answers": seat_answers})
 
 
-def search(client, path, text):
+def search_rows(client, path, text):
     return client.get(f"/api/staff/{path}", {"search": text}).json()["results"]
 
 
@@ -18,13 +18,13 @@ def search(client, path, text):
 def test_a_site_is_found_by_names_city_or_slug(site, staff_client, text):
     SiteFactory(partner_a="Marina", partner_b="Tomás", city="Olinda", slug="m-e-t")
 
-    assert [row["slug"] for row in search(staff_client, "sites", text)] == ["m-e-t"]
+    assert [row["slug"] for row in search_rows(staff_client, "sites", text)] == ["m-e-t"]
 
 
 def test_a_site_is_found_by_its_owners_address(site, staff_client):
     SiteFactory()
 
-    assert [row["slug"] for row in search(staff_client, "sites", get_owner(site).email.upper())] == [site.slug]
+    assert [row["slug"] for row in search_rows(staff_client, "sites", get_owner(site).email.upper())] == [site.slug]
 
 
 @pytest.mark.parametrize("text", ["conceicao", "ab12cd"])
@@ -32,19 +32,19 @@ def test_a_guest_is_found_by_name_or_invite_code(site, staff_client, text):
     GuestFactory(site=site, name="Conceição Araújo", invite_code="AB12CD")
     GuestFactory(site=site, name="Bruno Lima")
 
-    assert [row["name"] for row in search(staff_client, f"sites/{site.id}/guests", text)] == ["Conceição Araújo"]
+    assert [row["name"] for row in search_rows(staff_client, f"sites/{site.id}/guests", text)] == ["Conceição Araújo"]
 
 
 def test_a_search_without_a_name_lists_no_guest(site, staff_client):
     GuestFactory(site=site)
 
-    assert search(staff_client, f"sites/{site.id}/guests", "--") == []
+    assert search_rows(staff_client, f"sites/{site.id}/guests", "--") == []
 
 
 def test_staff_see_no_contact_details_or_code(site, staff_client):
     GuestFactory(site=site, name="Bruno Lima", email="bruno@example.com")
 
-    [row] = search(staff_client, f"sites/{site.id}/guests", "bruno")
+    [row] = search_rows(staff_client, f"sites/{site.id}/guests", "bruno")
 
     assert not row.keys() & {"email", "phone", "invite_code"}
 

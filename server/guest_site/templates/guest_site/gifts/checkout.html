@@ -14,6 +14,7 @@
     </div>
   </div>
   {% if errors.form %}<p class="alert" role="alert">{% text errors.form price=item.price_text count=item.available_share_count %}</p>{% endif %}
+  <input type="hidden" name="idempotency_key" value="{{ idempotency_key }}">
   <input type="hidden" name="expected_unit_price_cents" value="{{ item.unit_price_cents }}">
 
   {% if item.shares > 1 %}
