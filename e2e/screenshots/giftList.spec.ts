@@ -81,3 +81,14 @@ test('gift list error', async ({ preview }) => {
   await preview.waitForText('common.loadFailed')
   await preview.capture('gift-list/error')
 })
+
+test('gift list at its limit, with no payment method', async ({ preview }) => {
+  preview.api.setRows(
+    GIFT_ITEMS_PATH,
+    Array.from({ length: 500 }, (_, index) => buildGiftItem({ id: `gift-${index}` })),
+  )
+  preview.api.respond('get', '/sites/{site_id}/payment-methods', () => [])
+  await preview.open('/gifts', await signInWithPassword())
+  await preview.waitForText('gifts.errors.gift_item_limit_reached')
+  await preview.capture('gift-list/limit')
+})

@@ -1,5 +1,6 @@
-import { createPublishedSite, DEMO_SLUG } from '../../apps/mobile/dev/testServer/api'
+import { createPublishedSite } from '../../apps/mobile/dev/testServer/api'
 import {
+  addStarterList,
   createHoneymoonItem,
   expirePayment,
   giveGift,
@@ -9,10 +10,14 @@ import {
 import { getText, test } from './fixtures'
 import { LANGUAGE } from './settings'
 
-const SITE_FIELDS = { locale: LANGUAGE as 'pt-BR' | 'es' | 'en' }
+const SITE_FIELDS = { locale: LANGUAGE }
 
 test('guest gift list', async ({ preview, page }) => {
-  await preview.open(`/s/${DEMO_SLUG}/gifts`)
+  const couple = await createPublishedSite(SITE_FIELDS)
+  await giveGift(couple, (await createHoneymoonItem(couple)).id, { shares_bought: 4 })
+  await giveGift(couple, (await createHoneymoonItem(couple, { title: 'Mergulho', shares: 1 })).id)
+  await addStarterList(couple, 'new_home')
+  await preview.open(`/s/${couple.site.slug}/gifts`)
   await page.getByText('Noites em Noronha').last().waitFor()
   await preview.capture('guest-gifts/list', 1100)
 })
@@ -21,6 +26,9 @@ test('guest checkout', async ({ preview }) => {
   const couple = await createPublishedSite(SITE_FIELDS)
   const item = await createHoneymoonItem(couple, { shares: 3 })
   await preview.open(`/s/${couple.site.slug}/gifts/${item.id}`)
+  await preview.pressButton('guest.checkout.submit')
+  await preview.capture('guest-gifts/checkout-invalid', 1250)
+
   await preview.pressButton('guest.checkout.addShare')
   await preview.fillField('guest.checkout.giverName', 'Davi Rocha')
   await preview.capture('guest-gifts/checkout', 1250)
@@ -28,7 +36,7 @@ test('guest checkout', async ({ preview }) => {
   await couple.api.patch(`/sites/${couple.site.id}/gift-items/${item.id}`, { unit_price_cents: 22_000 })
   await preview.pressButton('guest.checkout.submit')
   await preview.waitForText('guest.checkout.errors.price_changed')
-  await preview.capture('guest-gifts/price-changed')
+  await preview.capture('guest-gifts/price-changed', 1250)
 
   await giveGift(couple, item.id, { shares_bought: 3 })
   await preview.pressButton('guest.checkout.submit')
@@ -75,4 +83,15 @@ test('guest bank transfer expires', async ({ preview }) => {
   await expirePayment(payment.id)
   await preview.waitForText('guest.payment.expired.title')
   await preview.capture('guest-gifts/expired')
+})
+
+test('guest follows a stale link', async ({ preview }) => {
+  const { site } = await createPublishedSite(SITE_FIELDS)
+  await preview.open(`/s/${site.slug}/gifts/${site.id}`)
+  await preview.waitForText('guest.checkout.notFound.title')
+  await preview.capture('guest-gifts/not-found')
+
+  await preview.open(`/s/${site.slug}/gifts/payments/${site.id}?token=0`)
+  await preview.waitForText('guest.payment.errors.payment_not_found')
+  await preview.capture('guest-gifts/payment-not-found')
 })

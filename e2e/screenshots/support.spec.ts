@@ -56,3 +56,10 @@ test('assisted setup', async ({ preview }) => {
   await preview.waitForText('support.setup.accessEnded')
   await preview.capture('support/setup-revoked', 1150)
 })
+
+test('support when the conversations fail to load', async ({ preview }) => {
+  preview.api.fail('get', '/tickets', 500, 'unknown')
+  await preview.open('/support', await signInWithPassword())
+  await preview.waitForText('support.tickets.loadFailed')
+  await preview.capture('support/error')
+})

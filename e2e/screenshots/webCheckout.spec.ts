@@ -1,31 +1,37 @@
 import { test } from '@playwright/test'
 
-import { anonymousApi, createPublishedSite, DEMO_SLUG, SERVER_URL } from '../../apps/mobile/dev/testServer/api'
+import { createPublishedSite } from '../../apps/mobile/dev/testServer/api'
 import {
+  addStarterList,
   createHoneymoonItem,
   expirePayment,
   giveGift,
   pressSandboxButton,
   startPayment,
 } from '../../apps/mobile/dev/testServer/payments'
-import { captureScreen } from './fixtures'
+import { captureScreen, getText } from './fixtures'
+import { LANGUAGE } from './settings'
 
 test('web gift list', async ({ page }) => {
-  const siteUrl = `${SERVER_URL}/s/${DEMO_SLUG}`
-  const { data: site } = await anonymousApi.get(`/guest/sites/${DEMO_SLUG}`)
+  const couple = await createPublishedSite({ locale: LANGUAGE })
+  const item = await createHoneymoonItem(couple)
+  await giveGift(couple, item.id, { shares_bought: 4 })
+  await addStarterList(couple, 'new_home')
 
-  await page.goto(`${siteUrl}/gifts`)
+  await page.goto(`${couple.site.url}/gifts`)
   await captureScreen(page, 'web-gifts/list', 1100)
-  await page.goto(`${siteUrl}/gifts/${site.sections.gifts.items[0].id}`)
+  await page.goto(`${couple.site.url}/gifts/${item.id}`)
   await captureScreen(page, 'web-gifts/checkout', 1100)
+  await page.goto(`${couple.site.url}/gifts/${couple.site.id}`)
+  await captureScreen(page, 'web-gifts/not-found')
 
   await page.setViewportSize({ width: 1200, height: 1100 })
-  await page.goto(`${siteUrl}#gifts`)
+  await page.goto(`${couple.site.url}/gifts`)
   await captureScreen(page, 'web-gifts/desktop')
 })
 
 test('web payment states', async ({ page }) => {
-  const couple = await createPublishedSite()
+  const couple = await createPublishedSite({ locale: LANGUAGE })
   const item = await createHoneymoonItem(couple, { shares: 3 })
   async function capturePayment({ id, token }: { id: string; token: string }, name: string, height?: number) {
     await page.goto(`${couple.site.url}/gifts/payments/${id}?token=${token}`)
@@ -43,9 +49,9 @@ test('web payment states', async ({ page }) => {
   await capturePayment(cardPayment, 'failed')
 
   await page.goto(`${couple.site.url}/gifts/${item.id}`)
-  await page.getByLabel('Seu nome').fill('Davi Rocha')
+  await page.getByLabel(getText('guest.checkout.giverName')).fill('Davi Rocha')
   await couple.api.patch(`/sites/${couple.site.id}/gift-items/${item.id}`, { unit_price_cents: 22_000 })
-  await page.getByRole('button', { name: 'Ir para o pagamento' }).click()
+  await page.getByRole('button', { name: getText('guest.checkout.submit') }).click()
   await captureScreen(page, 'web-gifts/checkout-price-changed')
 
   await capturePayment(await giveGift(couple, item.id, { shares_bought: 3, giver_email: 'davi@example.com' }), 'paid')
@@ -54,7 +60,12 @@ test('web payment states', async ({ page }) => {
 })
 
 test('web bank transfer in Mexico', async ({ page }) => {
-  const couple = await createPublishedSite({ country_code: 'MX', city: 'Oaxaca', time_zone: 'America/Mexico_City' })
+  const couple = await createPublishedSite({
+    locale: LANGUAGE,
+    country_code: 'MX',
+    city: 'Oaxaca',
+    time_zone: 'America/Mexico_City',
+  })
   const item = await createHoneymoonItem(couple, { title: 'Noches en Tulum', unit_price_cents: 150_000 })
   const payment = await startPayment(couple, item.id, { payment_method: 'bank_transfer' })
 

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page, test } from '@playwright/test'
 
 import { createPublishedSite, type TestCouple } from '../../apps/mobile/dev/testServer/api'
@@ -8,6 +7,7 @@ import {
   pressSandboxButton,
   startPayment,
 } from '../../apps/mobile/dev/testServer/payments'
+import { expectNoAxeViolations } from '../support/guestSite'
 
 let couple: TestCouple
 let itemId: string
@@ -76,6 +76,6 @@ test('the list, the checkout and the Pix page have no accessibility violations',
   for (const path of ['/gifts', `/gifts/${itemId}`, `/gifts/payments/${payment.id}?token=${payment.token}`]) {
     await page.goto(couple.site.url + path)
 
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
+    await expectNoAxeViolations(page)
   }
 })

@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { fillField, pressButton, renderAppOnServer } from '../dev/testing/renderApp'
-import { createPublishedSite, FIXED_CODE, signInWithPassword } from '../dev/testServer/api'
+import { createPublishedSite, FIXED_CODE } from '../dev/testServer/api'
 import {
   createHoneymoonItem,
   endPayoutHold,
   fetchSharesTaken,
-  FINANCE_LOGIN,
   giveGift,
   saveBankAccount,
   startPayment,
 } from '../dev/testServer/payments'
+import { signInAsFinanceStaff } from '../dev/testServer/staff'
 
 let couple
 let item
@@ -79,7 +79,7 @@ test('an owner refunds a gift', async () => {
 
 test('finance staff confirm a transfer by its reference', async () => {
   const payment = await startPayment(couple, item.id, { payment_method: 'bank_transfer', shares_bought: 2 })
-  await renderAppOnServer('/staff/finance', { account: await signInWithPassword(FINANCE_LOGIN) })
+  await renderAppOnServer('/staff/finance', { account: await signInAsFinanceStaff() })
 
   await fillField('Reference or name', payment.reference)
   await pressButton(new RegExp(payment.reference))

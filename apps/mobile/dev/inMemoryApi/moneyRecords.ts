@@ -1,4 +1,7 @@
 import type { Schema } from '../../src/lib/api/types'
+import { addGiftRoutes, buildGiftItem } from './gifts'
+import type { InMemoryApi } from './InMemoryApi'
+import { buildSite, createInMemoryApi } from './records'
 
 export function buildBalance(fields: Partial<Schema<'Balance'>> = {}): Schema<'Balance'> {
   return {
@@ -24,7 +27,7 @@ export function buildReceivedGift(fields: Partial<Schema<'ReceivedGift'>> = {}):
     status: 'paid',
     refund_status: null,
     paid_at: '2027-01-05T12:00:00Z',
-    gift_item_id: 'item-1',
+    gift_item_id: 'gift-1',
     gift_title: 'Noites em Noronha',
     shares_bought: 3,
     amount_cents: 60_000,
@@ -60,4 +63,23 @@ export function buildFinancePayout(fields: Partial<Schema<'FinancePayout'>> = {}
     account_type: 'checking',
     ...fields,
   }
+}
+
+/** A couple with one received gift and a bank account. */
+export function createMoneyApi({ balance = buildBalance(), site = buildSite() } = {}): InMemoryApi {
+  const api = createInMemoryApi({ site })
+  addGiftRoutes(api, [buildGiftItem()])
+  api.setRecord('/sites/{site_id}/balance', balance)
+  api.setRows('/sites/{site_id}/received-gifts', [buildReceivedGift()])
+  api.setRows('/sites/{site_id}/payouts', [])
+  api.setRecord('/sites/{site_id}/bank-account', {
+    bank: 'Nubank',
+    account: '••••5432',
+    holder: 'Ana Souza',
+    tax_id: '••••4725',
+    branch: '••••01',
+    account_type: 'checking',
+    hold_until: '2027-01-01T12:00:00Z',
+  })
+  return api
 }

@@ -7,8 +7,6 @@ import { anonymousApi, FIXED_CODE, SERVER_URL, type TestCouple } from './api'
 type Schemas = components['schemas']
 type Payment = Schemas['GiverPayment']
 
-export const FINANCE_LOGIN = { email: 'rodrigo@example.com', password: 'casamento-demo' }
-
 const sandbox = axios.create({ baseURL: `${SERVER_URL}/dev`, adapter: 'http' })
 
 /** Adds the item of acceptance check 7: 10 shares of 20,000 cents. */
@@ -18,6 +16,10 @@ export async function createHoneymoonItem(
 ): Promise<Schemas['GiftItem']> {
   const item = { title: 'Noites em Noronha', category: 'honeymoon', unit_price_cents: 20_000, shares: 10, ...fields }
   return (await api.post(`/sites/${site.id}/gift-items`, item)).data
+}
+
+export async function addStarterList({ api, site }: TestCouple, starterListId: string): Promise<void> {
+  await api.post(`/sites/${site.id}/gift-items/starter-list`, { starter_list_id: starterListId })
 }
 
 export async function fetchSharesTaken({ api, site }: TestCouple): Promise<number> {

@@ -4,7 +4,7 @@ import { z } from 'zod'
 import limits from '@/generated/limits.json'
 import { type BankDetails, buildBankAccountQuery, requestBankAccountCode, saveBankAccount } from '@/lib/api/payouts'
 import { getBankFormats } from '@/lib/bankFormats'
-import { buildTextSchema, requiredValueSchema } from '@/lib/validation'
+import { buildTextSchema, emailCodeFormSchema, requiredValueSchema } from '@/lib/validation'
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
@@ -50,7 +50,7 @@ export function useBankCodeForm(details: BankDetails, onSaved: () => void) {
   const site = useSite()
   const update = useApiMutation(['payouts'], (code: string) => saveBankAccount(site.id, { ...details, code }))
   const form = useApiForm({
-    schema: z.object({ code: z.string().length(limits.BankAccountInputRequest.code.maxLength, 'code_incomplete') }),
+    schema: emailCodeFormSchema,
     defaultValues: { code: '' },
     save: ({ code }) => update.mutateAsync(code),
     onSaved,

@@ -121,7 +121,7 @@ export function usePayment(paymentId: string, token: string) {
   return query
 }
 
-/** The payment that was open when the app was killed. It is offered once, so a site that is gone traps nobody. */
+/** The payment that was open when the app was killed. It is returned once, so a deleted site causes no redirect loop. */
 export function useInterruptedPaymentPath(): string | null {
   const [path] = useState(getPendingPaymentPath)
   useEffect(() => setPendingPaymentPath(null), [])

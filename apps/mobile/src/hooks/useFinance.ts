@@ -47,7 +47,7 @@ export function useTransferConfirmationForm(transfer: FinancePayment, onSaved: (
   const amountLimits = limits.TransferConfirmationRequest.amount_cents
   return useApiForm({
     schema: z.object({ amount_cents: buildMoneySchema(transfer.currency_code, locale, amountLimits) }),
-    // Blank, so that the amount is read from the statement and not accepted unseen.
+    // No default, so that staff must type the amount from the bank statement.
     defaultValues: { amount_cents: '' },
     save: (values) => confirmation.mutateAsync(values.amount_cents),
     onSaved,

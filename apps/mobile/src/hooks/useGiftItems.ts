@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
+import limits from '@/generated/limits.json'
 import {
   addStarterList,
   buildGiftItemsQuery,
@@ -7,15 +8,14 @@ import {
   deleteGiftItem,
   type GiftItem,
   type GiftItemInput,
-  MAX_GIFT_ITEM_COUNT,
   reorderGiftItems,
   updateGiftItem,
 } from '@/lib/api/gifts'
 import { buildGiftFormSchema, type GiftDraft, toGiftFormValues } from '@/lib/giftForm'
 
-import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
 import { useFormatters } from './useFormatters'
+import { useRecordForm } from './useRecordForm'
 import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
@@ -31,12 +31,12 @@ export function useArchivedGiftItems() {
   return useSelectedGiftItems((items) => items.filter((item) => item.archived))
 }
 
-export function useGiftItem(itemId: string) {
+export function useGiftItem(itemId: string | null) {
   return useSelectedGiftItems((items) => items.find((item) => item.id === itemId) ?? null)
 }
 
 export function useIsGiftListFull(): boolean {
-  return useSelectedGiftItems((items) => items.length >= MAX_GIFT_ITEM_COUNT).data ?? false
+  return useSelectedGiftItems((items) => items.length >= limits.site.maxGiftItemCount).data ?? false
 }
 
 export function useCreateGiftItem() {
@@ -69,18 +69,16 @@ export function useReorderGiftItems() {
 }
 
 export function useGiftItemForm(draft: GiftDraft, onSaved: () => void) {
-  const { currency_code } = useSite()
+  const { id: siteId, currency_code } = useSite()
   const { locale } = useFormatters()
-  const creation = useCreateGiftItem()
-  const update = useUpdateGiftItem()
 
-  return useApiForm({
+  return useRecordForm({
+    recordId: draft.id,
+    topics: ['gifts'],
     schema: buildGiftFormSchema(currency_code, locale, draft.shares_taken),
     defaultValues: toGiftFormValues(draft, currency_code, locale),
-    save: (values, changes) =>
-      draft.id
-        ? update.mutateAsync({ id: draft.id, ...changes })
-        : creation.mutateAsync({ ...values, catalog_id: draft.catalog_id }),
+    createRecord: (values, key) => createGiftItem(siteId, { ...values, catalog_id: draft.catalog_id }, key),
+    updateRecord: (itemId, changes) => updateGiftItem(siteId, itemId, changes),
     onSaved,
   })
 }

@@ -59,7 +59,7 @@ export function usePurchaseFlow(billing: Billing, layoutId: string | undefined) 
   const site = useSite()
   const [state, setState] = useState<PurchaseState>({ status: 'idle' })
 
-  function keepPurchases(purchases: Purchase[]): void {
+  function storePendingPurchases(purchases: Purchase[]): void {
     purchases.forEach(({ productId, storeTxId }) =>
       addPendingPurchase({ siteId: site.id, productId, storeTxId, layoutId, previousLayoutId: site.layout_id }),
     )
@@ -84,7 +84,7 @@ export function usePurchaseFlow(billing: Billing, layoutId: string | undefined) 
     try {
       const purchase = await billing.purchase(PREMIUM_PRODUCT_ID)
       if (!purchase) return setState({ status: 'cancelled' })
-      keepPurchases([purchase])
+      storePendingPurchases([purchase])
     } catch {
       return setState({ status: 'failed' })
     }
@@ -94,7 +94,7 @@ export function usePurchaseFlow(billing: Billing, layoutId: string | undefined) 
   async function restorePurchases(): Promise<void> {
     setState({ status: 'restoring' })
     try {
-      keepPurchases(await billing.restore())
+      storePendingPurchases(await billing.restore())
     } catch {
       return setState({ status: 'restoreFailed' })
     }

@@ -25,20 +25,20 @@ export function useReceivedGift(paymentId: string) {
   })
 }
 
-/** Returns a function that shows the mark at once, and takes it back if the save fails. */
+/** Returns a function that updates `is_thanked` optimistically, and reverts it if the save fails. */
 export function useThankedMark(): (gift: ReceivedGift, isThanked: boolean) => void {
   const site = useSite()
 
-  function showMark(giftId: string, isThanked: boolean): void {
+  function setCachedMark(giftId: string, isThanked: boolean): void {
     queryClient.setQueryData(buildReceivedGiftsQuery(site.id).queryKey, (gifts) =>
       gifts?.map((gift) => (gift.id === giftId ? { ...gift, is_thanked: isThanked } : gift)),
     )
   }
 
   return (gift, isThanked) => {
-    showMark(gift.id, isThanked)
+    setCachedMark(gift.id, isThanked)
     markGiftThanked(site.id, gift.id, isThanked).catch((error) => {
-      showMark(gift.id, gift.is_thanked)
+      setCachedMark(gift.id, gift.is_thanked)
       showErrorToast(error)
     })
   }

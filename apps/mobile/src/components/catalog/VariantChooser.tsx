@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import GiftPicture from '@/components/gifts/GiftPicture'
+import GiftBanner from '@/components/gifts/GiftBanner'
 import Screen from '@/components/screen/Screen'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
@@ -16,7 +16,6 @@ import type { CatalogIdeaDetail } from '@/lib/api/catalog'
 import { getChoice, replaceVariant, toCatalogGiftInput } from '@/lib/catalog'
 import { showErrorToast, showToast } from '@/lib/feedback'
 import { goBack } from '@/lib/navigation'
-import { radii } from '@/theme'
 
 import VariantGroup from './VariantGroup'
 
@@ -68,7 +67,7 @@ export default function VariantChooser({ idea, initialId }: { idea: CatalogIdeaD
   return (
     <Screen title={idea.title} footer={footer}>
       {isFull && <Notice message={t('gifts.errors.gift_item_limit_reached')} />}
-      <GiftPicture picture={idea.picture} height={160} style={styles.picture} />
+      <GiftBanner picture={idea.picture} />
       {idea.variant_groups.map((group, groupIndex) => (
         <VariantGroup
           key={group.kind}
@@ -83,6 +82,5 @@ export default function VariantChooser({ idea, initialId }: { idea: CatalogIdeaD
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radii.card },
   button: { flexGrow: 1 },
 })

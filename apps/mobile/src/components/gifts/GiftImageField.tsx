@@ -11,9 +11,8 @@ import Sheet from '@/components/ui/Sheet'
 import type { usePhotoUpload } from '@/hooks/usePhotoUpload'
 import type { GiftCategory, Picture } from '@/lib/api/catalog'
 import type { GiftItem } from '@/lib/api/gifts'
-import { radii } from '@/theme'
 
-import GiftPicture from './GiftPicture'
+import GiftBanner from './GiftBanner'
 import PictureChooser from './PictureChooser'
 
 interface GiftImageFieldProps {
@@ -43,7 +42,7 @@ export default function GiftImageField({
 
   return (
     <Column gap="small">
-      <GiftPicture picture={picture} photo={photo} height={160} style={styles.preview} />
+      <GiftBanner picture={picture} photo={photo} />
       {upload.isUploading && <ProgressMeter segments={[{ fraction: upload.progress, color: 'gold' }]} />}
       <Row canWrap gap="small">
         <Button
@@ -83,6 +82,5 @@ export default function GiftImageField({
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: radii.card },
   button: { flexGrow: 1 },
 })

@@ -87,6 +87,8 @@ export default function GiftItemEditor(props: GiftItemEditorProps) {
         inputMode="numeric"
         maxLength={3}
         selectTextOnFocus
+        isLast
+        inputAccessoryViewButtonLabel={t('common.done')}
       />
       <NetAmountCard priceText={priceText} sharesText={shares} />
       {categories.length > 0 && (

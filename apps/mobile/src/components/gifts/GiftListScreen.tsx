@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 import CatalogSection from '@/components/catalog/CatalogSection'
 import ReceivedGiftList from '@/components/payments/ReceivedGiftList'
 import BalanceCard from '@/components/payouts/BalanceCard'
-import ScreenFrame, { type ScreenFrameProps } from '@/components/screen/ScreenFrame'
+import type { ScreenFrameProps } from '@/components/screen/ScreenFrame'
 import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import { useActiveGiftItems, useIsGiftListFull } from '@/hooks/useGiftItems'
+import { usePaymentMethods } from '@/hooks/usePaymentMethods'
 
 import OwnListSection from './OwnListSection'
 
@@ -30,6 +31,7 @@ export default function GiftListScreen({ kind, showsMoney }: GiftListScreenProps
   const section = sections.find((name) => name === params.section) ?? 'list'
   const isFull = useIsGiftListFull()
   const itemCount = useActiveGiftItems().data?.length ?? 0
+  const hasNoPaymentMethod = usePaymentMethods().data?.length === 0
 
   const actions = (
     <>
@@ -65,6 +67,7 @@ export default function GiftListScreen({ kind, showsMoney }: GiftListScreenProps
           />
         ))}
       </ChipRow>
+      {hasNoPaymentMethod && <Notice tone="warning" message={t('gifts.noPaymentMethod')} />}
       {isFull && section !== 'received' && <Notice message={t('gifts.errors.gift_item_limit_reached')} />}
     </>
   )
@@ -75,10 +78,6 @@ export default function GiftListScreen({ kind, showsMoney }: GiftListScreenProps
     case 'catalog':
       return <CatalogSection frame={frame} header={header} />
     case 'received':
-      return (
-        <ScreenFrame {...frame}>
-          <ReceivedGiftList header={header} />
-        </ScreenFrame>
-      )
+      return <ReceivedGiftList frame={frame} header={header} />
   }
 }

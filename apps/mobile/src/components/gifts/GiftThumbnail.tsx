@@ -8,7 +8,7 @@ import GiftPicture from './GiftPicture'
 
 const SIZE = 56
 
-export default function GiftThumbnail({ picture, photo }: { picture: Picture; photo?: RemoteImage | null }) {
+export default function GiftThumbnail({ picture, photo }: { picture?: Picture; photo?: RemoteImage | null }) {
   return <GiftPicture picture={picture} photo={photo} height={SIZE} style={styles.thumbnail} />
 }
 

@@ -9,6 +9,7 @@ import { usePaymentMethods } from '@/hooks/usePaymentMethods'
 import { useSite } from '@/hooks/useSite'
 import { calculateFeeCents, formatFeeRate } from '@/lib/fees'
 import { readGiftAmounts } from '@/lib/giftForm'
+import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
 /** The total, and what one share leaves after the fee of each method. It draws nothing until both texts are valid. */
 export default function NetAmountCard({ priceText, sharesText }: { priceText: string; sharesText: string }) {
@@ -36,7 +37,10 @@ export default function NetAmountCard({ priceText, sharesText }: { priceText: st
           {methods.map(({ payment_method, fee_rate_basis_points }) => (
             <Row key={payment_method} isSpread canWrap gap="tiny">
               <Typography variant="caption" color="textSecondary">
-                {t(`gifts.net.${payment_method}`, { rate: formatFeeRate(fee_rate_basis_points, locale) })}
+                {t('gifts.net.method', {
+                  method: t(getPaymentMethodKey(payment_method, site.currency_code)),
+                  rate: formatFeeRate(fee_rate_basis_points, locale),
+                })}
               </Typography>
               <Typography variant="label">
                 {formatMoney(priceCents - calculateFeeCents(priceCents, fee_rate_basis_points))}

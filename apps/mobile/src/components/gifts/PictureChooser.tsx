@@ -41,7 +41,7 @@ export default function PictureChooser({ initialCategory, selectedId, onChoose }
       </ChipRow>
       <QueryContent query={picturesQuery} skeleton={<Skeleton height={320} />}>
         {(pictures) => (
-          <Row canWrap gap="small" style={styles.grid}>
+          <Row canWrap gap="small" role="radiogroup" style={styles.grid}>
             {pictures.map((picture, index) => (
               <Touchable
                 key={picture.id}

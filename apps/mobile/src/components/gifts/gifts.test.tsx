@@ -116,3 +116,12 @@ test('the assisted-setup list requests no balance and no received gifts', async 
 
   expect(api.requests.filter(({ path }) => /balance|received|payments$/.test(path))).toEqual([])
 })
+
+test('the couple is told when guests have no way to pay', async () => {
+  const api = createApi(TWO_ITEMS)
+  api.respond('get', '/sites/{site_id}/payment-methods', () => [])
+
+  await renderApp('/gifts', { api })
+
+  expect(await screen.findByText(/don't take payments in your site's country/)).toBeVisible()
+})

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import Avatar from '@/components/ui/Avatar'
+import GiftThumbnail from '@/components/gifts/GiftThumbnail'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
@@ -12,6 +12,7 @@ import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
 import { useIsOnline } from '@/hooks/useConnection'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useGiftItem } from '@/hooks/useGiftItems'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useThankedMark, useThankYouShare } from '@/hooks/useReceivedGifts'
 import type { ReceivedGift } from '@/lib/api/payments'
@@ -27,12 +28,13 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
   const markThanked = useThankedMark()
   const shareThankYou = useThankYouShare()
   const isOnline = useIsOnline()
+  const item = useGiftItem(gift.gift_item_id).data
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => router.push(`/received-gifts/${gift.id}`)} style={styles.summary}>
         <Row>
-          {!isNarrow && <Avatar name={gift.giver_name} />}
+          {!isNarrow && <GiftThumbnail picture={item?.picture} photo={item?.photo} />}
           <Column isFlexible gap="none">
             <Row isSpread canWrap style={styles.heading}>
               <Typography variant="bodyStrong" style={styles.shrinking}>

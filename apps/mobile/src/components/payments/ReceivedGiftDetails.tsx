@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import GiftBanner from '@/components/gifts/GiftBanner'
 import ActionButton from '@/components/ui/ActionButton'
 import Card from '@/components/ui/Card'
 import ListGroup from '@/components/ui/ListGroup'
@@ -8,6 +9,7 @@ import Notice from '@/components/ui/Notice'
 import SwitchRow from '@/components/ui/SwitchRow'
 import { useIsOnline } from '@/hooks/useConnection'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useGiftItem } from '@/hooks/useGiftItems'
 import { useBalance } from '@/hooks/usePayouts'
 import { useRefundGift, useThankedMark, useThankYouShare } from '@/hooks/useReceivedGifts'
 import type { ReceivedGift } from '@/lib/api/payments'
@@ -26,6 +28,7 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
   const shareThankYou = useThankYouShare()
   const refund = useRefundGift()
   const balance = useBalance().data
+  const item = useGiftItem(gift.gift_item_id).data
   const values = { giver: gift.giver_name, amount: formatMoney(gift.amount_cents), net: formatMoney(gift.net_cents) }
   const exceedsBalance = balance !== undefined && balance.balance_cents < gift.net_cents
 
@@ -38,6 +41,7 @@ export default function ReceivedGiftDetails({ gift }: { gift: ReceivedGift }) {
           message={t(`payouts.refund.notices.${gift.refund_status}`, values)}
         />
       )}
+      <GiftBanner picture={item?.picture} photo={item?.photo} />
       <GiverNote note={gift.note} />
       <Card>
         <DetailRow label={t('guest.payment.amount')} value={values.amount} />

@@ -1,25 +1,20 @@
-import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
+import type { GiftSectionProps } from '@/components/gifts/GiftGridScreen'
 import EmptyState from '@/components/screen/EmptyState'
-import QueryContent from '@/components/screen/QueryContent'
+import ListScreen from '@/components/screen/ListScreen'
 import Skeleton from '@/components/screen/Skeleton'
 import Button from '@/components/ui/Button'
-import Column from '@/components/ui/Column'
 import FilterChip from '@/components/ui/FilterChip'
 import Row from '@/components/ui/Row'
 import { useReceivedGifts, useReceivedGiftsExport } from '@/hooks/useReceivedGifts'
-import { usePullToRefresh } from '@/hooks/useScreenQuery'
 import { useSite } from '@/hooks/useSite'
 import { shareText } from '@/lib/feedback'
-import { spacing } from '@/theme'
 
 import ReceivedGiftCard from './ReceivedGiftCard'
 
-/** A scrolling list that fills its screen. `header` scrolls with it. */
-export default function ReceivedGiftList({ header }: { header: ReactElement }) {
+export default function ReceivedGiftList({ frame, header }: GiftSectionProps) {
   const { t } = useTranslation()
   const site = useSite()
   const giftsQuery = useReceivedGifts()
@@ -69,34 +64,24 @@ export default function ReceivedGiftList({ header }: { header: ReactElement }) {
     )
 
   return (
-    <FlashList
-      data={showsOnlyUnthanked ? unthankedGifts : gifts}
-      keyExtractor={(gift) => gift.id}
-      renderItem={({ item }) => <ReceivedGiftCard gift={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Column style={styles.header}>
+    <ListScreen
+      {...frame}
+      query={giftsQuery}
+      header={
+        <>
           {header}
           {gifts.length > 0 && toolbar}
-        </Column>
+        </>
       }
-      ListEmptyComponent={
-        <QueryContent
-          query={giftsQuery}
-          skeleton={[0, 1].map((index) => (
-            <Skeleton key={index} height={160} />
-          ))}
-        >
-          {() => emptyState}
-        </QueryContent>
-      }
-      {...usePullToRefresh(giftsQuery)}
+      skeleton={[0, 1].map((index) => (
+        <Skeleton key={index} height={160} />
+      ))}
+      emptyState={emptyState}
+      list={{
+        data: showsOnlyUnthanked ? unthankedGifts : gifts,
+        keyExtractor: (gift) => gift.id,
+        renderItem: ({ item }) => <ReceivedGiftCard gift={item} />,
+      }}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screenPadding, paddingBottom: spacing.section },
-  header: { paddingBottom: spacing.gap },
-})

@@ -5,6 +5,7 @@ import FormScreen from '@/components/screen/FormScreen'
 import Button from '@/components/ui/Button'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { useBankCodeForm, useBankCodeRequest } from '@/hooks/useBankAccount'
 import { useUser } from '@/hooks/useUser'
 import type { BankDetails } from '@/lib/api/payouts'
@@ -19,6 +20,7 @@ export default function BankCodeStep({ details, onEdit }: { details: BankDetails
     showToast(t('payouts.bank.saved'))
     goBack()
   })
+  useAndroidBack(true, onEdit)
 
   return (
     <FormScreen

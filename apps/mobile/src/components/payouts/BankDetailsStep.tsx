@@ -51,6 +51,14 @@ export default function BankDetailsStep({ form }: { form: BankDetailsForm }) {
           ))}
         </ChipRow>
       )}
+      {formats.hasAccountType && (
+        <SelectField
+          control={control}
+          name="account_type"
+          label={t('payouts.bank.accountType')}
+          options={ACCOUNT_TYPES.map((value) => ({ value, label: t(`payouts.bank.accountTypes.${value}`) }))}
+        />
+      )}
       {formats.hasBranch && (
         <TextField
           control={control}
@@ -70,14 +78,6 @@ export default function BankDetailsStep({ form }: { form: BankDetailsForm }) {
         {...formats.account}
         {...NUMBER_INPUT_PROPS}
       />
-      {formats.hasAccountType && (
-        <SelectField
-          control={control}
-          name="account_type"
-          label={t('payouts.bank.accountType')}
-          options={ACCOUNT_TYPES.map((value) => ({ value, label: t(`payouts.bank.accountTypes.${value}`) }))}
-        />
-      )}
       <Notice icon="shield-checkmark-outline" message={t('payouts.bank.securityNotice')} />
     </FormScreen>
   )

@@ -11,14 +11,12 @@ export default function PayoutRow({ payout }: { payout: Payout }) {
   const { t } = useTranslation()
   const { formatDate, formatMoney } = useFormatters()
   const dateText = formatDate(payout.finished_at ?? payout.created_at, 'long')
+  const pendingText = payout.status === 'requested' && t('payouts.history.pending')
+  const failureText = payout.failure_reason && t(`payouts.history.failureReasons.${payout.failure_reason}`)
   return (
     <ListItem
       title={formatMoney(payout.amount_cents)}
-      subtitle={
-        payout.failure_reason
-          ? `${dateText}. ${t(`payouts.history.failureReasons.${payout.failure_reason}`)}`
-          : dateText
-      }
+      subtitle={[dateText, pendingText, failureText].filter(Boolean).join('\n')}
       trailing={<Badge label={t(`payouts.history.statuses.${payout.status}`)} tone={STATUS_TONES[payout.status]} />}
     />
   )

@@ -15,6 +15,7 @@ import { formatFeeRate } from '@/lib/fees'
 import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
 import BalancePanel from './BalancePanel'
+import PayoutTimingRow from './PayoutTimingRow'
 
 const BLOCKER_TONES = { balance_negative: 'danger', payouts_on_hold: 'warning', balance_too_low: 'neutral' } as const
 
@@ -48,6 +49,7 @@ export default function PayoutSummary({ balance }: { balance: Balance }) {
           subtitle={bankAccount?.holder ?? t(balance.has_bank_account ? 'payouts.bank.saved' : 'payouts.bank.missing')}
           onPress={() => router.push('/payouts/bank-account')}
         />
+        <PayoutTimingRow balance={balance} />
       </ListGroup>
       <Card>
         <DetailRow label={t('payouts.balance.gross')} value={formatMoney(balance.gross_cents)} />

@@ -9,7 +9,7 @@ import { useStaffMembers, useUpdateStaffTicket } from '@/hooks/useStaffTickets'
 import type { StaffTicketThread } from '@/lib/api/staffConsole'
 import { showErrorToast } from '@/lib/feedback'
 
-const NOBODY = ''
+const UNASSIGNED_ID = ''
 
 export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
   const { t } = useTranslation()
@@ -19,7 +19,7 @@ export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
 
   function assignTicket(memberId: string): void {
     setIsOpen(false)
-    update.mutate({ assignee_id: memberId === NOBODY ? null : memberId }, { onError: showErrorToast })
+    update.mutate({ assignee_id: memberId === UNASSIGNED_ID ? null : memberId }, { onError: showErrorToast })
   }
 
   return (
@@ -35,10 +35,10 @@ export default function AssigneeRow({ ticket }: { ticket: StaffTicketThread }) {
           {(members) => (
             <OptionList
               options={[
-                { value: NOBODY, label: t('staff.ticket.unassigned') },
+                { value: UNASSIGNED_ID, label: t('staff.ticket.unassigned') },
                 ...members.map(({ id, name }) => ({ value: id, label: name })),
               ]}
-              value={ticket.assignee?.id ?? NOBODY}
+              value={ticket.assignee?.id ?? UNASSIGNED_ID}
               onChange={assignTicket}
             />
           )}

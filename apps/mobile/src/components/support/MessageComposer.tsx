@@ -47,7 +47,7 @@ export default function MessageComposer({ placeholder, onSend }: MessageComposer
           />
         </View>
         {sending.isPending ? (
-          <ActivityIndicator color={colors.primary} style={styles.spinner} />
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
         ) : (
           <IconButton
             variant="primary"

@@ -24,6 +24,7 @@ export default function SupportHoursCard() {
   const isNarrow = useIsNarrow()
   const { locale } = useFormatters()
   const { isOpen, changesAt } = useSupportStatus()
+  const statusText = useSupportStatusText()
   const localTime = changesAt.toLocal()
   const [weekdayPeriod, saturdayPeriod] = SUPPORT_PERIODS
   const rows = [
@@ -41,7 +42,7 @@ export default function SupportHoursCard() {
         )}
         <Column isFlexible gap="none">
           <Typography variant="bodyStrong" color="textOnPrimary">
-            {useSupportStatusText()}
+            {statusText}
           </Typography>
           <Typography variant="caption" color="textOnPrimarySecondary">
             {t('support.hours.timeZone')}

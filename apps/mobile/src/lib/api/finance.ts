@@ -1,4 +1,4 @@
-/** The staff's finance queue. Its lists hold bank details and other people's money, so none reaches the disk. */
+/** The staff's finance queue. Its lists hold bank details and other people's money, so none is persisted. */
 import { queryOptions } from '@tanstack/react-query'
 
 import { TRANSIENT_QUERY } from '@/lib/queryClient'

@@ -6,8 +6,6 @@ import type { Schema } from './types'
 export type GiftItem = Schema<'GiftItem'>
 export type GiftItemInput = Schema<'GiftItemInputRequest'>
 
-export const MAX_GIFT_ITEM_COUNT = 500
-
 export function buildGiftItemsQuery(siteId: string) {
   return queryOptions({
     queryKey: ['gifts', siteId, 'items'],

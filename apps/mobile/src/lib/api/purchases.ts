@@ -1,4 +1,4 @@
-/** Confirms store purchases with the server. A purchase stays on the device until the server has ruled on it. */
+/** Confirms store purchases with the server. A purchase stays on the device until the server accepts or refuses it. */
 import { getErrorCode } from '@/lib/requestError'
 import { createPersistentState } from '@/lib/persistentState'
 import { invalidateTopics } from '@/lib/queryClient'
@@ -12,7 +12,7 @@ export interface PendingPurchase {
   storeTxId: string
   /** The layout that the couple chose before paying. */
   layoutId?: string
-  /** The site's layout at that time. If they have changed it since, their later choice stands. */
+  /** The site's layout at that time. If they have changed it since, `layoutId` is not applied. */
   previousLayoutId: string
 }
 

@@ -95,7 +95,7 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <Column gap="small" role="radiogroup">
+        <Column gap="small" role="radiogroup" aria-label={t('guest.checkout.paymentMethod')}>
           <GuestText variant="strong" style={styles.label}>
             {t('guest.checkout.paymentMethod')}
           </GuestText>

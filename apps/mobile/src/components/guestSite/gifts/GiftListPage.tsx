@@ -37,6 +37,7 @@ export default function GiftListPage({ section }: SectionProps<'gifts'>) {
               key={category ?? 'all'}
               isCompact
               variant={category === selectedCategory ? 'primary' : 'secondary'}
+              isSelected={category === selectedCategory}
               label={t(category ? `guest.gifts.categories.${category}` : 'guest.gifts.allCategories')}
               onPress={() => setSelectedCategory(category)}
             />

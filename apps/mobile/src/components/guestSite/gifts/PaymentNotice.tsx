@@ -39,12 +39,14 @@ export default function PaymentNotice({ payment, onRetry }: { payment: GiverPaym
 
   const waitingActions = (
     <>
-      <GuestButton
-        variant={instructions ? 'secondary' : 'primary'}
-        label={t('guest.payment.openPage')}
-        needsConnection
-        onPress={() => openPaymentPage(payment)}
-      />
+      {(payment.has_checkout_page || Boolean(instructions?.pix_code)) && (
+        <GuestButton
+          variant={instructions ? 'secondary' : 'primary'}
+          label={t(payment.has_checkout_page ? 'guest.payment.openPage' : 'guest.payment.pix.showQr')}
+          needsConnection
+          onPress={() => openPaymentPage(payment)}
+        />
+      )}
       <GuestAlert
         tone="info"
         message={instructions ? `${deadline} ${t('guest.payment.confirmationNotice')}` : deadline}
@@ -71,6 +73,12 @@ export default function PaymentNotice({ payment, onRetry }: { payment: GiverPaym
         value={payment.gift_title + (payment.shares_bought > 1 ? shareText : '')}
       />
       <PaymentDetail label={t('guest.payment.amount')} value={formatMoney(payment.amount_cents)} />
+      {payment.paid_at && (
+        <PaymentDetail
+          label={t('guest.payment.paidAt')}
+          value={formatDate(payment.paid_at, 'long', locale, site.time_zone)}
+        />
+      )}
       <PaymentDetail label={t('guest.payment.reference')} value={payment.reference} />
       {state === 'paid' && payment.giver_email !== '' && (
         <GuestText variant="caption" color="muted" align="center">

@@ -43,7 +43,7 @@ export default function PaymentPage({ paymentId, token }: { paymentId: string; t
           title={t('common.loadFailed')}
           message={translateErrorCode(getErrorCode(paymentQuery.error), t)}
         >
-          <GuestButton label={t('guest.payment.checkAgain')} onPress={() => void paymentQuery.refetch()} />
+          <GuestButton label={t('guest.payment.retry')} onPress={() => void paymentQuery.refetch()} />
         </GuestNotice>
       )}
     </GuestPage>
