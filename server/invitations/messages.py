@@ -1,4 +1,4 @@
-"""The wording and look of what guests receive, in the site's language and layout."""
+"""Renders e-mail and WhatsApp messages in the site's language and layout."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -55,14 +55,10 @@ class Recipient:
     unsubscribe_url: str
 
 
-def join_couple_names(site: Site) -> str:
-    return f"{site.partner_a} & {site.partner_b}"
-
-
 def build_content(site: Site, kind: str) -> MessageContent:
     locale = get_regional_locale(site.locale, site.country_code)
     values = {
-        "couple": join_couple_names(site),
+        "couple": site.couple_names,
         "date": format_long_date(site.wedding_date, locale),
         "deadline": format_long_date(site.wedding_date - timedelta(days=1), locale),
         "city": site.city,

@@ -28,7 +28,7 @@ class Channel(models.TextChoices):
 
 
 class DeliveryStatus(models.TextChoices):
-    """A queued delivery waits for the daily limit. A sending delivery is in the outbox."""
+    """A queued delivery waits for the daily limit. A sending delivery is being rendered or is in the outbox."""
 
     QUEUED = "queued"
     SENDING = "sending"

@@ -1,4 +1,5 @@
 from datetime import datetime, time
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from django.db.models import Case, Count, F, Q, QuerySet, When
@@ -13,13 +14,18 @@ from sites.selectors import get_local_date
 
 DAILY_EMAIL_LIMIT = 500
 FINISHED_EMAIL_STATUSES = [EmailStatus.SENT, EmailStatus.FAILED]
+IS_UNRENDERED = Q(status=DeliveryStatus.SENDING, outbox_email=None)
+CURRENT_STATUS = Case(
+    When(outbox_email__status__in=FINISHED_EMAIL_STATUSES, then=F("outbox_email__status")), default=F("status")
+)
 
 
 def count_remaining_emails(*, site: Site) -> int:
-    """What the site may still send today, in its time zone. Mail that an outage held back counts when it leaves."""
+    """The e-mails left for today, in the site's time zone. Mail delayed by an outage counts on its delivery day."""
     day_start = datetime.combine(get_local_date(site.time_zone), time(), ZoneInfo(site.time_zone))
     is_counted = (
         Q(sent_at__gte=day_start)
+        | IS_UNRENDERED
         | Q(outbox_email__status=EmailStatus.PENDING)
         | Q(outbox_email__finished_at__gte=day_start)
     )
@@ -34,17 +40,14 @@ def list_default_recipients(*, site: Site, kind: str) -> QuerySet[Guest]:
 
 def list_deliveries(*, site: Site) -> QuerySet[Delivery]:
     """Deliveries with `current_status`, which follows the outbox without waiting for the sweep."""
-    current_status = Case(
-        When(outbox_email__status__in=FINISHED_EMAIL_STATUSES, then=F("outbox_email__status")), default=F("status")
-    )
-    return site.deliveries.annotate(current_status=current_status)
+    return site.deliveries.annotate(current_status=CURRENT_STATUS)
 
 
-def list_unsent_deliveries(*, site: Site, mailing: Mailing) -> QuerySet[Delivery]:
+def list_unsent_deliveries(*, site: Site, mailing: Mailing) -> QuerySet[Delivery, Any]:
     unsent_statuses = [DeliveryStatus.SKIPPED, DeliveryStatus.FAILED]
-    deliveries = list_deliveries(site=site).filter(Q(current_status__in=unsent_statuses), mailing=mailing)
-    named_deliveries = deliveries.exclude(guest=None).select_related("guest")
-    return named_deliveries.order_by(Collate("guest__name", f"{site.locale}-x-icu"))
+    deliveries = mailing.deliveries.annotate(current_status=CURRENT_STATUS).filter(current_status__in=unsent_statuses)
+    ordered_deliveries = deliveries.exclude(guest=None).order_by(Collate("guest__name", f"{site.locale}-x-icu"))
+    return ordered_deliveries.values_list("current_status", "skip_reason", "guest_id", "guest__name", named=True)
 
 
 def count_deliveries(*, site: Site, mailing: Mailing) -> dict[str, int]:

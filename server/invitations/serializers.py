@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from core.serializers import BoundedListField, ModelOutputSerializer
 from guests.models import MAX_GUEST_COUNT
-from invitations.models import MAX_NOTE_LENGTH, Delivery, DeliveryStatus, Mailing, MessageKind
+from invitations.models import MAX_NOTE_LENGTH, Delivery, DeliveryStatus, Mailing, MessageKind, SkipReason
 from invitations.selectors import count_deliveries, list_unsent_deliveries
 
 
@@ -38,18 +38,17 @@ class DeliverySerializer(ModelOutputSerializer):
         return getattr(delivery, "current_status", delivery.status)
 
 
-class UnsentDeliverySerializer(DeliverySerializer):
+class UnsentDeliverySerializer(serializers.Serializer):
+    status = serializers.ChoiceField(DeliveryStatus.choices, source="current_status")
+    skip_reason = serializers.ChoiceField(SkipReason.choices, allow_null=True)
     guest_id = serializers.UUIDField()
-    guest_name = serializers.CharField(source="guest.name")
-
-    class Meta(DeliverySerializer.Meta):
-        fields = ["status", "skip_reason", "guest_id", "guest_name"]
+    guest_name = serializers.CharField(source="guest__name")
 
 
 class DeliveryCountsSerializer(serializers.Serializer):
     sent = serializers.IntegerField()
     sending = serializers.IntegerField()
-    queued = serializers.IntegerField(help_text="Over the daily limit; they leave on the following days.")
+    queued = serializers.IntegerField(help_text="Over the daily limit; they are sent on the following days.")
     skipped = serializers.IntegerField()
     failed = serializers.IntegerField()
 

@@ -13,13 +13,13 @@ from sites.selectors import is_rsvp_open
 
 def require_sendable(site: Site) -> None:
     if site.status != SiteStatus.PUBLISHED:
-        raise ConflictError("site_not_published", f"Site {site.id} is a draft, so its personal links open nothing.")
+        raise ConflictError("site_not_published", f"Site {site.id} is a draft, so its personal links are not served.")
     if not is_rsvp_open(site):
         raise ConflictError("sending_closed", f"RSVP closed on {site.wedding_date} in {site.time_zone}.")
 
 
 def refresh_sent_times(deliveries: Sequence[Delivery]) -> None:
-    """Set `invited_at` and its siblings, for the guests of `deliveries`, from their last message that did not fail."""
+    """Set the SENT_AT_FIELDS of the guests of `deliveries` from their last message that did not fail."""
     for kind in {delivery.kind for delivery in deliveries}:
         sent_deliveries = Delivery.objects.filter(
             guest=OuterRef("id"), kind=kind, status__in=[DeliveryStatus.SENDING, DeliveryStatus.SENT]

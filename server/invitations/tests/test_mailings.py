@@ -3,6 +3,8 @@ from functools import partial
 
 import pytest
 import time_machine
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from core.tests.clients import create_user_client
 from core.tests.concurrency import run_concurrently
@@ -10,6 +12,7 @@ from guests.models import Guest
 from guests.services.rsvp import record_rsvp
 from guests.tests.factories import GuestFactory
 from invitations.selectors import DAILY_EMAIL_LIMIT
+from invitations.services.mailings import create_mailing
 from invitations.services.retention import delete_site_emails
 from invitations.tasks import advance_deliveries
 from invitations.tests.helpers import get_mailing, list_recipients, send_mailing
@@ -103,7 +106,7 @@ def test_mail_stays_sending_while_smtp_is_down(site, owner_client, smtp_server):
 
 
 @pytest.mark.parametrize(("utc_time", "expected_count"), [("2031-03-02T02:59", 2), ("2031-03-02T03:00", 3)])
-def test_the_excess_leaves_at_local_midnight(db, smtp_server, daily_limit_of_two, utc_time, expected_count):
+def test_the_excess_is_sent_at_local_midnight(db, smtp_server, daily_limit_of_two, utc_time, expected_count):
     with time_machine.travel(datetime(2031, 3, 1, 15, tzinfo=UTC)):
         site = SiteFactory(published=True)
         create_guests(site, 3)
@@ -126,7 +129,7 @@ def test_a_guest_deleted_overnight_gets_nothing(site, owner_client, smtp_server,
     assert list_recipients(smtp_server) == ["p0@example.com", "p1@example.com"]
 
 
-def test_a_waiting_guest_is_not_queued_twice(site, owner_client, daily_limit_of_two):
+def test_a_queued_guest_is_not_queued_twice(site, owner_client, daily_limit_of_two):
     create_guests(site, 3)
     send_mailing(owner_client, site)
 
@@ -151,6 +154,39 @@ def test_the_daily_limit_holds_under_concurrent_sends(site, owner):
 
     assert OutboxEmail.objects.count() == DAILY_EMAIL_LIMIT
     assert sum(response.json()["counts"]["queued"] for response in responses) == 100
+
+
+def test_the_query_count_of_a_mailing_does_not_grow_with_its_guests(site, owner):
+    guest_ids = [guest.id for guest in create_guests(site, 302)]
+    send_invitations = partial(create_mailing, site=site, actor=owner, kind="invitation")
+    send_invitations(guest_ids=guest_ids[:1])
+
+    with CaptureQueriesContext(connection) as queries_for_one:
+        send_invitations(guest_ids=guest_ids[1:2])
+    with CaptureQueriesContext(connection) as queries_for_many:
+        send_invitations(guest_ids=guest_ids[2:])
+
+    assert len(queries_for_many) == len(queries_for_one)
+
+
+def test_the_sweep_sends_a_mailing_whose_task_was_lost(site, owner, smtp_server):
+    create_guests(site, 1)
+    # The test's transaction never commits, so the mailing's task is not queued.
+    create_mailing(site=site, actor=owner, kind="invitation")
+
+    run_sweeps()
+
+    assert list_recipients(smtp_server) == ["p0@example.com"]
+
+
+def test_a_guest_who_unsubscribes_before_rendering_stays_uninvited(site, owner):
+    create_guests(site, 1)
+    create_mailing(site=site, actor=owner, kind="invitation")
+    site.guests.update(is_unsubscribed=True)
+
+    run_sweeps()
+
+    assert (site.guests.get().invited_at, OutboxEmail.objects.count()) == (None, 0)
 
 
 def test_a_retry_with_the_same_key_sends_once(site, owner_client, smtp_server):

@@ -9,7 +9,6 @@ from django.views.decorators.http import require_http_methods
 
 from core.models import Locale
 from core.translations import translate
-from invitations.messages import join_couple_names
 from invitations.models import Channel, Delivery
 from invitations.services.subscriptions import set_unsubscribed
 
@@ -30,7 +29,7 @@ def serve_unsubscribe_page(request: HttpRequest, delivery_id: UUID) -> HttpRespo
         state = "unsubscribed" if guest.is_unsubscribed else "subscribed"
 
     locale = delivery.site.locale if delivery else Locale.PORTUGUESE
-    couple_names = join_couple_names(delivery.site) if delivery else ""
+    couple_names = delivery.site.couple_names if delivery else ""
     texts = {
         key: translate(locale, f"invitation_messages.subscription.{state}.{key}", couple=couple_names)
         for key in ["title", "body", "button_label"]
