@@ -1,14 +1,16 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 
-from django.db.models import Count, OuterRef, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Case, Count, OuterRef, QuerySet, Subquery, When
+from django.db.models.functions import Coalesce, JSONObject
 from PIL import Image
 
 from albums.editing import apply_filter
 from albums.models import Album, Photo
 from sites.models import Site
 from uploads.images import encode_data_uri
+from uploads.selectors import build_image_columns
 
 
 @dataclass(frozen=True)
@@ -32,8 +34,28 @@ def list_site_photos(*, site: Site) -> QuerySet[Photo]:
     return Photo.objects.filter(album__site=site)
 
 
-def list_photos(*, album: Album) -> QuerySet[Photo]:
-    return album.photos.select_related("image")
+def list_public_photo_rows(*, album: Album) -> QuerySet[Photo, Any]:
+    """Rows, because building a Photo and a MediaFile for each takes most of the time of a long list."""
+    return album.photos.values("id", "caption", **build_image_columns("image"))
+
+
+def list_photo_rows(*, album: Album) -> QuerySet[Photo, Any]:
+    """The public columns and the couple's own. `original_image` is null unless the photo is edited."""
+    original_image = JSONObject(id="original_id", **build_image_columns("original"))
+    return album.photos.values(
+        "id",
+        "caption",
+        "album_id",
+        "source",
+        "created_at",
+        "edit",
+        **build_image_columns("image"),
+        original_image=Case(When(edit__isnull=False, then=original_image)),
+    )
+
+
+def get_photo_row(*, photo: Photo) -> dict[str, Any]:
+    return dict(list_photo_rows(album=photo.album).get(id=photo.id))
 
 
 def summarize_albums(*, albums: QuerySet[Album]) -> list[AlbumSummary]:

@@ -4,12 +4,11 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from albums.editing import FILTER_MATRICES
-from albums.models import MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH, AlbumStyle, Photo, PhotoSource
+from albums.models import MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH, AlbumStyle, PhotoSource
 from albums.services.photos import MAX_PHOTO_COUNT
-from core.serializers import BoundedListField, SingleLineField, UtcDateTimeField
+from core.serializers import BoundedListField, SingleLineField, UtcDateTimeField, get_shared_serializer
 from sites.serializers import validate_finite
-from uploads.selectors import list_renditions
-from uploads.serializers import ImageSerializer, RenditionSerializer
+from uploads.serializers import ImageRowSerializer, ImageSerializer
 
 MIN_CROP_FRACTION = 0.01
 CROP_TOLERANCE = 0.001
@@ -81,18 +80,8 @@ class FilterPreviewSerializer(FilterChoiceSerializer):
     data_uri = serializers.CharField()
 
 
-class PublicPhotoSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    url = serializers.CharField(source="image.url")
-    width = serializers.IntegerField(source="image.width")
-    height = serializers.IntegerField(source="image.height")
-    placeholder = serializers.CharField(source="image.placeholder")
-    renditions = serializers.SerializerMethodField()
+class PublicPhotoSerializer(ImageRowSerializer):
     caption = serializers.CharField()
-
-    @extend_schema_field(RenditionSerializer(many=True))
-    def get_renditions(self, photo: Photo) -> list[dict[str, Any]]:
-        return [vars(rendition) for rendition in list_renditions(photo.image)]
 
 
 class PhotoSerializer(PublicPhotoSerializer):
@@ -103,5 +92,6 @@ class PhotoSerializer(PublicPhotoSerializer):
     original = serializers.SerializerMethodField(help_text="Null unless the photo is edited.")
 
     @extend_schema_field(ImageSerializer(allow_null=True))
-    def get_original(self, photo: Photo) -> dict[str, Any] | None:
-        return ImageSerializer(photo.original).data if photo.edit else None
+    def get_original(self, row: dict[str, Any]) -> dict[str, Any] | None:
+        original = row["original_image"]
+        return get_shared_serializer(ImageRowSerializer).to_representation(original) if original else None

@@ -1,6 +1,6 @@
 import re
 
-# A bare domain counts only with a path, or with a common suffix in one letter case. That spares a sentence typed
+# A bare domain counts only with a path, or with a common suffix in one letter case. This preserves a sentence typed
 # without its space, such as "Parabéns.Com carinho".
 COMMON_SUFFIXES = "com|net|org|info|biz|io|app|xyz|top|site|online|shop|store|link|club|ly|br|mx|ar|cl|ru|cn"
 LINK_PATTERN = re.compile(

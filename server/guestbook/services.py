@@ -16,7 +16,7 @@ from sites.services.editing import edit_site, lock_site, notify_owners
 
 MAX_MESSAGE_COUNT = 5000
 MESSAGES_PER_AUTHOR = RateLimit("messages_per_author", 5, timedelta(minutes=10), "too_many_messages")
-# All guests at a venue share one address.
+# All guests at a venue share one IP address.
 MESSAGES_PER_CLIENT = RateLimit("messages_per_client", 400, timedelta(hours=1), "too_many_messages")
 
 

@@ -61,7 +61,7 @@ def queue_emails(*, emails: Sequence[OutboxEmail]) -> None:
 
 
 def deliver_due_emails() -> None:
-    """Deliver until none is due. The next message is chosen afresh each time, so a code overtakes a bulk send."""
+    """Deliver until none is due. The query runs again for each message, so a sign-in code preempts bulk mail."""
     while deliver_next_email():
         pass
 

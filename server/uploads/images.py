@@ -85,7 +85,7 @@ def convert_to_srgb(image: Image.Image, color_profile: bytes | None) -> Image.Im
         try:
             transform = ImageCms.buildTransform(BytesIO(color_profile), SRGB_PROFILE, image.mode, output_mode)
         except ImageCms.PyCMSError:
-            pass  # Viewers ignore a profile that is damaged or made for another colour space.
+            pass  # Viewers ignore a profile that is damaged or made for another color space.
         else:
             return transform.apply(image, image if image.mode == output_mode else None)
     return image if image.mode == output_mode else image.convert(output_mode)

@@ -7,13 +7,20 @@ from sites.models import Site
 RENDITION_WIDTHS = (320, 640, 1080, 1920)
 
 
+def get_rendition_paths(image_path: str, image_width: int) -> dict[int, str]:
+    """Map each rendition's width, in ascending order, to its path beside `image_path`. Images are never enlarged."""
+    stem = image_path.rpartition(".")[0]
+    widths = [min(width, image_width) for width in RENDITION_WIDTHS]
+    return {width: f"{stem}-{width}.webp" for width in widths}
+
+
 class MediaKind(models.TextChoices):
     IMAGE = "image"
     AUDIO = "audio"
 
 
 class MediaFile(BaseModel):
-    """A stored image or audio file. Its content never changes, so its URLs can be cached for good."""
+    """A stored image or audio file. Its content never changes, so its URLs can be cached indefinitely."""
 
     site = models.ForeignKey(Site, on_delete=models.CASCADE, related_name="media_files")
     kind = models.CharField(max_length=10, choices=MediaKind)
@@ -49,16 +56,8 @@ class MediaFile(BaseModel):
         """Origin-relative with every storage backend, so that a guest page makes no third-party request."""
         return f"{settings.MEDIA_URL}{self.file.name}"
 
-    def get_rendition_names(self) -> dict[int, str]:
-        """Map each rendition's width, in ascending order, to its name in storage. Images are never enlarged."""
-        if self.kind != MediaKind.IMAGE:
-            return {}
-        stem = str(self.file.name).rpartition(".")[0]
-        widths = (min(width, self.width) for width in RENDITION_WIDTHS)
-        return {width: f"{stem}-{width}.webp" for width in widths}
-
 
 class PendingFileDeletion(BaseModel):
-    """A file whose MediaFile row is gone. The row outlives a crash, so the file is removed in the end."""
+    """Files that no row refers to any longer. This row outlives a crash, so their deletion is retried."""
 
-    file_name = models.CharField(max_length=200)
+    file_names = models.JSONField(default=list)

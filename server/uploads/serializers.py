@@ -29,7 +29,20 @@ class ImageSerializer(ModelOutputSerializer):
 
     @extend_schema_field(RenditionSerializer(many=True))
     def get_renditions(self, image: MediaFile) -> list[dict[str, Any]]:
-        return [vars(rendition) for rendition in list_renditions(image)]
+        return list_renditions(image.url, image.width, image.has_renditions)
+
+
+class ImageRowSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    url = serializers.CharField()
+    width = serializers.IntegerField()
+    height = serializers.IntegerField()
+    placeholder = serializers.CharField()
+    renditions = serializers.SerializerMethodField()
+
+    @extend_schema_field(RenditionSerializer(many=True))
+    def get_renditions(self, row: dict[str, Any]) -> list[dict[str, Any]]:
+        return list_renditions(row["url"], row["width"], row["has_renditions"])
 
 
 class UploadedMediaSerializer(ImageSerializer):

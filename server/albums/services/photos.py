@@ -8,6 +8,7 @@ from accounts.models import User
 from albums.editing import NEUTRAL_EDIT, PhotoEdit, apply_edit
 from albums.models import Album, Photo
 from albums.selectors import count_photos
+from core.bulk_deletes import delete_rows
 from core.errors import ConflictError, NotFoundError
 from core.models import update_instance
 from core.ordering import get_next_order, reorder_rows
@@ -73,7 +74,10 @@ def reorder_photos(*, album: Album, actor: User, ids: list[UUID]) -> None:
 def remove_photos(photos: QuerySet[Photo]) -> None:
     """Delete `photos` and the files that only they use. Call it with their site locked."""
     media_ids = {media_id for pair in photos.values_list("original_id", "image_id") for media_id in pair}
-    photos.delete()
+    if not media_ids:
+        return
+    Album.objects.filter(cover_photo__in=photos).update(cover_photo=None)
+    delete_rows(photos)
     release_media(media_ids=media_ids)
 
 

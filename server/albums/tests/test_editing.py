@@ -53,6 +53,13 @@ def test_a_second_edit_starts_from_the_original_and_replaces_the_first(owner_cli
     assert (edited["width"], edited["height"], MediaFile.objects.count()) == (400, 200, 2)
 
 
+def test_an_edited_photo_describes_its_original(owner_client, photo, edit_path):
+    original = owner_client.put(edit_path, {**NEUTRAL_EDIT, "rotation": 90}).json()["original"]
+
+    expected = {key: photo[key] for key in ["url", "width", "height", "placeholder", "renditions"]}
+    assert original == {"id": str(MediaFile.objects.earliest("created_at").id), **expected}
+
+
 def test_the_original_can_be_restored(owner_client, photo, edit_path):
     owner_client.put(edit_path, {"rotation": 180, "crop": TOP_HALF, "filter_id": "sepia"})
 

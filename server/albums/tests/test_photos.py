@@ -1,9 +1,12 @@
 from functools import partial
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from accounts.tests.factories import UserFactory
 from albums.models import Photo
+from albums.services.photos import delete_photos
 from albums.tests.factories import AlbumFactory, PhotoFactory, fill_album
 from audit.models import AuditEntry
 from core.models import update_instance
@@ -80,13 +83,28 @@ def test_photos_can_be_reordered(album, album_path, owner_client):
     assert list_photo_ids(owner_client, album_path) == ids
 
 
-def test_deleting_several_photos_spares_those_of_other_albums(album, album_path, owner_client):
+def test_deleting_several_photos_keeps_those_of_other_albums(album, album_path, owner_client):
     first, second, kept = PhotoFactory.create_batch(3, album=album)
     foreign = PhotoFactory()
 
     owner_client.post(f"{album_path}/photos/delete", {"ids": [first.id, second.id, foreign.id]})
 
     assert set(MediaFile.objects.all()) == {kept.image, foreign.image}
+
+
+def test_deleting_no_photos_succeeds(album_path, owner_client):
+    assert owner_client.post(f"{album_path}/photos/delete", {"ids": []}).status_code == 204
+
+
+def test_the_query_count_of_a_deletion_does_not_grow_with_its_photos(album, owner):
+    first_id, *other_ids = (photo.id for photo in fill_album(album, 250))
+
+    with CaptureQueriesContext(connection) as queries_for_one:
+        delete_photos(album=album, actor=owner, ids=[first_id])
+    with CaptureQueriesContext(connection) as queries_for_many:
+        delete_photos(album=album, actor=owner, ids=other_ids)
+
+    assert len(queries_for_many) == len(queries_for_one)
 
 
 def test_a_deleted_photo_stays_as_the_sites_cover(site, album, album_path, owner_client):

@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from albums.editing import FILTER_MATRICES, NEUTRAL_EDIT, PhotoEdit
-from albums.selectors import list_photos, list_site_photos, render_filter_previews
+from albums.models import Photo
+from albums.selectors import get_photo_row, list_photo_rows, list_site_photos, render_filter_previews
 from albums.serializers import (
     CaptionSerializer,
     FilterChoiceSerializer,
@@ -26,18 +27,22 @@ THUMBNAIL_EDGE = 200
 PREVIEW_EDGE = 1000
 
 
+def build_photo_response(photo: Photo, status: int = 200) -> Response:
+    return Response(PhotoSerializer(get_photo_row(photo=photo)).data, status=status)
+
+
 class PhotoListView(SiteEditorView):
     @extend_schema(parameters=PAGE_PARAMETERS, responses=describe_page(PhotoSerializer))
     def get(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
         album = get_object_or_404(self.site.albums, id=album_id)
-        return build_page_response(request, list_photos(album=album).select_related("original"), PhotoSerializer)
+        return build_page_response(request, list_photo_rows(album=album), PhotoSerializer)
 
     @extend_schema(request=PhotoInputSerializer, responses={201: PhotoSerializer})
     def post(self, request: Request, site_id: UUID, album_id: UUID) -> Response:
         album = get_object_or_404(self.site.albums, id=album_id)
         fields = validate_input(PhotoInputSerializer, request.data)
         photo = add_photo(album=album, actor=self.user, media_id=fields.pop("media_id"), fields=fields)
-        return Response(PhotoSerializer(photo).data, status=201)
+        return build_photo_response(photo, status=201)
 
 
 class PhotoOrderView(SiteEditorView):
@@ -61,7 +66,7 @@ class PhotoView(SiteEditorView):
     def patch(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
         photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
         changes = validate_input(CaptionSerializer, request.data, partial=True)
-        return Response(PhotoSerializer(update_photo(photo=photo, actor=self.user, changes=changes)).data)
+        return build_photo_response(update_photo(photo=photo, actor=self.user, changes=changes))
 
 
 class PhotoEditView(SiteEditorView):
@@ -69,13 +74,13 @@ class PhotoEditView(SiteEditorView):
     def put(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
         photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
         edit = cast(PhotoEdit, validate_input(PhotoEditSerializer, request.data))
-        return Response(PhotoSerializer(edit_photo(photo=photo, actor=self.user, edit=edit)).data)
+        return build_photo_response(edit_photo(photo=photo, actor=self.user, edit=edit))
 
     @extend_schema(responses={200: PhotoSerializer})
     def delete(self, request: Request, site_id: UUID, photo_id: UUID) -> Response:
         """Restore the original."""
         photo = get_object_or_404(list_site_photos(site=self.site), id=photo_id)
-        return Response(PhotoSerializer(edit_photo(photo=photo, actor=self.user, edit=NEUTRAL_EDIT)).data)
+        return build_photo_response(edit_photo(photo=photo, actor=self.user, edit=NEUTRAL_EDIT))
 
 
 class FilterThumbnailListView(SiteEditorView):

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from albums.models import AlbumStyle
-from albums.selectors import list_photos, summarize_albums
+from albums.selectors import list_public_photo_rows, summarize_albums
 from albums.serializers import PublicAlbumSerializer, PublicPhotoSerializer
 from guest_site.sections.section import Section
 from sites.models import Site
@@ -22,7 +22,7 @@ def get_album_content(site: Site) -> dict[str, Any] | None:
         return None
     first_album = summaries[0].album
     photo_count = PREVIEW_PHOTO_COUNTS[AlbumStyle(first_album.style)]
-    return {"albums": summaries, "photos": list_photos(album=first_album)[:photo_count]}
+    return {"albums": summaries, "photos": list_public_photo_rows(album=first_album)[:photo_count]}
 
 
 ALBUM_SECTION = Section(

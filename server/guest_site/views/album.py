@@ -10,7 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from albums.models import Album
-from albums.selectors import list_photos
+from albums.selectors import list_public_photo_rows
 from albums.serializers import PublicPhotoSerializer
 from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
 from core.views import PublicView
@@ -28,7 +28,7 @@ class AlbumPageView(SitePageView):
         album = Album.objects.filter(site_id=request.site_state.site_id, id=album_id).first()
         if album is None:
             return self.render_not_found()
-        page = Paginator(list_photos(album=album), PHOTOS_PER_PAGE).get_page(request.GET.get("page"))
+        page = Paginator(list_public_photo_rows(album=album), PHOTOS_PER_PAGE).get_page(request.GET.get("page"))
         context = {"album": album, "page": page, "photos": PublicPhotoSerializer(page, many=True).data}
         return self.render("guest_site/album/page.html", context)
 
@@ -39,7 +39,7 @@ class AlbumSlidesView(SitePageView):
 
     def get(self, request: SiteRequest, album_id: UUID) -> HttpResponse:
         album = get_object_or_404(Album, site_id=request.site_state.site_id, id=album_id)
-        photos = PublicPhotoSerializer(list_photos(album=album), many=True).data
+        photos = PublicPhotoSerializer(list_public_photo_rows(album=album), many=True).data
         slides = [{"srcset": build_srcset(photo), "caption": photo["caption"]} for photo in photos]
         return JsonResponse({"slides": slides}, headers={"Cache-Control": "no-store", "X-Robots-Tag": "noindex"})
 
@@ -48,4 +48,4 @@ class PublicPhotoListView(PublicView):
     @extend_schema(parameters=PAGE_PARAMETERS, responses=describe_page(PublicPhotoSerializer))
     def get(self, request: Request, slug: str, album_id: UUID) -> Response:
         album = get_object_or_404(get_published_site(slug=slug).albums, id=album_id)
-        return build_page_response(request, list_photos(album=album), PublicPhotoSerializer)
+        return build_page_response(request, list_public_photo_rows(album=album), PublicPhotoSerializer)

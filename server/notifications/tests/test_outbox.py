@@ -26,7 +26,7 @@ def test_mail_queued_during_an_smtp_outage_goes_out_later(smtp_server, time_mach
     assert [message["To"] for message in smtp_server.messages] == ["ana@example.com"]
 
 
-def test_a_code_overtakes_bulk_mail(smtp_server):
+def test_a_code_is_delivered_before_bulk_mail(smtp_server):
     queue_email("guest@example.com", priority=EmailPriority.BULK)
     queue_email("ana@example.com", priority=EmailPriority.CODE)
 

@@ -85,7 +85,7 @@ def download_image(client, url):
 
 
 def get_quadrant_colors(image):
-    """The nearest sample colour in each quadrant, in reading order."""
+    """The nearest sample color in each quadrant, in reading order."""
     rgb_image = image.convert("RGB")
     pixels = [rgb_image.getpixel((image.width * x // 4, image.height * y // 4)) for y in (1, 3) for x in (1, 3)]
     return [min((RED, GREEN, BLUE, WHITE), key=lambda color: get_color_distance(color, pixel)) for pixel in pixels]

@@ -122,6 +122,11 @@
   margin-top: 2rem;
 }
 
+.album-actions > .button {
+  flex: 1 1 12rem;
+  max-width: 20rem;
+}
+
 .album-page-number {
   margin-top: 1rem;
 }

@@ -20,6 +20,7 @@
     {% include "guest_site/album/slideshow_button.html" %}
     {% else %}
     <p class="muted">{% text "album.empty" %}</p>
+    <a class="button secondary" href="{{ home_path }}#album">{% text "site.backToSite" %}</a>
     {% endif %}
   </div>
   {% include "guest_site/album/photos.html" with photo_count=page.paginator.count first_number=page.start_index %}
