@@ -17,7 +17,7 @@ function getPlaybackSeconds(page: Page): Promise<number> {
   return page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.currentTime)
 }
 
-async function playPast(page: Page, seconds: number): Promise<void> {
+async function playUntil(page: Page, seconds: number): Promise<void> {
   await page.getByRole('button', { name: 'Tocar música' }).click()
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(seconds)
 }
@@ -25,7 +25,7 @@ async function playPast(page: Page, seconds: number): Promise<void> {
 test('an uploaded track plays, and the button shows pause', async ({ page }) => {
   await openSiteWithMusic(page)
 
-  await playPast(page, 0)
+  await playUntil(page, 0)
 
   await expect(page.getByRole('button', { name: 'Pausar música' })).toBeVisible()
   await expect(page.getByRole('button', { name: 'Tocar música' })).toBeHidden()
@@ -33,7 +33,7 @@ test('an uploaded track plays, and the button shows pause', async ({ page }) => 
 
 test('the track keeps playing in another section', async ({ page }) => {
   await openSiteWithMusic(page)
-  await playPast(page, 1)
+  await playUntil(page, 1)
 
   await page.getByRole('link', { name: 'Recados' }).click()
 
@@ -45,7 +45,7 @@ test('the track keeps playing in another section', async ({ page }) => {
 
 test('the pause button stops the track', async ({ page }) => {
   await openSiteWithMusic(page)
-  await playPast(page, 0)
+  await playUntil(page, 0)
 
   await page.getByRole('button', { name: 'Pausar música' }).click()
 
@@ -55,11 +55,21 @@ test('the pause button stops the track', async ({ page }) => {
 
 test('the playback position survives a reload', async ({ page }) => {
   await openSiteWithMusic(page)
-  await playPast(page, 2)
+  await playUntil(page, 2)
 
   await page.reload()
 
   expect(await getPlaybackSeconds(page)).toBeGreaterThan(2)
+})
+
+test('the seek bar moves the playback position', async ({ page }) => {
+  await openSiteWithMusic(page)
+  await playUntil(page, 0)
+  await page.getByLabel('Ver as músicas').click()
+
+  await page.getByRole('slider', { name: 'Posição da música' }).fill('90')
+
+  expect(await getPlaybackSeconds(page)).toBeGreaterThanOrEqual(90)
 })
 
 test('the next track starts when one ends', async ({ page }) => {

@@ -41,6 +41,22 @@
 .player-panel h2 {
   margin: 0 12px 0.5rem;
 }
+.player-seek {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding-inline: 12px;
+  font-size: 0.875rem;
+  font-variant-numeric: lining-nums tabular-nums;
+  white-space: nowrap;
+}
+.player-seek input {
+  flex: 1;
+  min-width: 0;
+  height: 44px;
+  margin: 0;
+  accent-color: var(--color-button);
+}
 .player-track {
   display: flex;
   align-items: center;

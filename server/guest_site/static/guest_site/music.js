@@ -6,6 +6,8 @@ const playlist = player.querySelector('details')
 const playButton = player.querySelector('[data-play]')
 const pauseButton = player.querySelector('[data-pause]')
 const trackLinks = [...player.querySelectorAll('[data-audio]')]
+const seekBar = player.querySelector('.player-seek')
+const seekInput = seekBar.querySelector('input')
 const audio = player.querySelector('audio')
 
 // The position survives a visit to another page, such as checkout, and so does the guest's choice to pause.
@@ -36,6 +38,22 @@ function updateButtons() {
   if (hadFocus) (isPlaying ? pauseButton : playButton).focus()
 }
 
+function formatSeconds(seconds) {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`
+}
+
+function updateSeekBar() {
+  // The duration is NaN until the track has loaded, and infinite for a live stream.
+  const duration = Number.isFinite(audio.duration) ? audio.duration : 0
+  const elapsedText = formatSeconds(audio.currentTime)
+  seekInput.disabled = duration === 0
+  seekInput.max = Math.floor(duration)
+  seekInput.value = Math.floor(audio.currentTime)
+  seekInput.setAttribute('aria-valuetext', elapsedText)
+  seekBar.querySelector('[data-elapsed]').textContent = elapsedText
+  seekBar.querySelector('[data-duration]').textContent = formatSeconds(duration)
+}
+
 function playNextTrack() {
   loadTrack((trackIndex + 1) % trackLinks.length)
   startPlayback()
@@ -52,7 +70,10 @@ if (trackLinks.length > 0) {
   loadTrack(trackIndex)
   if (audio.src === savedState?.url) audio.currentTime = savedState.seconds
   updateButtons()
+  seekBar.hidden = false
 
+  for (const eventName of ['emptied', 'durationchange', 'timeupdate']) audio.addEventListener(eventName, updateSeekBar)
+  seekInput.addEventListener('input', () => (audio.currentTime = seekInput.valueAsNumber))
   audio.addEventListener('play', updateButtons)
   audio.addEventListener('pause', updateButtons)
   audio.addEventListener('ended', playNextTrack)

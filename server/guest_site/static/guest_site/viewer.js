@@ -40,7 +40,7 @@ function createSlideElements() {
   while (track.children.length > slides.length) track.lastChild.remove()
 }
 
-/** Keeps images only in the slide at `index` and its neighbours, so that memory does not grow with the album. */
+/** Keeps images only in the slide at `index` and its neighbors, so that memory does not grow with the album. */
 function showSlide(index) {
   currentIndex = index
   const nearbyIndexes = [index, index + 1, index - 1].filter((nearbyIndex) => slides[nearbyIndex])

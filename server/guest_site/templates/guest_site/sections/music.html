@@ -4,6 +4,11 @@
     <summary class="player-button" aria-label="{% text 'music.playlist' %}">{% icon "music" %}</summary>
     <div class="card player-panel">
       <h2 class="eyebrow">{% text "music.title" %}</h2>
+      <div class="player-seek muted" hidden>
+        <span data-elapsed>0:00</span>
+        <input type="range" max="0" value="0" aria-label="{% text 'music.position' %}" disabled>
+        <span data-duration>0:00</span>
+      </div>
       <ol class="player-tracks">
         {% for track in section.items %}
         <li>
