@@ -18,14 +18,16 @@ export async function listAlbumPhotos({ api, site }: TestCouple, albumId: string
   return (await api.get(`/sites/${site.id}/albums/${albumId}/photos`)).data.results
 }
 
+export async function addPhoto({ api, site }: TestCouple, albumId: string, bytes: Buffer, caption = ''): Promise<void> {
+  const form = new FormData()
+  form.append('file', new Blob([new Uint8Array(bytes)]), 'foto')
+  const { data: media } = await api.post('/media', form)
+  await api.post(`/sites/${site.id}/albums/${albumId}/photos`, { media_id: media.id, caption })
+}
+
 /** Uploads one photo for each of `captions` to the couple's default album, and returns that album. */
 export async function addPhotos(couple: TestCouple, captions: string[]): Promise<Schemas['Album']> {
   const album = await getDefaultAlbum(couple)
-  for (const caption of captions) {
-    const form = new FormData()
-    form.append('file', new Blob([SAMPLE_PNG]), 'foto.png')
-    const { data: media } = await couple.api.post('/media', form)
-    await couple.api.post(`/sites/${couple.site.id}/albums/${album.id}/photos`, { media_id: media.id, caption })
-  }
+  for (const caption of captions) await addPhoto(couple, album.id, SAMPLE_PNG, caption)
   return album
 }

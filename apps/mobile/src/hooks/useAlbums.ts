@@ -11,14 +11,13 @@ import {
   reorderAlbums,
   updateAlbum,
 } from '@/lib/api/albums'
-import type { Schema } from '@/lib/api/types'
 import { cancelUploads } from '@/lib/api/uploadWorker'
 import { ALBUM_STYLES } from '@/lib/photoRows'
 import { uploadQueue$ } from '@/lib/uploadQueue'
 import { buildTextSchema } from '@/lib/validation'
 
-import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useRecordForm } from './useRecordForm'
 import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
@@ -51,16 +50,13 @@ export function useUpdateAlbum() {
 
 export function useAlbumForm(album: Album | undefined, onSaved: (album: Album) => void) {
   const site = useSite()
-  const creation = useApiMutation(['albums'], (input: Schema<'AlbumInputRequest'>, key) =>
-    createAlbum(site.id, input, key),
-  )
-  const update = useUpdateAlbum()
-
-  return useApiForm({
+  return useRecordForm({
+    recordId: album?.id,
+    topics: ['albums'],
     schema: albumFormSchema,
     defaultValues: { title: album?.title ?? '', style: album?.style ?? 'mosaic' },
-    save: (values, changes) =>
-      album ? update.mutateAsync({ id: album.id, ...changes }) : creation.mutateAsync(values),
+    createRecord: (values, key) => createAlbum(site.id, values, key),
+    updateRecord: (albumId, changes) => updateAlbum(site.id, albumId, changes),
     onSaved,
   })
 }

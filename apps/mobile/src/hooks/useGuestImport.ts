@@ -29,7 +29,7 @@ async function previewImport(siteId: string, source: ImportSource): Promise<Impo
   return { source, preview: await importGuests(siteId, source, { dry_run: true }) }
 }
 
-/** Its `data` is the picked file's draft, or null if the picker was cancelled. */
+/** Its `data` is the picked file's draft, or null if the picker was canceled. */
 export function useImportFilePicker() {
   const site = useSite()
   return useMutation({

@@ -10,9 +10,7 @@ import {
   createGuest,
   deleteGuests,
   type Guest,
-  type GuestChanges,
   type GuestExport,
-  type GuestInput,
   recordRsvp,
   regroupGuests,
   type RsvpInput,
@@ -26,6 +24,7 @@ import { seatAnswersFormSchema, toSeatAnswersFormValues } from '@/lib/seatAnswer
 
 import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useRecordForm } from './useRecordForm'
 import { useSite } from './useSite'
 
 export function useGuests() {
@@ -55,16 +54,13 @@ export function useRsvpRecords(guestId: string) {
 
 export function useGuestForm(guest: Guest | undefined, onSaved: () => void) {
   const site = useSite()
-  const creation = useApiMutation(['guests'], (input: GuestInput, key) => createGuest(site.id, input, key))
-  const update = useApiMutation(['guests'], ({ id, ...changes }: GuestChanges & { id: string }) =>
-    updateGuest(site.id, id, changes),
-  )
-
-  return useApiForm({
+  return useRecordForm({
+    recordId: guest?.id,
+    topics: ['guests'],
     schema: buildGuestFormSchema(site.country_code),
     defaultValues: toGuestFormValues(guest, site.country_code),
-    save: (values, changes) =>
-      guest ? update.mutateAsync({ id: guest.id, ...changes }) : creation.mutateAsync(values),
+    createRecord: (values, key) => createGuest(site.id, values, key),
+    updateRecord: (guestId, changes) => updateGuest(site.id, guestId, changes),
     onSaved,
   })
 }

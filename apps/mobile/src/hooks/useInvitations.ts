@@ -85,7 +85,7 @@ export function useWhatsappQueue(guests: Guest[], kind: MessageKind) {
 
   const sending = useMutation({
     ...mutationOptions,
-    // The record comes first, because the system suspends the app while WhatsApp is in front.
+    // The record comes first, because the system suspends the app while WhatsApp is in the foreground.
     mutationFn: async ({ guest, url }: { guest: Guest; url: string }) => {
       const delivery = await recordWhatsappDelivery(site.id, guest.id, kind)
       setSteps([...steps, { guest, deliveryId: delivery.id }])

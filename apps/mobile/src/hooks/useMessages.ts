@@ -21,15 +21,15 @@ export function useMessages() {
   return useQuery(api.buildMessagesQuery(useSite().id))
 }
 
-/** Marks messages as read while the inbox is in front. Returns the ids that were new, to label until the user leaves. */
+/** Marks messages as read while the inbox is focused. Returns the ids that were unread, until it loses focus. */
 export function useNewMessageIds(messages: api.Message[] = []): string[] {
   const site = useSite()
   const isFocused = useIsFocused()
   const [newIds, setNewIds] = useState<string[]>([])
   const { mutate: markRead } = useApiMutation(['messages'], (ids: string[]) => api.markMessagesRead(site.id, ids))
 
-  const unlistedIds = messages.filter(({ id, is_read }) => !is_read && !newIds.includes(id)).map(({ id }) => id)
-  if (isFocused && unlistedIds.length > 0) setNewIds([...newIds, ...unlistedIds])
+  const untrackedIds = messages.filter(({ id, is_read }) => !is_read && !newIds.includes(id)).map(({ id }) => id)
+  if (isFocused && untrackedIds.length > 0) setNewIds([...newIds, ...untrackedIds])
   if (!isFocused && newIds.length > 0) setNewIds([])
 
   useEffect(() => {

@@ -11,8 +11,8 @@ import { invalidateTopics } from '@/lib/queryClient'
 import { getServices } from '@/lib/services'
 import { buildTextSchema } from '@/lib/validation'
 
-import { useApiForm } from './useApiForm'
 import { useApiMutation } from './useApiMutation'
+import { useRecordForm } from './useRecordForm'
 import { useReorder } from './useReorder'
 import { useSite } from './useSite'
 
@@ -36,15 +36,13 @@ export function useTrack(trackId: string) {
 
 export function useTrackForm(track: api.Track | undefined, onSaved: () => void) {
   const site = useSite()
-  const creation = useApiMutation(['music'], (input: api.TrackInput, key) => api.createTrack(site.id, input, key))
-  const update = useApiMutation(['music'], ({ id, ...changes }: Partial<api.TrackInput> & { id: string }) =>
-    api.updateTrack(site.id, id, changes),
-  )
-  return useApiForm({
+  return useRecordForm({
+    recordId: track?.id,
+    topics: ['music'],
     schema: trackSchema,
     defaultValues: { title: track?.title ?? '', artist: track?.artist ?? '', stream_url: track?.stream_url ?? '' },
-    save: (values, changes) =>
-      track ? update.mutateAsync({ id: track.id, ...changes }) : creation.mutateAsync(values),
+    createRecord: (values, key) => api.createTrack(site.id, values, key),
+    updateRecord: (trackId, changes) => api.updateTrack(site.id, trackId, changes),
     onSaved,
   })
 }
@@ -64,14 +62,14 @@ export function useSetAutoplay() {
   return useApiMutation(['site'], (isEnabled: boolean) => api.setAutoplay(site.id, isEnabled))
 }
 
-/** Uploads the chosen audio files one by one. A file that fails is listed, and the rest carry on. */
+/** Uploads the chosen audio files one by one. A file that fails is listed, and the remaining files continue. */
 export function useAudioImport() {
   const site = useSite()
-  const [current, setCurrent] = useState<{ fileName: string; progress: number } | null>(null)
+  const [activeUpload, setActiveUpload] = useState<{ fileName: string; progress: number } | null>(null)
   const [failures, setFailures] = useState<{ fileName: string; code: string }[]>([])
 
   async function importFile(file: LocalFile): Promise<void> {
-    const showProgress = (progress: number) => setCurrent({ fileName: file.name, progress })
+    const showProgress = (progress: number) => setActiveUpload({ fileName: file.name, progress })
     showProgress(0)
     const media = await uploadMedia(site.id, file, { onProgress: showProgress })
     const title = (media.title || file.name.replace(/\.\w+$/, '')).slice(0, trackLimits.title.maxLength)
@@ -89,12 +87,12 @@ export function useAudioImport() {
     setFailures([])
     for (const file of pickedFiles) {
       await importFile(file).catch((error) =>
-        setFailures((earlier) => [...earlier, { fileName: file.name, code: getErrorCode(error) }]),
+        setFailures((previousFailures) => [...previousFailures, { fileName: file.name, code: getErrorCode(error) }]),
       )
       files.deleteFile(file)
     }
-    setCurrent(null)
+    setActiveUpload(null)
   }
 
-  return { pickAndImport, current, failures }
+  return { pickAndImport, activeUpload, failures }
 }

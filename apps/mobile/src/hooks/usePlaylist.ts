@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import type { Schema } from '@/lib/api/types'
 import { openExternalUrl } from '@/lib/externalLinks'
@@ -7,8 +8,9 @@ import { resolveUrl } from '@/lib/urls'
 
 type PlaylistTrack = Schema<'PublicTrack'>
 
-/** Plays the tracks that have audio, in order and in a loop. A link to a streaming page opens outside. */
+/** Plays the tracks that have audio, in order and in a loop. A link to a streaming page opens in another app. */
 export function usePlaylist(tracks: PlaylistTrack[]) {
+  const { t } = useTranslation()
   const player = useAudioPlayer()
   const status = useAudioPlayerStatus(player)
   const [currentId, setCurrentId] = useState<string>()
@@ -26,7 +28,7 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     player.play()
   }
 
-  /** A silenced phone stays silent. Android's default is to play regardless, and the mode outlives a player. */
+  /** Respects silent mode. Android's default is to play regardless, and the mode outlives a player. */
   async function autoplayTrack(track: PlaylistTrack): Promise<void> {
     await setAudioModeAsync({ playsInSilentMode: false })
     startTrack(track)
@@ -38,6 +40,11 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     if (track.id !== currentId || status.error) startTrack(track)
     else if (status.playing) player.pause()
     else player.play()
+  }
+
+  function describeTrack(track: PlaylistTrack): string {
+    if (track.id === currentId && status.error) return t('music.playbackFailed')
+    return [track.artist, !track.audio_url && t('guest.music.opensOutside')].filter(Boolean).join(' · ')
   }
 
   const startNextTrack = useEffectEvent(() => {
@@ -55,7 +62,7 @@ export function usePlaylist(tracks: PlaylistTrack[]) {
     /** The track that the play button starts or resumes. */
     currentTrack: playableTracks.at(Math.max(currentIndex, 0)),
     playingId: status.playing ? currentId : undefined,
-    failedId: status.error ? currentId : undefined,
+    describeTrack,
     autoplayTrack,
     toggleTrack,
   }

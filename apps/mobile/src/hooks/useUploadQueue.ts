@@ -26,7 +26,7 @@ export function useUploadPause() {
   return useSelector(uploadPause$)
 }
 
-/** The fraction sent, or null while the upload waits its turn. */
+/** The fraction sent, or null while another upload is active. */
 export function useUploadProgress(uploadId: string): number | null {
   return useSelector(() => (activeUpload$.id.get() === uploadId ? activeUpload$.progress.get() : null))
 }

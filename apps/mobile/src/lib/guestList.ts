@@ -31,12 +31,22 @@ function getSearchText(guest: Guest): string {
   return text
 }
 
+function splitSearch(search: string): string[] {
+  return foldText(search).split(/\s+/).filter(Boolean)
+}
+
 /** Every word of `search` must occur in the name, group, code or a companion's name. A null `group` means any. */
 export function filterGuests(guests: Guest[], search: string, group: string | null): Guest[] {
-  const words = foldText(search).split(/\s+/).filter(Boolean)
+  const words = splitSearch(search)
   return guests.filter(
     (guest) => (group === null || guest.group === group) && words.every((word) => getSearchText(guest).includes(word)),
   )
+}
+
+/** Returns the name of the companion who explains a match that the invitation's name and group do not. */
+export function findMatchingCompanion(guest: Guest, search: string): string | undefined {
+  const words = splitSearch(search).filter((word) => !foldText(`${guest.name} ${guest.group}`).includes(word))
+  return guest.seat_answers.find(({ name }) => words.some((word) => foldText(name).includes(word)))?.name
 }
 
 export function countGuests(guests: Guest[], seatField: 'seats' | 'seats_confirmed' = 'seats'): GuestTotals {

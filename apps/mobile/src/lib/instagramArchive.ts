@@ -72,7 +72,7 @@ function describePhoto(entry: ZipEntry, caption: string): InstagramPhoto {
 async function readPostDetails(postLists: ZipEntry[]): Promise<Map<string, PostDetails>> {
   const detailsByPath = new Map<string, PostDetails>()
   for (const postList of postLists) {
-    // A damaged list costs its captions, not the import.
+    // The photos of a corrupt list are imported without captions.
     const posts = await readPosts(postList).catch(() => [])
     for (const post of posts) {
       for (const { uri, title, creation_timestamp: timestamp = 0 } of post.media) {

@@ -32,7 +32,7 @@ export function getRotatedSize({ width, height }: Size, rotation: number): Size 
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width }
 }
 
-/** Turns the photo a quarter clockwise. The crop turns with it, and so keeps the same part of the picture. */
+/** Rotates the photo 90 degrees clockwise. The crop rotates with it, and so keeps the same part of the picture. */
 export function rotateEdit(edit: PhotoEdit): PhotoEdit {
   const { x, y, width, height } = edit.crop
   return {
@@ -42,7 +42,7 @@ export function rotateEdit(edit: PhotoEdit): PhotoEdit {
   }
 }
 
-/** Returns the largest centred crop of `rotatedSize` that has the proportions of `preset`. */
+/** Returns the largest centered crop of `rotatedSize` that has the proportions of `preset`. */
 export function fitCrop(rotatedSize: Size, preset: AspectPreset): Crop {
   const ratio = (ASPECT_PRESETS[preset] * rotatedSize.height) / rotatedSize.width
   const width = Math.min(1, ratio)

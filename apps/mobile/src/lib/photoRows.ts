@@ -44,7 +44,7 @@ function selectPattern(style: AlbumStyle, rowIndex: number, remainingCount: numb
   return pattern.length <= remainingCount ? pattern : PATTERNS.halves
 }
 
-/** A story row has one tile of full width, whose height StoryCard takes from the photo instead. */
+/** A story row has one tile of full width, whose height PhotoTileRow takes from the photo instead. */
 export function buildPhotoRows<Item>(photos: Item[], style: AlbumStyle, rowWidth: number): PhotoRow<Item>[] {
   const gap = TILE_GAPS[style]
   const step = (rowWidth + gap) / COLUMN_COUNT

@@ -18,7 +18,7 @@ test.each([
   expect(listRecipients(guests, kind, audience).map((guest) => guest.id)).toEqual(expectedIds)
 })
 
-test('a skipped guest is unreached until the message leaves in another way', () => {
+test('a skipped guest is unreached until the message is sent on another channel', () => {
   const unsent = guests.slice(0, 3).map((guest) => ({ guest_id: guest.id, skip_reason: 'no_email' }))
 
   expect(listUnreachedGuests(guests, buildMailing({ unsent })).map((guest) => guest.id)).toEqual(['new', 'invited'])

@@ -35,7 +35,7 @@ export function canReceiveEmail(guest: Guest): boolean {
   return guest.email !== '' && !guest.is_unsubscribed
 }
 
-/** The guests whom `mailing` could not reach by e-mail, and who have not had the message in another way since. */
+/** The guests whom `mailing` could not reach by e-mail, and who have not had the message on another channel since. */
 export function listUnreachedGuests(guests: Guest[], mailing: Mailing): Guest[] {
   const unsentDeliveries = new Map(mailing.unsent.map((delivery) => [delivery.guest_id, delivery]))
   return guests.filter((guest) => {

@@ -9,8 +9,8 @@ import { getServices } from './services'
 
 const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 5 * 60_000
-// After this many failures in a row an upload goes last, so that it cannot hold up the others.
-const ATTEMPTS_PER_TURN = 3
+// An upload then moves to the end of the queue, so that it cannot block the others.
+const MAX_CONSECUTIVE_FAILURES = 3
 
 export interface NewUpload {
   /** The server's `upload_id`, and the name of the copy in the `uploads` directory. */
@@ -80,7 +80,7 @@ export function setUploadMediaId(uploadId: string, mediaId: string | undefined):
 export function postponeUpload(uploadId: string): void {
   const failureCount = uploadPause$.failureCount.peek() + 1
   uploadPause$.set({ failureCount, retryAt: Date.now() + getRetryDelayMs(failureCount) })
-  if (failureCount % ATTEMPTS_PER_TURN !== 0) return
+  if (failureCount % MAX_CONSECUTIVE_FAILURES !== 0) return
   uploadQueue$.uploads.set((uploads) => [
     ...uploads.filter(({ id }) => id !== uploadId),
     ...uploads.filter(({ id }) => id === uploadId),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import GuestFilters from '@/components/guests/GuestFilters'
 import GuestListMenu from '@/components/guests/GuestListMenu'
+import GuestListSkeleton from '@/components/guests/GuestListSkeleton'
 import GuestRow from '@/components/guests/GuestRow'
 import GuestSectionHeading from '@/components/guests/GuestSectionHeading'
 import InvitePrompt from '@/components/guests/InvitePrompt'
@@ -10,14 +11,15 @@ import NoGuestsState from '@/components/guests/NoGuestsState'
 import SelectionActions from '@/components/guests/SelectionActions'
 import EmptyState from '@/components/screen/EmptyState'
 import ListScreen from '@/components/screen/ListScreen'
-import ListSkeleton from '@/components/screen/ListSkeleton'
+import SelectAllButton from '@/components/selection/SelectAllButton'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
-import { useGuestFilter, useGuestSelection } from '@/hooks/useGuestList'
+import { useGuestFilter } from '@/hooks/useGuestList'
 import { useGuests } from '@/hooks/useGuests'
+import { useSelection } from '@/hooks/useSelection'
 import { describeGuestTotals } from '@/i18n/guestTotals'
 import { MAX_GUEST_COUNT } from '@/lib/api/guests'
-import { countGuests } from '@/lib/guestList'
+import { countGuests, findMatchingCompanion } from '@/lib/guestList'
 
 export default function GuestsRoute() {
   const { t } = useTranslation()
@@ -26,24 +28,24 @@ export default function GuestsRoute() {
   const { filter, isFiltered, matchingGuests, visibleGuests, items, changeFilter, clearFilter } = useGuestFilter(
     guestsQuery.data,
   )
-  const { selectedIds, toggleGuest, setSelection, endSelection } = useGuestSelection()
+  const { selectedIds, toggleId, selectItems, endSelection } = useSelection()
   const isFull = guests.length >= MAX_GUEST_COUNT
-  const isAllSelected = visibleGuests.every((guest) => selectedIds?.has(guest.id))
 
-  const selectionActions = (
+  function describeList(): string | undefined {
+    if (!selectedIds) return guests.length > 0 ? describeGuestTotals(countGuests(guests)) : undefined
+    const { peopleCount } = countGuests(guests.filter(({ id }) => selectedIds.has(id)))
+    return t('guests.selection.peopleCount', { count: peopleCount })
+  }
+
+  const selectionActions = selectedIds && (
     <>
-      <IconButton
-        icon="checkmark-done"
-        variant={isAllSelected ? 'primary' : 'muted'}
-        label={t(isAllSelected ? 'guests.selection.none' : 'guests.selection.all')}
-        onPress={() => setSelection(isAllSelected ? [] : visibleGuests)}
-      />
+      <SelectAllButton items={visibleGuests} selectedIds={selectedIds} onSelect={selectItems} />
       <IconButton icon="close" label={t('common.cancel')} onPress={endSelection} />
     </>
   )
   const listActions = (
     <>
-      {guests.length > 0 && <GuestListMenu onSelectGuests={() => setSelection([])} />}
+      {guests.length > 0 && <GuestListMenu onSelectGuests={() => selectItems([])} />}
       <IconButton
         icon="add"
         variant="primary"
@@ -67,11 +69,11 @@ export default function GuestsRoute() {
     <ListScreen
       kind="tab"
       title={selectedIds ? t('guests.invitationCount', { count: selectedIds.size }) : t('guests.title')}
-      subtitle={guests.length > 0 ? describeGuestTotals(countGuests(guests)) : undefined}
-      actions={selectedIds ? selectionActions : listActions}
+      subtitle={describeList()}
+      actions={selectionActions ?? listActions}
       footer={selectedIds && <SelectionActions guestIds={[...selectedIds]} onDone={endSelection} />}
       query={guestsQuery}
-      skeleton={<ListSkeleton rowCount={8} />}
+      skeleton={<GuestListSkeleton />}
       emptyState={guests.length > 0 ? noResultsState : <NoGuestsState />}
       header={
         guests.length > 0 && (
@@ -92,10 +94,11 @@ export default function GuestsRoute() {
           ) : (
             <GuestRow
               guest={item.guest}
+              companionName={findMatchingCompanion(item.guest, filter.search)}
               isFirst={item.isFirst}
               isLast={item.isLast}
               isSelected={selectedIds?.has(item.key)}
-              onToggle={toggleGuest}
+              onToggle={toggleId}
             />
           ),
       }}

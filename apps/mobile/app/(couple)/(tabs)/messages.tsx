@@ -2,9 +2,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import MessageCard from '@/components/messages/MessageCard'
+import MessageSkeleton from '@/components/messages/MessageSkeleton'
 import EmptyState from '@/components/screen/EmptyState'
 import ListScreen from '@/components/screen/ListScreen'
-import Skeleton from '@/components/screen/Skeleton'
 import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
 import { useMessages, useNewMessageIds } from '@/hooks/useMessages'
@@ -21,14 +21,14 @@ export default function MessagesRoute() {
   const newIds = useNewMessageIds(messagesQuery.data)
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
 
-  const all = messagesQuery.data ?? []
+  const messages = messagesQuery.data ?? []
   const messagesByFilter = {
-    all,
-    private: all.filter((message) => !message.approved),
-    approved: all.filter((message) => message.approved),
+    all: messages,
+    private: messages.filter((message) => !message.approved),
+    approved: messages.filter((message) => message.approved),
   }
-  const emptyFilter = all.length === 0 ? 'all' : filter
-  const canShare = all.length === 0 && site.status === 'published'
+  const emptyFilter = messages.length === 0 ? 'all' : filter
+  const canShare = messages.length === 0 && site.status === 'published'
 
   return (
     <ListScreen
@@ -36,7 +36,7 @@ export default function MessagesRoute() {
       title={t('common.tabs.messages')}
       query={messagesQuery}
       header={
-        all.length > 0 && (
+        messages.length > 0 && (
           <ChipRow>
             {FILTERS.map((name) => (
               <FilterChip
@@ -50,7 +50,7 @@ export default function MessagesRoute() {
         )
       }
       skeleton={[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={190} />
+        <MessageSkeleton key={index} />
       ))}
       emptyState={
         <EmptyState

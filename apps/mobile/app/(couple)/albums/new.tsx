@@ -1,5 +1,5 @@
 import AlbumEditor from '@/components/albums/AlbumEditor'
 
-export default function NewAlbumScreen() {
+export default function NewAlbumRoute() {
   return <AlbumEditor />
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import StyleSketch from '@/components/albums/StyleSketch'
+import StylePreview from '@/components/albums/StylePreview'
 import Photo from '@/components/media/Photo'
 import Screen from '@/components/screen/Screen'
 import ListItem from '@/components/ui/ListItem'
@@ -11,7 +11,7 @@ import { radii } from '@/theme'
 
 const COVER_EDGE = 56
 
-export default function AlbumOrderScreen() {
+export default function AlbumOrderRoute() {
   const { t } = useTranslation()
   const reorderAlbums = useReorderAlbums()
 
@@ -30,7 +30,7 @@ export default function AlbumOrderScreen() {
                 cover ? (
                   <Photo image={cover} displayWidth={COVER_EDGE} style={styles.cover} />
                 ) : (
-                  <StyleSketch albumStyle={style} width={COVER_EDGE} />
+                  <StylePreview albumStyle={style} width={COVER_EDGE} />
                 )
               }
             />

@@ -38,7 +38,7 @@ export default function ImportRoute() {
           onPress={() => router.push('/guests/paste')}
         />
       </EmptyState>
-      <Notice icon="shield-checkmark-outline" message={t('guests.import.reassurance')} />
+      {!picker.error && <Notice icon="shield-checkmark-outline" message={t('guests.import.reassurance')} />}
     </Screen>
   )
 }

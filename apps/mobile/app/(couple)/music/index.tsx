@@ -18,20 +18,15 @@ import { MAX_TRACK_COUNT } from '@/lib/api/music'
 export default function MusicRoute() {
   const { t } = useTranslation()
   const tracksQuery = useTracks()
-  const { pickAndImport, current, failures } = useAudioImport()
-  const isFull = (tracksQuery.data?.length ?? 0) >= MAX_TRACK_COUNT
+  const { pickAndImport, activeUpload, failures } = useAudioImport()
+  const trackCount = tracksQuery.data?.length ?? 0
+  const isFull = trackCount >= MAX_TRACK_COUNT
 
   const addButtons = (
     <>
-      <ActionButton
-        icon="cloud-upload-outline"
-        label={t('music.addFiles')}
-        isDisabled={current !== null}
-        onAction={pickAndImport}
-      />
+      <ActionButton label={t('music.addFiles')} isDisabled={activeUpload !== null} onAction={pickAndImport} />
       <Button
         variant="secondary"
-        icon="link-outline"
         label={t('music.addLink')}
         needsConnection
         onPress={() => router.push('/music/new')}
@@ -41,24 +36,27 @@ export default function MusicRoute() {
   const footer = isFull ? <Notice message={t('music.errors.track_limit_reached')} /> : addButtons
 
   return (
-    <Screen title={t('music.title')} query={tracksQuery} footer={tracksQuery.data && footer}>
+    <Screen
+      title={t('music.title')}
+      subtitle={trackCount > 0 ? t('music.usage', { used: trackCount, limit: MAX_TRACK_COUNT }) : undefined}
+      query={tracksQuery}
+      footer={trackCount > 0 && footer}
+    >
       {(tracks) => (
         <>
           {failures.map(({ fileName, code }, index) => (
             <Notice key={index} tone="danger" title={fileName} message={translateErrorCode(code)} />
           ))}
-          {current && (
+          {activeUpload && (
             <Card>
-              <Typography variant="label">{t('music.uploading', { fileName: current.fileName })}</Typography>
-              <ProgressMeter segments={[{ fraction: current.progress, color: 'gold' }]} />
+              <Typography variant="label">{t('music.uploading', { fileName: activeUpload.fileName })}</Typography>
+              <ProgressMeter segments={[{ fraction: activeUpload.progress, color: 'gold' }]} />
             </Card>
           )}
           {tracks.length === 0 ? (
-            <EmptyState
-              icon="musical-notes-outline"
-              title={t('music.empty.title')}
-              message={t('music.empty.message')}
-            />
+            <EmptyState icon="musical-notes-outline" title={t('music.empty.title')} message={t('music.empty.message')}>
+              {addButtons}
+            </EmptyState>
           ) : (
             <>
               <AutoplaySwitch />

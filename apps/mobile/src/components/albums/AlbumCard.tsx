@@ -12,7 +12,7 @@ import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Album } from '@/lib/api/albums'
 import { colors, spacing } from '@/theme'
 
-import StyleSketch from './StyleSketch'
+import StylePreview from './StylePreview'
 
 export default function AlbumCard({ album }: { album: Album }) {
   const { t } = useTranslation()
@@ -25,7 +25,7 @@ export default function AlbumCard({ album }: { album: Album }) {
         <Photo image={album.cover} displayWidth={width} style={styles.cover} />
       ) : (
         <View style={[styles.cover, styles.emptyCover]}>
-          <StyleSketch albumStyle={album.style} width={104} />
+          <StylePreview albumStyle={album.style} width={104} />
         </View>
       )}
       <Row style={styles.details}>

@@ -1,13 +1,11 @@
 import { router } from 'expo-router'
-import { usePreventRemove } from 'expo-router/react-navigation'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
 import UploadErrorNotice from '@/components/media/UploadErrorNotice'
-import EmptyState from '@/components/screen/EmptyState'
 import ListScreen from '@/components/screen/ListScreen'
-import Button from '@/components/ui/Button'
+import SelectAllButton from '@/components/selection/SelectAllButton'
 import IconButton from '@/components/ui/IconButton'
 import UploadStatus from '@/components/uploads/UploadStatus'
 import { useAlbumPhotos } from '@/hooks/useAlbumPhotos'
@@ -20,6 +18,7 @@ import { spacing } from '@/theme'
 
 import AlbumMenu from './AlbumMenu'
 import AlbumSkeleton from './AlbumSkeleton'
+import NoPhotosState from './NoPhotosState'
 import PhotoTileRow from './PhotoTileRow'
 import SelectionFooter from './SelectionFooter'
 import StyleChips from './StyleChips'
@@ -32,32 +31,23 @@ export default function AlbumContent({ album }: { album: Album }) {
   const rows = useMemo(() => buildPhotoRows(photos, album.style, rowWidth), [photos, album.style, rowWidth])
   const hasQueuedUploads = useQueuedUploads().some(({ albumId }) => albumId === album.id)
   const { pickAndEnqueue, errorCode } = useLibraryUpload(album.id)
-  const { selectedIds, toggleId, selectIds } = useSelection()
-  const [isSelecting, setIsSelecting] = useState(false)
+  const { selectedIds, toggleId, selectItems, endSelection } = useSelection()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
-  const stopSelecting = () => setIsSelecting(false)
-  usePreventRemove(isSelecting, stopSelecting)
-
-  function startSelecting(photo?: PublicPhoto): void {
+  function startSelection(photo?: PublicPhoto): void {
     playTapHaptic()
-    selectIds(photo ? [photo.id] : [])
-    setIsSelecting(true)
+    selectItems(photo ? [photo] : [])
   }
 
   function handlePress(photo: PublicPhoto): void {
-    if (isSelecting) toggleId(photo.id)
+    if (selectedIds) toggleId(photo.id)
     else router.push(`/albums/${album.id}/viewer?photoId=${photo.id}`)
   }
 
-  const selectionActions = (
+  const selectionActions = selectedIds && (
     <>
-      <IconButton
-        icon="checkmark-done"
-        label={t('albums.selection.all')}
-        onPress={() => selectIds(photos.map(({ id }) => id))}
-      />
-      <IconButton icon="close" label={t('common.cancel')} onPress={stopSelecting} />
+      <SelectAllButton items={photos} selectedIds={selectedIds} onSelect={selectItems} />
+      <IconButton icon="close" label={t('common.cancel')} onPress={endSelection} />
     </>
   )
   const browsingActions = (
@@ -74,33 +64,23 @@ export default function AlbumContent({ album }: { album: Album }) {
       <AlbumMenu
         album={album}
         isOpen={isMenuOpen}
-        onSelectPhotos={startSelecting}
+        onSelectPhotos={startSelection}
         onClose={() => setIsMenuOpen(false)}
       />
     </>
   )
-  const emptyState = (
-    <EmptyState
-      icon="images-outline"
-      title={t('albums.empty.title')}
-      message={t('albums.empty.message')}
-      action={{ label: t('albums.empty.action'), onPress: pickAndEnqueue }}
-    >
-      <Button
-        variant="secondary"
-        icon="logo-instagram"
-        label={t('albums.instagram.title')}
-        onPress={() => router.push(`/albums/${album.id}/instagram`)}
-      />
-    </EmptyState>
-  )
+
+  function describePhotos(): string | undefined {
+    if (selectedIds) return t('albums.selection.count', { count: selectedIds.size })
+    return photos.length > 0 ? t('guest.album.photoCount', { count: photos.length }) : undefined
+  }
 
   return (
     <ListScreen
       title={album.title}
-      subtitle={photos.length > 0 ? t('guest.album.photoCount', { count: photos.length }) : undefined}
+      subtitle={describePhotos()}
       query={photosQuery}
-      actions={isSelecting ? selectionActions : browsingActions}
+      actions={selectionActions ?? browsingActions}
       header={
         <>
           <UploadErrorNotice code={errorCode} />
@@ -109,12 +89,12 @@ export default function AlbumContent({ album }: { album: Album }) {
         </>
       }
       footer={
-        isSelecting && (
-          <SelectionFooter albumId={album.id} photos={photos} selectedIds={selectedIds} onDone={stopSelecting} />
+        selectedIds && (
+          <SelectionFooter albumId={album.id} photos={photos} selectedIds={selectedIds} onDone={endSelection} />
         )
       }
       skeleton={<AlbumSkeleton albumStyle={album.style} rowWidth={rowWidth} />}
-      emptyState={hasQueuedUploads ? null : emptyState}
+      emptyState={hasQueuedUploads ? null : <NoPhotosState albumId={album.id} onPickPhotos={pickAndEnqueue} />}
       list={{
         data: rows,
         keyExtractor: ({ tiles }) => tiles[0].photo.id,
@@ -124,9 +104,9 @@ export default function AlbumContent({ album }: { album: Album }) {
             row={item}
             albumStyle={album.style}
             photoCount={photos.length}
-            selectedIds={isSelecting ? selectedIds : undefined}
+            selectedIds={selectedIds}
             onPress={handlePress}
-            onLongPress={isSelecting ? undefined : startSelecting}
+            onLongPress={selectedIds ? undefined : startSelection}
           />
         ),
       }}

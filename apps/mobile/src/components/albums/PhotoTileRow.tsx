@@ -21,7 +21,7 @@ interface PhotoTileRowProps {
   photoCount: number
   /** Turns the tiles into checkboxes. */
   selectedIds?: ReadonlySet<string>
-  /** The guest site passes its layout's colours and type for the cards of a story. */
+  /** The guest site passes its layout's colors and font for the cards of a story. */
   storyColors?: { backgroundColor: string; borderColor: string }
   renderCaption?(caption: string): ReactNode
   onPress(photo: PublicPhoto): void

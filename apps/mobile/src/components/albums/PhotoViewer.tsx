@@ -56,7 +56,7 @@ export default function PhotoViewer({
   const photoCount = photos.length
   const index = Math.min(galleryIndex, photoCount - 1)
   const photo = photos[index]
-  const position = t('guest.album.photoLabel', { number: index + 1, total: photoCount })
+  const positionLabel = t('guest.album.photoLabel', { number: index + 1, total: photoCount })
 
   // The last photo can be deleted while it is on screen.
   useEffect(() => {
@@ -64,10 +64,10 @@ export default function PhotoViewer({
   }, [index, galleryIndex])
 
   useEffect(() => {
-    if (!isPlaying) return
+    if (!isPlaying || !isFocused) return
     const timer = setTimeout(() => galleryRef.current?.setIndex((index + 1) % photoCount), SLIDESHOW_INTERVAL_MS)
     return () => clearTimeout(timer)
-  }, [isPlaying, index, photoCount])
+  }, [isPlaying, isFocused, index, photoCount])
 
   function renderPhoto(slide: PublicPhoto) {
     const size = fitSize(slide, windowSize)
@@ -81,7 +81,7 @@ export default function PhotoViewer({
       <View
         accessible
         accessibilityRole="adjustable"
-        aria-label={position}
+        aria-label={positionLabel}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           galleryRef.current?.setIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))

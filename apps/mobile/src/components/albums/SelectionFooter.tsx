@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import Button from '@/components/ui/Button'
+import Column from '@/components/ui/Column'
+import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import { useDeletePhotos, useReorderPhotos } from '@/hooks/useAlbumPhotos'
 import type { AlbumPhoto } from '@/lib/api/albums'
@@ -17,12 +18,7 @@ export default function SelectionFooter({ albumId, photos, selectedIds, onDone }
   const { t } = useTranslation()
   const reorderPhotos = useReorderPhotos(albumId)
   const { confirmAndDelete, isDeleting } = useDeletePhotos(albumId)
-  const buttonProps = {
-    isCompact: true,
-    needsConnection: true,
-    isDisabled: selectedIds.size === 0,
-    style: styles.button,
-  }
+  const buttonProps = { needsConnection: true, isDisabled: selectedIds.size === 0 || isDeleting }
 
   function moveToStart(): void {
     const selectedPhotos = photos.filter(({ id }) => selectedIds.has(id))
@@ -32,24 +28,23 @@ export default function SelectionFooter({ albumId, photos, selectedIds, onDone }
   }
 
   return (
-    <Row canWrap gap="small">
-      <Button
+    <Row gap="small">
+      <Column isFlexible>
+        <Button
+          {...buttonProps}
+          isCompact
+          variant="muted"
+          icon="arrow-up"
+          label={t('albums.selection.moveToStart')}
+          onPress={moveToStart}
+        />
+      </Column>
+      <IconButton
         {...buttonProps}
-        variant="muted"
-        icon="arrow-up"
-        label={t('albums.selection.moveToStart')}
-        onPress={moveToStart}
-      />
-      <Button
-        {...buttonProps}
-        variant="danger"
         icon="trash-outline"
-        label={t('albums.selection.delete', { count: selectedIds.size })}
-        isLoading={isDeleting}
+        label={t('common.delete')}
         onPress={() => confirmAndDelete([...selectedIds], onDone)}
       />
     </Row>
   )
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Icon from '@/components/ui/Icon'
 import { colors, radii, spacing } from '@/theme'
 
-/** Lies over a photo that can be selected. */
+/** The overlay of a photo that can be selected. */
 export default function SelectionMark({ isSelected }: { isSelected: boolean }) {
   return (
     <View style={[styles.overlay, isSelected && styles.selectedOverlay]}>

@@ -7,8 +7,6 @@ import type { Album } from '@/lib/api/albums'
 import { showErrorToast } from '@/lib/feedback'
 import { ALBUM_STYLES } from '@/lib/photoRows'
 
-const STYLE_ICONS = { grid: 'apps-outline', mosaic: 'images-outline', story: 'book-outline' } as const
-
 /** Changes the album's style, which is also how guests see it. */
 export default function StyleChips({ album }: { album: Album }) {
   const { t } = useTranslation()
@@ -20,7 +18,6 @@ export default function StyleChips({ album }: { album: Album }) {
       {ALBUM_STYLES.map((style) => (
         <FilterChip
           key={style}
-          icon={STYLE_ICONS[style]}
           label={t(`albums.styles.${style}.name`)}
           isSelected={style === selectedStyle}
           onPress={() => update.mutate({ id: album.id, style }, { onError: showErrorToast })}

@@ -59,7 +59,7 @@ test('the selected photos are deleted together', async () => {
   await renderApp('/albums/album-1', { api })
 
   await selectPhotos('Photo 1 of 3', 'Photo 3 of 3')
-  await pressButton('Delete (2)')
+  await pressButton('Delete')
 
   await expectRequestBody(api, 'post', `${PHOTOS_PATH}/delete`, { ids: ['photo-1', 'photo-3'] })
 })

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ListScreen from '@/components/screen/ListScreen'
@@ -8,7 +9,6 @@ import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
 import ListRowFrame from '@/components/ui/ListRowFrame'
 import Notice from '@/components/ui/Notice'
-import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { type ImportDraft, useImportReview } from '@/hooks/useGuestImport'
 import { translateError } from '@/i18n/errors'
 import { showToast } from '@/lib/feedback'
@@ -28,7 +28,6 @@ export default function ImportReviewScreen({ draft, onChangeSource }: { draft: I
   const [tab, setTab] = useState<Tab>(isFile && preview.guests.length > 0 ? 'columns' : 'guests')
   const items: ImportItem[] = tab === 'columns' ? [] : preview[tab]
   const error = correction.error ?? commit.error
-  useAndroidBack(true, onChangeSource)
   const peopleCount = preview.guests.reduce((sum, guest) => sum + guest.seats, 0)
   const totals = [
     t('guests.import.newCount', { count: preview.guests.length }),
@@ -38,14 +37,13 @@ export default function ImportReviewScreen({ draft, onChangeSource }: { draft: I
     <FilterChip label={t('guests.import.columns')} isSelected={tab === 'columns'} onPress={() => setTab('columns')} />
   )
 
-  function commitImport(): void {
-    commit.mutate(undefined, {
-      onSuccess: ({ guests }) => {
-        showToast(t('guests.import.done', { count: guests.length }))
-        router.dismissTo('/guests')
-      },
-    })
-  }
+  // Going back returns to the source, so that pasted names are not lost.
+  usePreventRemove(!commit.isSuccess, onChangeSource)
+  useEffect(() => {
+    if (!commit.data) return
+    showToast(t('guests.import.done', { count: commit.data.guests.length }))
+    router.dismissTo('/guests')
+  }, [commit.data, t])
 
   return (
     <ListScreen
@@ -104,7 +102,7 @@ export default function ImportReviewScreen({ draft, onChangeSource }: { draft: I
             label={t('guests.import.commit', { count: preview.guests.length })}
             isLoading={correction.isPending || commit.isPending}
             isDisabled={preview.guests.length === 0 || correction.isError}
-            onPress={commitImport}
+            onPress={() => commit.mutate()}
           />
         </>
       }

@@ -39,7 +39,7 @@ export default function ExportCard({ kind, icon, rowCount }: ExportCardProps) {
             key={fileFormat}
             isCompact
             needsConnection
-            variant={fileFormat === 'xlsx' ? 'primary' : 'muted'}
+            variant={fileFormat === 'xlsx' ? 'secondary' : 'muted'}
             icon="download-outline"
             label={t(`guests.export.${fileFormat}`)}
             isDisabled={rowCount === 0}

@@ -25,7 +25,7 @@ export default function GroupField<Values extends FieldValues>(props: FieldProps
 
   return (
     <Column gap="small">
-      <TextField {...props} />
+      <TextField {...props} isLast />
       <ChipRow>
         {groups.map((group) => (
           <FilterChip

@@ -12,7 +12,7 @@ import { formatPhone } from '@/lib/phones'
 export default function GuestContacts({ guest }: { guest: Guest }) {
   const { t } = useTranslation()
   const site = useSite()
-  // A tablet has no dialler, and a phone may have no mail app.
+  // A tablet has no dialer, and a phone may have no mail app.
   const openOrCopy = (scheme: string, address: string) =>
     Linking.openURL(`${scheme}:${address}`).catch(() => copyText(address))
 

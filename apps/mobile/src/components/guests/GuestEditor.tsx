@@ -31,6 +31,8 @@ export default function GuestEditor({ guest }: { guest?: Guest }) {
         label={t('guests.form.name')}
         hint={t('guests.form.nameHint')}
         autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
       />
       <TextField
         control={control}
@@ -38,6 +40,7 @@ export default function GuestEditor({ guest }: { guest?: Guest }) {
         label={t('guests.form.phone')}
         hint={t('guests.form.phoneHint')}
         keyboardType="phone-pad"
+        autoComplete="off"
         mask={(text = '') => buildPhoneMask(text, site.country_code)}
         maxLength={guestLimits.phone.maxLength}
         placeholder=""

@@ -11,6 +11,7 @@ import ListRowFrame from '@/components/ui/ListRowFrame'
 import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
+import { useFormatters } from '@/hooks/useFormatters'
 import type { Guest } from '@/lib/api/guests'
 import { colors, sizes, spacing } from '@/theme'
 
@@ -21,6 +22,8 @@ const MIN_AVATAR_WIDTH = 350
 
 interface GuestRowProps {
   guest: Guest
+  /** Shown when the search matched this companion. */
+  companionName: string | undefined
   isFirst: boolean
   isLast: boolean
   /** Undefined outside multi-select. */
@@ -28,15 +31,17 @@ interface GuestRowProps {
   onToggle(guestId: string): void
 }
 
-function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
+function GuestRow({ guest, companionName, isFirst, isLast, isSelected, onToggle }: GuestRowProps) {
   const { t } = useTranslation()
+  const { formatDate } = useFormatters()
   const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH)
   const hasAvatar = !useIsNarrow(MIN_AVATAR_WIDTH)
   const isSelecting = isSelected !== undefined
 
-  function describeProgress(): string {
+  function describeStatus(): string {
+    if (companionName) return t('guests.row.companion', { name: companionName })
     if (guest.rsvp_source) return t(`guests.source.${guest.rsvp_source}`)
-    if (guest.invited_at) return t('guests.row.invited')
+    if (guest.invited_at) return t('guests.row.invited', { date: formatDate(guest.invited_at, 'short') })
     return t(guest.email || guest.phone ? 'guests.row.notInvited' : 'guests.row.noContact')
   }
 
@@ -65,7 +70,7 @@ function GuestRow({ guest, isFirst, isLast, isSelected, onToggle }: GuestRowProp
             {guest.name}
           </Typography>
           <Typography variant="caption" color="textSecondary" numberOfLines={2}>
-            {[guest.group, describeProgress()].filter(Boolean).join(' · ')}
+            {[guest.group, describeStatus()].filter(Boolean).join(' · ')}
           </Typography>
           {isStacked && (
             <Row>

@@ -10,7 +10,7 @@ import { spacing } from '@/theme'
 export default function GuestSectionHeading({ rsvp, totals }: { rsvp: Rsvp; totals: GuestTotals }) {
   const { t } = useTranslation()
   // The people who declined also include seats of invitations that said yes, so this section has no such total.
-  const figures =
+  const totalsText =
     rsvp === 'no' ? t('guests.invitationCount', { count: totals.invitationCount }) : describeGuestTotals(totals)
 
   return (
@@ -19,7 +19,7 @@ export default function GuestSectionHeading({ rsvp, totals }: { rsvp: Rsvp; tota
         title={t(`guests.sections.${rsvp}`)}
         trailing={
           <Typography variant="caption" color="textSecondary">
-            {figures}
+            {totalsText}
           </Typography>
         }
       />

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import Column from '@/components/ui/Column'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
 import QrCode from '@/components/ui/QrCode'
@@ -46,12 +47,14 @@ export default function PersonalInvitation({ guest }: { guest: Guest }) {
       </ListGroup>
       <Sheet title={guest.name} isOpen={isQrOpen} onClose={() => setIsQrOpen(false)}>
         <QrCode value={guest.personal_url} label={t('guests.page.qr')} />
-        <Typography variant="figure" align="center" selectable>
-          {guest.invite_code}
-        </Typography>
-        <Typography variant="caption" color="textSecondary" align="center" selectable>
-          {guest.personal_url}
-        </Typography>
+        <Column gap="none">
+          <Typography variant="figure" align="center" selectable>
+            {guest.invite_code}
+          </Typography>
+          <Typography variant="caption" color="textSecondary" align="center">
+            {t('guests.page.qrInstruction')}
+          </Typography>
+        </Column>
       </Sheet>
     </>
   )

@@ -9,7 +9,7 @@ import type { RsvpCounts } from '@/lib/api/guests'
 
 import { RSVP_TONES, RSVP_VALUES } from './rsvpStyles'
 
-/** Every figure counts people. */
+/** Every count is of people, not invitations. */
 export default function RsvpSummaryCard({ counts, onPress }: { counts: RsvpCounts; onPress?(): void }) {
   const { t } = useTranslation()
   const { people } = counts

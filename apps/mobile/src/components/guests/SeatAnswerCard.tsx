@@ -63,12 +63,15 @@ export default function SeatAnswerCard({ control, index, name }: SeatAnswerCardP
             name={`seat_answers.${index}.name`}
             label={t('guests.answer.name')}
             autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
             isOptional
           />
           <TextField
             control={control}
             name={`seat_answers.${index}.dietary`}
             label={t('guests.answer.dietary')}
+            isLast
             isOptional
           />
         </>

@@ -9,6 +9,7 @@ import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
 import Stepper from '@/components/ui/Stepper'
 import Typography from '@/components/ui/Typography'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { translateErrorCode } from '@/i18n/errors'
 import { type GuestFormValues, guestLimits } from '@/lib/guestForm'
 
@@ -19,6 +20,7 @@ interface SeatsFieldProps {
 
 export default function SeatsField({ control, confirmedCount }: SeatsFieldProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { field, fieldState } = useController({ control, name: 'seats' })
   const errorCode = fieldState.error?.message
   const hint =
@@ -27,7 +29,7 @@ export default function SeatsField({ control, confirmedCount }: SeatsFieldProps)
   return (
     <Card>
       <Row isSpread canWrap>
-        <Column gap="none" style={styles.label}>
+        <Column isFlexible gap="none" style={isNarrow && styles.fullRow}>
           <Typography variant="bodyStrong">{t('guests.form.seats')}</Typography>
           <Typography variant="caption" color={errorCode ? 'danger' : 'textSecondary'}>
             {errorCode ? translateErrorCode(errorCode) : hint}
@@ -47,8 +49,11 @@ export default function SeatsField({ control, confirmedCount }: SeatsFieldProps)
             key={index}
             control={control}
             name={`seat_names.${index}`}
-            label={t('guests.form.seatName', { number: index + 1 })}
+            label={t('guests.seatNumber', { number: index + 1 })}
             autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            isLast={index === field.value - 1}
             isOptional
           />
         ))}
@@ -57,5 +62,5 @@ export default function SeatsField({ control, confirmedCount }: SeatsFieldProps)
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
+  fullRow: { minWidth: '100%' },
 })

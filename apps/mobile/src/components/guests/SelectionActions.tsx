@@ -12,7 +12,7 @@ export default function SelectionActions({ guestIds, onDone }: { guestIds: strin
   const { t } = useTranslation()
   const deletion = useDeleteGuests()
   const count = guestIds.length
-  const availability = { isDisabled: count === 0 || deletion.isPending, needsConnection: true }
+  const buttonProps = { isDisabled: count === 0 || deletion.isPending, needsConnection: true }
 
   function openScreen(pathname: '/guests/send' | '/guests/regroup'): void {
     router.push({ pathname, params: { guestIds: guestIds.join(',') } })
@@ -34,7 +34,7 @@ export default function SelectionActions({ guestIds, onDone }: { guestIds: strin
   return (
     <Row gap="small" canWrap>
       <Button
-        {...availability}
+        {...buttonProps}
         isCompact
         icon="paper-plane-outline"
         label={t('guests.selection.send')}
@@ -42,7 +42,7 @@ export default function SelectionActions({ guestIds, onDone }: { guestIds: strin
         style={styles.button}
       />
       <Button
-        {...availability}
+        {...buttonProps}
         isCompact
         variant="muted"
         icon="people-outline"
@@ -50,7 +50,7 @@ export default function SelectionActions({ guestIds, onDone }: { guestIds: strin
         onPress={() => openScreen('/guests/regroup')}
         style={styles.button}
       />
-      <IconButton {...availability} icon="trash-outline" label={t('common.delete')} onPress={deleteSelection} />
+      <IconButton {...buttonProps} icon="trash-outline" label={t('common.delete')} onPress={deleteSelection} />
     </Row>
   )
 }

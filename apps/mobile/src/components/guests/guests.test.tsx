@@ -46,6 +46,15 @@ test('search ignores accents', async () => {
   expect(screen.queryByText('Zeca Lins')).toBeNull()
 })
 
+test('a match on a companion names that companion', async () => {
+  const seats = ['Zeca Lins', 'Olga Prado'].map((name) => ({ name, attending: null, dietary: '' }))
+  await openGuests([buildGuest({ name: 'Zeca Lins', seats: 2, seat_answers: seats })])
+
+  await fillField(SEARCH_LABEL, 'olga')
+
+  expect(screen.getByRole('button', { name: /Zeca Lins/ })).toHaveTextContent(/with Olga Prado/)
+})
+
 test('the group filter hides other groups', async () => {
   await openGuests()
 
@@ -65,7 +74,7 @@ test('a keystroke in a list of 3,000 guests re-renders only the visible rows', a
 
   const renderedNames = new Set(RsvpBadge.mock.calls.map(([{ guest }]) => guest.name))
   expect(screen.getByText('Pessoa 17')).toBeVisible()
-  // A match that was mounted before the keystroke is memoized, so this one is from beyond the first screenful.
+  // A match that was mounted before the keystroke is memoized, so this one is from beyond the first viewport.
   expect(renderedNames).toContain('Pessoa 57')
   expect(RsvpBadge.mock.calls.length).toBeLessThan(30)
 })
@@ -157,6 +166,19 @@ test('an import commits with the corrected mapping', async () => {
     column_fields: ['name', 'seats'],
     dry_run: false,
   })
+})
+
+test('going back from the review keeps the pasted names', async () => {
+  const { api } = await openGuests([], '/guests/import')
+  api.respond('post', IMPORT_PATH, () => buildImportResult())
+  await pressButton('Paste names')
+  await fillField('One invitation per line', 'Olga Prado')
+  await pressButton('Continue')
+  await screen.findByText('Check the list')
+
+  await pressButton('Back')
+
+  expect(await screen.findByDisplayValue('Olga Prado')).toBeVisible()
 })
 
 test('an unusable file gets a message that names the cause', async () => {

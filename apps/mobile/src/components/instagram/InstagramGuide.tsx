@@ -12,15 +12,15 @@ import { openExternalUrl } from '@/lib/externalLinks'
 import { colors, radii, spacing } from '@/theme'
 
 const EXPORT_PAGE_URL = 'https://accountscenter.instagram.com/info_and_permissions/dyi/'
-const STEPS = ['request', 'options', 'download'] as const
+const INSTRUCTION_KEYS = ['request', 'options', 'download'] as const
 
 interface InstagramGuideProps {
-  problem?: 'damaged' | 'noPhotos' | 'onlyVideos'
+  errorKey?: 'damaged' | 'noPhotos' | 'onlyVideos'
   isOpening: boolean
   onPickArchive(): void
 }
 
-export default function InstagramGuide({ problem, isOpening, onPickArchive }: InstagramGuideProps) {
+export default function InstagramGuide({ errorKey, isOpening, onPickArchive }: InstagramGuideProps) {
   const { t } = useTranslation()
 
   return (
@@ -29,7 +29,7 @@ export default function InstagramGuide({ problem, isOpening, onPickArchive }: In
       subtitle={t('albums.instagram.intro')}
       footer={
         <Column gap="small">
-          {problem && <Notice tone="danger" message={t(`albums.instagram.${problem}`)} />}
+          {errorKey && <Notice tone="danger" message={t(`albums.instagram.${errorKey}`)} />}
           <Button
             icon="document-attach-outline"
             label={t('albums.instagram.pick')}
@@ -40,7 +40,7 @@ export default function InstagramGuide({ problem, isOpening, onPickArchive }: In
       }
     >
       <ListGroup>
-        {STEPS.map((step, index) => (
+        {INSTRUCTION_KEYS.map((step, index) => (
           <Row key={step} style={styles.step}>
             <View style={styles.number}>
               <Typography variant="label" color="goldText" maxFontSizeMultiplier={1.3}>

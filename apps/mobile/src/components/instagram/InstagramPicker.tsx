@@ -3,9 +3,9 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import ListScreen from '@/components/screen/ListScreen'
+import SelectAllButton from '@/components/selection/SelectAllButton'
 import Button from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
-import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import { useQueueInstagramPhotos } from '@/hooks/useInstagramImport'
 import { useSelection } from '@/hooks/useSelection'
@@ -18,12 +18,11 @@ import InstagramTile from './InstagramTile'
 export default function InstagramPicker({ albumId, archive }: { albumId: string; archive: InstagramArchive }) {
   const { t } = useTranslation()
   const { photos, videoCount } = archive
-  const { selectedIds, toggleId, selectIds } = useSelection()
+  const { selectedIds = new Set<string>(), toggleId, selectItems } = useSelection()
   const queueing = useQueueInstagramPhotos(albumId)
   const remainingCount = useRemainingPhotoCount()
   const count = selectedIds.size
   const isOverLimit = queueing.isIdle && count > remainingCount
-  const areAllSelected = count === photos.length
 
   // Leaving deletes the ZIP, which is still being read.
   usePreventRemove(queueing.isPending, () => {})
@@ -36,14 +35,7 @@ export default function InstagramPicker({ albumId, archive }: { albumId: string;
       title={t('albums.instagram.chooseTitle')}
       subtitle={t('albums.instagram.found', { count: photos.length })}
       query={{ data: photos, error: null, refetch: async () => {} }}
-      actions={
-        <IconButton
-          icon="checkmark-done"
-          variant={areAllSelected ? 'primary' : 'muted'}
-          label={t(areAllSelected ? 'albums.selection.none' : 'albums.selection.all')}
-          onPress={() => selectIds(areAllSelected ? [] : photos.map(({ id }) => id))}
-        />
-      }
+      actions={<SelectAllButton items={photos} selectedIds={selectedIds} onSelect={selectItems} />}
       header={
         videoCount > 0 && (
           <Notice icon="videocam-off-outline" message={t('albums.instagram.skippedVideos', { count: videoCount })} />

@@ -10,7 +10,7 @@ import { colors, radii, spacing } from '@/theme'
 
 const CARD_ASPECT_RATIO = 5 / 7
 
-/** The e-mail's subject, card and wording, in the colours of the site's layout. */
+/** The e-mail's subject, card and wording, in the colors of the site's layout. */
 export default function EmailPreview({ preview, note }: { preview: MailingPreview; note: string }) {
   const inkStyle = { color: preview.colors.ink }
   return (

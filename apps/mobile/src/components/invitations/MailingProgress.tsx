@@ -49,7 +49,11 @@ export default function MailingProgress({ counts }: { counts: Mailing['counts'] 
           />
         ))}
       </Row>
-      {isSending && <Notice message={t('invitations.result.canLeave')} />}
+      {isSending && (
+        <Typography variant="caption" color="textSecondary">
+          {t('invitations.result.canLeave')}
+        </Typography>
+      )}
       {counts.queued > 0 && <Notice tone="warning" message={t('invitations.deferred', { count: counts.queued })} />}
     </Card>
   )

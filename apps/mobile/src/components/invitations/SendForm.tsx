@@ -100,6 +100,7 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
             />
           ))}
         </ChipRow>
+        <SectionHeading title={t('invitations.send.recipients')} />
         <OptionList<Audience> options={audiences.map(describeAudience)} value={audience} onChange={setAudience} />
         {recipients.length === 0 && <Notice message={t('invitations.errors.no_recipients')} />}
         {deferredCount > 0 && <Notice tone="warning" message={t('invitations.deferred', { count: deferredCount })} />}

@@ -6,7 +6,7 @@ import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import type { WhatsappQueue } from '@/hooks/useInvitations'
 
-/** WhatsApp does not report whether a message left, so the couple can take the last mark back. */
+/** WhatsApp does not report whether a message was sent, so the couple can undo the last step. */
 export default function WhatsappUndo({ queue }: { queue: WhatsappQueue }) {
   const { t } = useTranslation()
   const { lastStep, undoing } = queue

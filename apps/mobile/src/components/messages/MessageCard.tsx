@@ -16,10 +16,13 @@ import type { Message } from '@/lib/api/messages'
 import { confirmAction, showErrorToast } from '@/lib/feedback'
 import { spacing } from '@/theme'
 
+const MIN_AVATAR_WIDTH = 350
+
 export default function MessageCard({ message, isNew }: { message: Message; isNew: boolean }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const isNarrow = useIsNarrow()
+  const hasAvatar = !useIsNarrow(MIN_AVATAR_WIDTH)
   const { approval, deletion } = useMessageActions(message.id)
 
   async function confirmDeletion(): Promise<void> {
@@ -32,7 +35,7 @@ export default function MessageCard({ message, isNew }: { message: Message; isNe
   return (
     <Card style={styles.card}>
       <Row canWrap>
-        {!isNarrow && <Avatar name={message.author} />}
+        {hasAvatar && <Avatar name={message.author} />}
         <Column isFlexible gap="none" style={isNarrow && styles.fullRow}>
           <Typography variant="bodyStrong">{message.author}</Typography>
           <Typography variant="caption" color="textSecondary">

@@ -7,6 +7,7 @@ import { useGuestNavigation } from '@/hooks/useGuestSite'
 import type { SectionProps } from '@/lib/api/guestSite'
 
 import PublicMessageCard from './PublicMessageCard'
+import WriteMessageButton from './WriteMessageButton'
 
 export default function MessagesSection({ section }: SectionProps<'messages'>) {
   const { t } = useTranslation()
@@ -19,7 +20,7 @@ export default function MessagesSection({ section }: SectionProps<'messages'>) {
       {section.items.map((message) => (
         <PublicMessageCard key={message.id} message={message} />
       ))}
-      <GuestButton icon="create-outline" label={t('guest.messages.write')} onPress={() => openPage('messages/new')} />
+      <WriteMessageButton />
       {section.has_more && (
         <GuestButton variant="secondary" label={t('guest.messages.seeAll')} onPress={() => openPage('messages')} />
       )}

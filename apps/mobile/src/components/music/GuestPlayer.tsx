@@ -63,7 +63,7 @@ export default function GuestPlayer({ section }: SectionProps<'music'>) {
             <ListItem
               key={track.id}
               title={track.title}
-              subtitle={track.id === playlist.failedId ? t('music.playbackFailed') : track.artist}
+              subtitle={playlist.describeTrack(track)}
               trailing={<TrackButton track={track} playlist={playlist} />}
             />
           ))}

@@ -20,6 +20,7 @@ export default function TrackEditor({ track }: { track?: Track }) {
         name="artist"
         label={t('music.form.artist')}
         isOptional
+        isLast={Boolean(track?.file_url)}
         autoCapitalize="words"
       />
       {!track?.file_url && (

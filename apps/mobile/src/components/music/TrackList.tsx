@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import Column from '@/components/ui/Column'
@@ -14,14 +13,8 @@ import { spacing } from '@/theme'
 import TrackButton from './TrackButton'
 
 export default function TrackList({ tracks }: { tracks: Track[] }) {
-  const { t } = useTranslation()
   const playlist = usePlaylist(tracks)
   const reorderTracks = useReorderTracks()
-
-  function getSubtitle(track: Track): string {
-    if (track.id === playlist.failedId) return t('music.playbackFailed')
-    return [track.artist, !track.audio_url && t('guest.music.opensOutside')].filter(Boolean).join(' · ')
-  }
 
   return (
     <SortableList
@@ -34,7 +27,7 @@ export default function TrackList({ tracks }: { tracks: Track[] }) {
           <Column isFlexible>
             <ListItem
               title={track.title}
-              subtitle={getSubtitle(track)}
+              subtitle={playlist.describeTrack(track)}
               actionIcon={null}
               onPress={() => router.push(`/music/${track.id}`)}
             />

@@ -41,7 +41,7 @@ export default function CropOverlay({ size, crop, isLocked, onChange }: CropOver
       )
   }
 
-  const shadeWidths = {
+  const maskWidths = {
     borderLeftWidth: left,
     borderTopWidth: top,
     borderRightWidth: Math.max(0, size.width - left - width),
@@ -50,7 +50,7 @@ export default function CropOverlay({ size, crop, isLocked, onChange }: CropOver
 
   return (
     <>
-      <View style={[styles.shade, shadeWidths]} />
+      <View style={[styles.mask, maskWidths]} />
       <GestureDetector
         gesture={createDragGesture('frame', (deltaX, deltaY) => moveCrop(dragStartCrop, deltaX, deltaY))}
       >
@@ -88,7 +88,7 @@ export default function CropOverlay({ size, crop, isLocked, onChange }: CropOver
 }
 
 const styles = StyleSheet.create({
-  shade: { position: 'absolute', inset: CROP_MARGIN, borderColor: `${colors.primary}B3` },
+  mask: { position: 'absolute', inset: CROP_MARGIN, borderColor: `${colors.primary}B3` },
   frame: { position: 'absolute', borderWidth: 1, borderColor: colors.card },
   guides: { position: 'absolute', borderColor: `${colors.card}73` },
   verticalGuides: { top: 0, bottom: 0, left: '33.3%', right: '33.3%', borderLeftWidth: 1, borderRightWidth: 1 },

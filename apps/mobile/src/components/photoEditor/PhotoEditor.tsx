@@ -18,7 +18,7 @@ import { fitSize } from '@/lib/images'
 import { ASPECT_PRESETS, type AspectPreset } from '@/lib/photoEdit'
 import { colors, radii, spacing } from '@/theme'
 
-import EditorStage from './EditorStage'
+import EditorCanvas from './EditorCanvas'
 import ToolTile, { TOOL_TILE_EDGE } from './ToolTile'
 
 const PRESET_OUTLINE_BOUNDS = { width: 30, height: 30 }
@@ -101,7 +101,7 @@ export default function PhotoEditor({ photo }: { photo: AlbumPhoto }) {
       }
     >
       <Column isFlexible style={styles.content}>
-        <EditorStage
+        <EditorCanvas
           original={editor.original}
           filteredUri={editor.filteredUri}
           edit={edit}

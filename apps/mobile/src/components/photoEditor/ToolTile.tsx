@@ -15,7 +15,7 @@ interface ToolTileProps {
   onPress(): void
 }
 
-/** A square picture with a label, in the strip below the editor's stage. */
+/** A square picture with a label, in the toolbar below the editor's canvas. */
 export default function ToolTile({ label, isChecked, onPress, children }: PropsWithChildren<ToolTileProps>) {
   return (
     <Touchable

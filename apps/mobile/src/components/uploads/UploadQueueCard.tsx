@@ -72,15 +72,28 @@ export default function UploadQueueCard({ uploads }: { uploads: QueuedUpload[] }
       />
       <Row canWrap gap="small">
         {(status === 'retry' || status === 'full') && (
-          <Button isCompact label={t('uploads.queue.retryNow')} needsConnection onPress={sendQueuedUploads} />
+          <Button
+            isCompact
+            label={t('uploads.queue.retryNow')}
+            needsConnection
+            onPress={sendQueuedUploads}
+            style={styles.button}
+          />
         )}
-        <Button isCompact variant="muted" label={t('uploads.queue.cancelAll')} onPress={confirmAndCancel} />
+        <Button
+          isCompact
+          variant="muted"
+          label={t('uploads.queue.cancelAll')}
+          onPress={confirmAndCancel}
+          style={styles.button}
+        />
       </Row>
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   tiles: { marginHorizontal: -spacing.cardPadding },
   tilesContent: { gap: spacing.small, paddingHorizontal: spacing.cardPadding },
 })

@@ -17,13 +17,13 @@ import { createTestFiles } from '../../../dev/testing/testFiles'
 
 const PHOTO = { name: 'praia.jpg', bytes: 'pixels' }
 
-async function openAlbum({ photos = [PHOTO], documents, photoCount = 0 } = {}) {
+async function openAlbum({ photos = [PHOTO], documents, photoCount = 0, url = '/albums/album-1' } = {}) {
   const api = createInMemoryApi()
   api.setRows(ALBUMS_PATH, [buildAlbum({ photo_count: photoCount })])
   api.setRows(PHOTOS_PATH, [], buildPhoto())
   api.respond('post', '/media', buildUploadedImage)
   const files = createTestFiles({ photos, documents })
-  const app = await renderApp('/albums/album-1', { api, services: { files } })
+  const app = await renderApp(url, { api, services: { files } })
   await screen.findByText('Start with your favorites')
   return { api, app, files }
 }
@@ -41,6 +41,14 @@ test('a sent photo appears in the album and leaves no copy on the phone', async 
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeVisible()
   expect(files.listFiles('uploads')).toEqual([])
+})
+
+test('the first photos can be picked from the album list', async () => {
+  const { api } = await openAlbum({ url: '/albums' })
+
+  await pressButton('Choose from library')
+
+  await waitFor(() => expect(api.listRequests('post', PHOTOS_PATH)).toHaveLength(1))
 })
 
 test('the queue survives a restart', async () => {
@@ -115,7 +123,7 @@ test('a full site says so instead of opening the library', async () => {
   expect(await screen.findByText(/reached its limit of 2,000 photos/)).toBeVisible()
 })
 
-test('a cancelled upload leaves no copy on the phone', async () => {
+test('a canceled upload leaves no copy on the phone', async () => {
   const { app, files } = await openAlbum()
   await queueOffline(app)
 

@@ -4,8 +4,8 @@ import { fetchAllPages, sendRequest, shareDownload } from './request'
 import type { Schema } from './types'
 
 export type Guest = Schema<'Guest'>
-export type GuestInput = Schema<'GuestInputRequest'>
-export type GuestChanges = Schema<'PatchedGuestChangesRequest'>
+type GuestInput = Schema<'GuestInputRequest'>
+type GuestChanges = Schema<'PatchedGuestChangesRequest'>
 export type RsvpCounts = Schema<'RsvpCounts'>
 export type RsvpInput = Schema<'RsvpInputRequest'>
 export type RsvpRecord = Schema<'RsvpRecord'>

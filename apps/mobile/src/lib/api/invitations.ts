@@ -35,7 +35,7 @@ export function buildRecentMailingsQuery(siteId: string) {
   })
 }
 
-/** Polls while messages are leaving. */
+/** Polls while `counts.sending` is above zero. */
 export function buildMailingQuery(siteId: string, mailingId: string) {
   return queryOptions({
     queryKey: ['guests', siteId, 'mailings', mailingId],

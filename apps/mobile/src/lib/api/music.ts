@@ -4,7 +4,7 @@ import { fetchAllPages, sendRequest } from './request'
 import type { Schema } from './types'
 
 export type Track = Schema<'Track'>
-export type TrackInput = Schema<'TrackInputRequest'>
+type TrackInput = Schema<'TrackInputRequest'>
 
 export const MAX_TRACK_COUNT = 50
 

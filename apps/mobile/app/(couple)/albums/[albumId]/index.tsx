@@ -5,7 +5,7 @@ import AlbumContent from '@/components/albums/AlbumContent'
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbum } from '@/hooks/useAlbums'
 
-export default function AlbumScreen() {
+export default function AlbumRoute() {
   const { t } = useTranslation()
   const { albumId } = useLocalSearchParams<{ albumId: string }>()
 

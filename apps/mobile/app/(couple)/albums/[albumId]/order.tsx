@@ -5,7 +5,7 @@ import PhotoSorter from '@/components/albums/PhotoSorter'
 import Screen from '@/components/screen/Screen'
 import { useAlbumPhotos } from '@/hooks/useAlbumPhotos'
 
-export default function PhotoOrderScreen() {
+export default function PhotoOrderRoute() {
   const { t } = useTranslation()
   const { albumId } = useLocalSearchParams<{ albumId: string }>()
 

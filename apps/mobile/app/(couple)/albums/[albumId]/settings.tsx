@@ -5,7 +5,7 @@ import AlbumEditor from '@/components/albums/AlbumEditor'
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbum } from '@/hooks/useAlbums'
 
-export default function AlbumSettingsScreen() {
+export default function AlbumSettingsRoute() {
   const { t } = useTranslation()
   const { albumId } = useLocalSearchParams<{ albumId: string }>()
 

@@ -8,7 +8,7 @@ import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbumPhotos } from '@/hooks/useAlbumPhotos'
 import { goBack } from '@/lib/navigation'
 
-export default function ViewerScreen() {
+export default function ViewerRoute() {
   const { t } = useTranslation()
   const { albumId, photoId, slideshow } = useLocalSearchParams<ViewerParams>()
   const photosQuery = useAlbumPhotos(albumId)

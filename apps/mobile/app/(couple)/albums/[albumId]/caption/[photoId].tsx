@@ -5,7 +5,7 @@ import CaptionEditor from '@/components/albums/CaptionEditor'
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbumPhoto } from '@/hooks/useAlbumPhotos'
 
-export default function CaptionScreen() {
+export default function CaptionRoute() {
   const { t } = useTranslation()
   const { albumId, photoId } = useLocalSearchParams<{ albumId: string; photoId: string }>()
 

@@ -5,7 +5,7 @@ import PhotoEditor from '@/components/photoEditor/PhotoEditor'
 import LoadedScreen from '@/components/screen/LoadedScreen'
 import { useAlbumPhoto } from '@/hooks/useAlbumPhotos'
 
-export default function PhotoEditorScreen() {
+export default function PhotoEditorRoute() {
   const { t } = useTranslation()
   const { albumId, photoId } = useLocalSearchParams<{ albumId: string; photoId: string }>()
 

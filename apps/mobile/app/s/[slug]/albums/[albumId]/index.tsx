@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 
 import AlbumPage from '@/components/guestSite/album/AlbumPage'
 
-export default function GuestAlbumScreen() {
+export default function GuestAlbumRoute() {
   const { albumId } = useLocalSearchParams<{ albumId: string }>()
   return <AlbumPage albumId={albumId} />
 }
