@@ -1,18 +1,18 @@
-import path from 'node:path'
-
-import type { Page } from '@playwright/test'
-
 import { buildMailing, GUESTS_PATH } from '../../apps/mobile/dev/inMemoryApi/guestRecords'
 import { createDraftSite, createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import { pickFiles } from './filePicker'
 import { getText, test } from './fixtures'
+import { LANGUAGE } from './settings'
 
-const SAMPLE_LIST = path.resolve(__dirname, '../../server/guests/tests/guest_lists/excel-pt-br.csv')
-
-async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const chooser = page.waitForEvent('filechooser')
-  await page.getByRole('button', { name: getText('guests.import.pickFile') }).click()
-  await (await chooser).setFiles(file)
-}
+const CSV_LINES = [
+  'Nome;Grupo;Celular;E-mail;Lugares',
+  'Conceição Araújo;Família da noiva;(81) 99876-1234;conceicao@example.com;3',
+  'Olga Prado;Faculdade;(21) 99876-5432;olga@example.com;2',
+  'Família Teles;Vizinhos;9987;;4',
+  'Ivo Reis;Trabalho;;ivo@;1',
+]
+const CSV_FILE = { name: 'lista.csv', mimeType: 'text/csv', buffer: Buffer.from(CSV_LINES.join('\n')) }
+const PDF_FILE = { name: 'lista.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') }
 
 test('guest list', async ({ preview, page }) => {
   await preview.open('/guests', await signInWithPassword())
@@ -37,6 +37,13 @@ test('guest list', async ({ preview, page }) => {
   await preview.goOffline()
   await preview.fillField('guests.search', 'xyz')
   await preview.capture('guests/offline-no-results')
+})
+
+test('guest search', async ({ preview, page }) => {
+  await preview.open('/guests', await signInWithPassword())
+  await preview.waitForText('guests.sections.yes')
+  await page.getByRole('searchbox').pressSequentially('angela')
+  await preview.capture('guests/search')
 })
 
 test('guest page', async ({ preview, page }) => {
@@ -81,13 +88,16 @@ test('guest import', async ({ preview, page }) => {
   await preview.waitForText('guests.import.heading')
   await preview.capture('guests/import')
 
-  await chooseFile(page, { name: 'lista.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') })
+  await pickFiles(page, 'guests.import.pickFile', [PDF_FILE])
   await preview.waitForText('guests.import.failed')
   await preview.capture('guests/import-refused')
 
-  await chooseFile(page, SAMPLE_LIST)
+  await pickFiles(page, 'guests.import.pickFile', [CSV_FILE])
   await preview.waitForText('guests.import.review')
   await preview.capture('guests/import-columns')
+  await page.getByRole('button', { name: 'Grupo' }).first().click()
+  await preview.capture('guests/import-column-choice')
+  await preview.pressButton('common.close')
   for (const tab of ['guests', 'warnings', 'duplicates']) {
     await page.getByRole('button', { name: new RegExp(`${getText(`guests.import.tabs.${tab}`)} \\d`) }).click()
     await preview.capture(`guests/import-${tab}`)
@@ -105,7 +115,7 @@ test('guest export', async ({ preview }) => {
 })
 
 test('sending invitations', async ({ preview, page }) => {
-  const couple = await createPublishedSite()
+  const couple = await createPublishedSite({ locale: LANGUAGE })
   const text = 'Olga Prado\tolga@example.com\t\nRui Teles\t\t81998761234\nTeresa Barros\t\t81987654321\nIvo Reis'
   await couple.api.post(`/sites/${couple.site.id}/guests/import`, { text })
   await page.addInitScript(() => Object.assign(window, { open: () => null }))
