@@ -12,10 +12,28 @@ ARGENTINA_CALLING_CODE = 54
 RETIRED_MEXICAN_PREFIX = re.compile(r"^(?:521?|1|4[45])(?=\d{10}$)")
 # Brazilian mobile numbers gained a leading 9 by 2016; WhatsApp still shows many without it.
 SHORT_BRAZILIAN_MOBILE = re.compile(r"^(\d{2})([6-9]\d{7})$")
+PUNCTUATION = str.maketrans("", "", " ().-")
+NATIONAL_DIGITS = re.compile(r"[1-9][0-9]{6,11}")
 
 
 def normalize_phone(text: str, region: str) -> str | None:
     """Return `text` in E.164, or None if it is no valid number. A number without a calling code is from `region`."""
+    number = read_national_number(text, region) or parse_number(text, region)
+    return phonenumbers.format_number(number, PhoneNumberFormat.E164) if number else None
+
+
+def read_national_number(text: str, region: str) -> PhoneNumber | None:
+    """Read the usual form, a valid number of `region` with no dialing prefix, several times faster than parsing it."""
+    calling_code = phonenumbers.country_code_for_region(region)
+    digits = text.translate(PUNCTUATION).removeprefix(f"+{calling_code}")
+    if not NATIONAL_DIGITS.fullmatch(digits):
+        return None
+    number = PhoneNumber(country_code=calling_code, national_number=int(digits))
+    update_retired_format(number)
+    return number if phonenumbers.is_valid_number(number) else None
+
+
+def parse_number(text: str, region: str) -> PhoneNumber | None:
     # phonenumbers would read the letters of "5,58199E+12" as keypad digits.
     if re.search(r"\d[eE]\+?\d", text):
         return None
@@ -24,9 +42,7 @@ def normalize_phone(text: str, region: str) -> str | None:
     except NumberParseException:
         return None
     update_retired_format(number)
-    if not phonenumbers.is_valid_number(number):
-        return None
-    return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+    return number if phonenumbers.is_valid_number(number) else None
 
 
 def update_retired_format(number: PhoneNumber) -> None:
