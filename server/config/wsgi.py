@@ -14,3 +14,5 @@ import_module("guest_site.site_urls")
 
 # A full collection would otherwise traverse every imported object, and copy their shared pages into each worker.
 gc.freeze()
+# The default of 700 allocations makes a request that builds thousands of rows traverse them again and again.
+gc.set_threshold(10_000)

@@ -4,6 +4,8 @@ from typing import Any
 
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
+from django.db.backends.base.base import BaseDatabaseWrapper
+from django.db.models.sql.compiler import SQLCompiler
 from django.utils import timezone
 
 from core.errors import NotFoundError
@@ -13,6 +15,18 @@ class Locale(models.TextChoices):
     PORTUGUESE = "pt-BR"
     SPANISH = "es"
     ENGLISH = "en"
+
+
+@models.Field.register_lookup
+class AnyLookup(models.Lookup):
+    """`field__any=values` is `field__in=values` with one array parameter, which is faster for thousands of values."""
+
+    lookup_name = "any"
+    prepare_rhs = False
+
+    def as_sql(self, compiler: SQLCompiler, connection: BaseDatabaseWrapper) -> tuple[str, tuple[Any, ...]]:
+        column, parameters = self.process_lhs(compiler, connection)
+        return f"{column} = ANY(%s)", (*parameters, list(self.rhs))
 
 
 class BaseModel(models.Model):

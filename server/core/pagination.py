@@ -29,11 +29,13 @@ def build_page_response(
     pagination = Pagination()
     page_rows = pagination.paginate_queryset(rows, request)
     assert pagination.page is not None
+    # `serializer.data` would keep every row in a reference cycle, until the next full garbage collection.
+    serializer = serializer_class()
     return Response(
         {
             "count": pagination.page.paginator.count,
             "next": pagination.get_next_link(),
-            "results": serializer_class(page_rows, many=True).data,
+            "results": [serializer.to_representation(row) for row in page_rows or []],
         }
     )
 

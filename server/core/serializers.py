@@ -1,9 +1,13 @@
+from collections.abc import Callable
 from datetime import UTC
-from functools import cache
-from typing import Any
+from functools import cache, cached_property
+from operator import attrgetter
+from typing import Any, cast
 
 from django.db import models
 from rest_framework import serializers
+
+from core.compiled_queries import list_column_names
 
 
 class UtcDateTimeField(serializers.DateTimeField):
@@ -25,6 +29,21 @@ class ModelOutputSerializer(serializers.ModelSerializer):
 
     def get_extra_kwargs(self) -> dict[str, Any]:
         return {field_name: {"read_only": True} for field_name in self.Meta.fields}
+
+    def to_representation(self, instance: models.Model) -> dict[str, Any]:
+        return {
+            name: None if (value := read_value(instance)) is None else field.to_representation(value)
+            for name, field, read_value in self.field_readers
+        }
+
+    @cached_property
+    def field_readers(self) -> list[tuple[str, serializers.Field, Callable[[models.Model], Any]]]:
+        """Columns are read directly. `Field.get_attribute` would take half the time of a long list."""
+        column_names = list_column_names(cast(type[models.Model], self.Meta.model))
+        return [
+            (name, field, attrgetter(str(field.source)) if field.source in column_names else field.get_attribute)
+            for name, field in self.fields.items()
+        ]
 
 
 class FieldErrorSerializer(serializers.Serializer):

@@ -10,6 +10,8 @@ from django.core.signing import BadSignature, TimestampSigner
 from core.errors import ForbiddenError
 
 CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+# Each of the 32 characters stands for 8 of the 256 byte values.
+BYTE_TO_CROCKFORD = CROCKFORD_ALPHABET.encode() * 8
 INVITE_CODE_LENGTH = 6
 INVITE_CODE_PATTERN = re.compile(f"^[{CROCKFORD_ALPHABET}]{{{INVITE_CODE_LENGTH}}}$")
 LINK_TOKEN_PATTERN = re.compile(r"[0-9a-f]{32}")
@@ -20,8 +22,7 @@ RSVP_TOKEN_LIFETIME = timedelta(hours=1)
 
 
 def generate_invite_code() -> str:
-    random_bytes = secrets.token_bytes(INVITE_CODE_LENGTH)
-    return "".join(CROCKFORD_ALPHABET[value % len(CROCKFORD_ALPHABET)] for value in random_bytes)
+    return secrets.token_bytes(INVITE_CODE_LENGTH).translate(BYTE_TO_CROCKFORD).decode()
 
 
 def normalize_invite_code(text: str) -> str:

@@ -142,7 +142,7 @@ class EntryReader:
 
     def get_person_name(self, row: Row) -> str:
         name = self.get_value(row, ColumnField.NAME)
-        other_names = [*self.list_values(row, ColumnField.MIDDLE_NAME), *self.list_values(row, ColumnField.LAST_NAME)]
+        other_names = self.list_values(row, ColumnField.MIDDLE_NAME) + self.list_values(row, ColumnField.LAST_NAME)
         is_full_name = bool(other_names) and name.casefold().endswith(f" {other_names[-1].casefold()}")
         return name if is_full_name else " ".join([name, *other_names]).strip()
 
@@ -194,11 +194,14 @@ class EntryReader:
         return parse_phone(text, self.region, prefix + self.get_value(row, ColumnField.AREA_CODE))
 
     def list_values(self, row: Row, column_field: ColumnField) -> list[str]:
-        cells = (get_cell(row, index) for index in self.indexes[column_field])
-        return [cell for cell in cells if cell and not is_placeholder(cell)]
+        indexes = self.indexes[column_field]
+        return [cell for index in indexes if (cell := get_cell(row, index)) and not is_placeholder(cell)]
 
     def get_value(self, row: Row, column_field: ColumnField) -> str:
-        return next(iter(self.list_values(row, column_field)), "") if self.indexes[column_field] else ""
+        for index in self.indexes[column_field]:
+            if not is_placeholder(cell := get_cell(row, index)):
+                return cell
+        return ""
 
     def truncate_text(self, row: Row, text: str, max_length: int) -> str:
         if len(text) > max_length:

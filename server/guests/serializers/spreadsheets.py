@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from core.serializers import BoundedListField
 from core.spreadsheets import CONTENT_TYPES
-from guests.importing.entries import WarningCode
+from guests.importing.entries import GuestEntry, WarningCode
 from guests.importing.headers import ColumnField
 from guests.importing.tables import MAX_COLUMN_COUNT, MAX_SHEET_COUNT
 
@@ -40,6 +40,10 @@ class ImportedGuestSerializer(serializers.Serializer):
     email = serializers.CharField()
     phone = serializers.CharField()
     seats = serializers.IntegerField()
+
+    def to_representation(self, instance: GuestEntry) -> dict[str, Any]:
+        """The values need no conversion, which would be a tenth of the time of a large import."""
+        return {name: getattr(instance, name) for name, _ in self.fields.items()}
 
 
 class ImportWarningSerializer(serializers.Serializer):

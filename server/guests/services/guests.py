@@ -6,10 +6,11 @@ from django.db import IntegrityError, transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
+from core.bulk_deletes import delete_rows
 from core.errors import ConflictError, InvalidInputError
 from core.models import update_instance
 from guests.codes import generate_invite_code
-from guests.models import MAX_GUEST_COUNT, Guest
+from guests.models import MAX_GUEST_COUNT, Guest, RsvpRecord
 from guests.phones import normalize_phone
 from guests.seats import build_guest_search_text, build_seats, resize_seats
 from notifications.live_updates import Topic
@@ -65,13 +66,20 @@ def regroup_guests(*, site: Site, guest_ids: list[UUID], group: str) -> None:
     notify_owners(site_id=site.id, topic=Topic.GUESTS)
 
 
+@transaction.atomic
 def delete_guests(*, site: Site, guest_ids: list[UUID]) -> None:
-    select_guests(site, guest_ids).only("id").delete()
+    """The locks keep a simultaneous mailing or RSVP from adding a row that refers to a deleted guest."""
+    lock_site(site)
+    guests = select_guests(site, guest_ids)
+    list(guests.select_for_update().values_list("id"))
+    RsvpRecord.objects.filter(guest__in=guests).delete()
+    site.deliveries.filter(guest__in=guests).update(guest=None)
+    delete_rows(guests)
     notify_owners(site_id=site.id, topic=Topic.GUESTS)
 
 
 def select_guests(site: Site, guest_ids: list[UUID]) -> QuerySet[Guest]:
-    return Guest.objects.filter(site=site, id__in=guest_ids)
+    return Guest.objects.filter(site=site, id__any=guest_ids)
 
 
 def require_guest_capacity(site: Site, added_count: int) -> None:
@@ -85,7 +93,7 @@ def generate_unused_codes(code_count: int) -> list[str]:
     codes: set[str] = set()
     while len(codes) < code_count:
         candidates = {generate_invite_code() for _ in range(code_count - len(codes))}
-        used_codes = Guest.objects.filter(invite_code__in=candidates).values_list("invite_code", flat=True)
+        used_codes = Guest.objects.filter(invite_code__any=candidates).values_list("invite_code", flat=True)
         codes |= candidates.difference(used_codes)
     return list(codes)
 

@@ -1,10 +1,13 @@
 from functools import partial
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from accounts.tests.factories import UserFactory
 from core.tests.clients import create_user_client
 from core.tests.concurrency import run_concurrently
+from guests.models import Guest, RsvpRecord
 from guests.phones import get_whatsapp_number, normalize_phone
 from guests.services.rsvp import record_rsvp
 from guests.tests.factories import GuestFactory
@@ -135,6 +138,30 @@ def test_deleting_a_selection_spares_the_guests_of_another_site(site, owner_clie
     owner_client.post(f"/api/sites/{site.id}/guests/delete", {"guest_ids": [own_guest.id, other_guest.id]})
 
     assert (site.guests.count(), other_guest.site.guests.count()) == (0, 1)
+
+
+def test_deleting_guests_takes_as_many_queries_for_150_as_for_one(site, owner_client):
+    def count_deletion_queries(guest_count):
+        guest_ids = [guest.id for guest in GuestFactory.create_batch(guest_count, site=site)]
+        with CaptureQueriesContext(connection) as queries:
+            owner_client.post(f"/api/sites/{site.id}/guests/delete", {"guest_ids": guest_ids})
+        return len(queries)
+
+    assert count_deletion_queries(150) == count_deletion_queries(1)
+
+
+def test_deleting_a_guest_deletes_the_history_of_answers(site, owner_client):
+    path = f"/api/sites/{site.id}/guests/{GuestFactory(site=site).id}"
+    owner_client.post(f"{path}/answers", {"seat_answers": [{"attending": True}]})
+
+    response = owner_client.delete(path)
+
+    assert (response.status_code, RsvpRecord.objects.count()) == (204, 0)
+
+
+def test_guest_deletion_handles_every_relation_to_a_guest():
+    """delete_guests cascades by hand, so a new foreign key to Guest needs a line there."""
+    assert {relation.name for relation in Guest._meta.related_objects} == {"deliveries", "rsvp_records"}
 
 
 def test_assisted_setup_does_not_open_the_guest_list(site):
