@@ -25,7 +25,7 @@ def install_release(installation: Installation) -> None:
     venv_directory = release_directory / "server/.venv"
     venv.create(venv_directory)
     subprocess.run(
-        ["poetry", "install", "--only", "main", "--no-interaction", "--quiet"],
+        ["poetry", "install", "--only", "main", "--compile", "--no-interaction", "--quiet"],
         cwd=venv_directory.parent,
         env={**os.environ, "VIRTUAL_ENV": str(venv_directory)},
         check=True,

@@ -82,13 +82,13 @@ class Installation:
         self.run_command(".venv/bin/python", "manage.py", *arguments, "--verbosity", "0")
 
     def start_unit(self, name: str, *extra_arguments: str, port: int | None = None) -> ServerProcess:
-        """Run the ExecStart line of convidalia-`name`.service."""
+        """Run the ExecStart line of convidalia-`name`.service, with its Environment lines."""
         unit = (self.release_directory / f"deploy/systemd/convidalia-{name}.service").read_text()
         (command_line,) = re.findall(r"^ExecStart=/opt/convidalia/server/(.+)$", unit, re.MULTILINE)
         process = ServerProcess(
             [*shlex.split(command_line), *extra_arguments],
             log_path=self.directory / f"{name}.log",
-            environment=self.environment,
+            environment=self.environment | dict(re.findall(r"^Environment=(\w+)=(.+)$", unit, re.MULTILINE)),
             working_directory=self.release_directory / "server",
             port=port,
         )
