@@ -29,6 +29,12 @@ FIELD_ERROR_KEYS = {
 
 
 class CheckoutPageView(SitePageView):
+    def get_section(self) -> dict[str, Any]:
+        return get_public_document(self.request.site_state)["sections"]["gifts"] or {"items": []}
+
+    def find_item(self, item_id: UUID | None) -> dict[str, Any] | None:
+        return next((item for item in self.get_section()["items"] if item["id"] == str(item_id)), None)
+
     def render_gift_notice(self, text_key: str, *, icon: str, status: int) -> HttpResponse:
         context = {"icon": icon, "title_key": f"{text_key}.title", "body_key": f"{text_key}.body"}
         return self.render("guest_site/gifts/unavailable.html", context, status=status)
@@ -37,9 +43,8 @@ class CheckoutPageView(SitePageView):
         self, item_id: UUID | None, values: dict[str, Any], errors: dict[str, str], *, status: int = 200
     ) -> HttpResponse:
         """Render the form for `item_id`, or the reason why it cannot be given. `errors` holds text keys."""
-        section = get_public_document(self.request.site_state)["sections"]["gifts"]
-        item = next((item for item in section["items"] if item["id"] == str(item_id)), None) if section else None
-        if section is None or item is None:
+        section, item = self.get_section(), self.find_item(item_id)
+        if item is None:
             return self.render_gift_notice("checkout.notFound", icon="search", status=404)
         if not section["is_checkout_open"]:
             return self.render_notice("checkout.closed", icon="clock", status=status)

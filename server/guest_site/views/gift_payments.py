@@ -47,6 +47,7 @@ class PaymentView(PaymentPageView):
         pay_path = request.base_path + get_pay_path(payment) if has_checkout_page(payment) else ""
         context = {
             "payment": payment,
+            "item": self.find_item(payment.gift_item_id),
             "state": payment.checkout_state.value,
             "icon": STATE_ICONS[payment.checkout_state],
             "amount_text": format_site_money(site, payment.amount_cents),

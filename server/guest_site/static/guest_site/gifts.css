@@ -50,7 +50,7 @@
   flex: 1;
   flex-direction: column;
   gap: 0.25rem;
-  padding: 14px;
+  padding: 12px;
 }
 
 .gift-title {
@@ -75,11 +75,14 @@
   white-space: nowrap;
 }
 
+.gift .gift-caption {
+  margin-top: auto;
+}
+
 .gift progress {
   flex: none;
   width: 100%;
   height: 0.375rem;
-  margin-top: auto;
   overflow: hidden;
   border: 0;
   border-radius: 1rem;
@@ -104,7 +107,7 @@
 }
 
 .gift > .gift-action {
-  margin: 0 14px 14px;
+  margin: 0 12px 12px;
   padding-inline: 0.25rem;
 }
 
@@ -195,8 +198,17 @@
   font-size: 1.25rem;
 }
 
-.payment > :is(.field, .alert, .payment-details) {
+.payment > :is(.field, .alert, .gift-summary, .payment-details) {
   width: 100%;
+}
+
+.payment > .gift-summary {
+  padding-bottom: 0;
+  border: 0;
+}
+
+.payment .gift-summary :is(h2, p) {
+  text-align: left;
 }
 
 .payment-amount {
@@ -212,7 +224,7 @@
   column-gap: 1rem;
   padding-block: 0.625rem;
   border-top: 1px solid var(--color-border);
-  font-size: 1rem;
+  font-size: min(1rem, 7vw);
   line-height: 1.4;
 }
 

@@ -8,7 +8,7 @@
     <h1 class="card-title">{% text title_key %}</h1>
     <p class="muted">{% text body_key %}</p>
     {% block notice_content %}{% endblock %}
-    <a class="button" href="{{ home_path }}">{% text "site.backToSite" %}</a>
+    <a class="button{% block home_link_classes %}{% endblock %}" href="{{ home_path }}">{% text "site.backToSite" %}</a>
   </div>
 </div>
 {% endblock %}

@@ -1,14 +1,15 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import BalancePanel from '@/components/payouts/BalancePanel'
 import PayoutButton from '@/components/payouts/PayoutButton'
 import PayoutRow from '@/components/payouts/PayoutRow'
 import PayoutSummary from '@/components/payouts/PayoutSummary'
 import StatementRow from '@/components/payouts/StatementRow'
 import EmptyState from '@/components/screen/EmptyState'
 import ListScreen from '@/components/screen/ListScreen'
+import ListSkeleton from '@/components/screen/ListSkeleton'
 import LoadedScreen from '@/components/screen/LoadedScreen'
-import Skeleton from '@/components/screen/Skeleton'
 import ChipRow from '@/components/ui/ChipRow'
 import FilterChip from '@/components/ui/FilterChip'
 import ListRowFrame from '@/components/ui/ListRowFrame'
@@ -20,7 +21,6 @@ import { invalidateTopics } from '@/lib/queryClient'
 
 const LIST_NAMES = ['statement', 'history'] as const
 const EMPTY_ICONS = { statement: 'receipt-outline', history: 'swap-horizontal-outline' } as const
-const SKELETON_HEIGHTS = [106, 70, 200]
 
 export default function PayoutsRoute() {
   const { t } = useTranslation()
@@ -34,9 +34,13 @@ export default function PayoutsRoute() {
     <LoadedScreen
       title={t('payouts.title')}
       query={balanceQuery}
-      skeleton={SKELETON_HEIGHTS.map((height) => (
-        <Skeleton key={height} height={height} />
-      ))}
+      skeleton={
+        <>
+          <BalancePanel balance={undefined} />
+          <ListSkeleton rowCount={2} />
+          <ListSkeleton />
+        </>
+      }
     >
       {(balance) => (
         <ListScreen

@@ -27,7 +27,7 @@ export default function SupportRoute() {
         onPress={() => router.push('/support/new')}
       />
       {error && !tickets && (
-        <Notice tone="warning" message={t('support.tickets.loadFailed')}>
+        <Notice tone="warning" icon="alert-circle-outline" message={t('support.tickets.loadFailed')}>
           <Button isCompact variant="text" label={t('common.retry')} needsConnection onPress={() => void refetch()} />
         </Notice>
       )}

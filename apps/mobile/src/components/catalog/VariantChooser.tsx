@@ -16,6 +16,7 @@ import type { CatalogIdeaDetail } from '@/lib/api/catalog'
 import { getChoice, replaceVariant, toCatalogGiftInput } from '@/lib/catalog'
 import { showErrorToast, showToast } from '@/lib/feedback'
 import { goBack } from '@/lib/navigation'
+import { MAX_CONTROL_FONT_SCALE } from '@/theme'
 
 import VariantGroup from './VariantGroup'
 
@@ -36,10 +37,17 @@ export default function VariantChooser({ idea, initialId }: { idea: CatalogIdeaD
   const footer = (
     <>
       <Column gap="none" aria-live="polite">
-        <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {choice.title}
         </Typography>
-        <Typography variant="bodyStrong">{describePrice(choice)}</Typography>
+        <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {describePrice(choice)}
+        </Typography>
       </Column>
       <Row canWrap gap="small">
         <Button

@@ -14,7 +14,7 @@ export default function CopyRow({ label, value }: { label: string; value: string
   return (
     <Row>
       <Column accessible isFlexible gap="none">
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}
         </Typography>
         <Typography maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>{value}</Typography>

@@ -42,6 +42,7 @@ export default function RefundQueueCard({ entry }: { entry: Refund | PaymentRece
       <CopyRow label={t('finance.email')} value={entry.payment?.giver_email ?? ''} />
       <ActionButton
         key={entry.id}
+        variant="secondary"
         label={t('finance.refunds.complete')}
         confirmation={{
           title: t('finance.refunds.confirmTitle', { amount }),

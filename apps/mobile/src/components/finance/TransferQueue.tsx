@@ -35,7 +35,7 @@ export default function TransferQueue({ tabs }: { tabs: ReactNode }) {
       <ListRowFrame isFirst={index === 0} isLast={index === transfers.length - 1}>
         <ListItem
           title={formatMoney(item.amount_cents, item.currency_code)}
-          subtitle={`${item.reference} · ${item.giver_name}\n${formatDate(item.created_at, 'dateTime')}`}
+          subtitle={`${item.giver_name}\n${item.reference}\n${formatDate(item.created_at, 'dateTime')}`}
           trailing={<Badge label={t(`finance.transfers.states.${state}`)} tone={STATE_TONES[state]} />}
           onPress={item.paid_at ? undefined : () => router.push(`/staff/finance/transfers/${item.reference}`)}
         />

@@ -2,14 +2,15 @@ import type { FlashListProps } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useIsNarrow } from '@/hooks/useIsNarrow'
 import ListScreen from '@/components/screen/ListScreen'
 import type { ScreenFrameProps } from '@/components/screen/ScreenFrame'
-import Skeleton from '@/components/screen/Skeleton'
 import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { ScreenQuery } from '@/hooks/useScreenQuery'
 import { spacing } from '@/theme'
+
+import GiftTileSkeleton from './GiftTileSkeleton'
 
 // In points at the default font size. A narrower screen, or larger text, gets one column.
 const MIN_TWO_COLUMN_WIDTH = 280
@@ -41,7 +42,7 @@ export default function GiftGridScreen<Item extends { id: string }>({
     <Row key={rowIndex}>
       {(hasTwoColumns ? [0, 1] : [0]).map((columnIndex) => (
         <Column key={columnIndex} isFlexible>
-          <Skeleton height={204} />
+          <GiftTileSkeleton />
         </Column>
       ))}
     </Row>

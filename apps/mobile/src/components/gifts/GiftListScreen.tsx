@@ -67,7 +67,7 @@ export default function GiftListScreen({ kind, showsMoney }: GiftListScreenProps
           />
         ))}
       </ChipRow>
-      {hasNoPaymentMethod && <Notice tone="warning" message={t('gifts.noPaymentMethod')} />}
+      {hasNoPaymentMethod && <Notice tone="warning" icon="card-outline" message={t('gifts.noPaymentMethod')} />}
       {isFull && section !== 'received' && <Notice message={t('gifts.errors.gift_item_limit_reached')} />}
     </>
   )

@@ -18,7 +18,7 @@ export default function DetailRow({ label, value, isTotal }: DetailRowProps) {
   if (isNarrow) {
     return (
       <Column accessible gap="none" style={isTotal && styles.total}>
-        <Typography variant="caption" color="textSecondary">
+        <Typography variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}
         </Typography>
         <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
@@ -29,7 +29,7 @@ export default function DetailRow({ label, value, isTotal }: DetailRowProps) {
   }
 
   return (
-    <Row accessible isSpread canWrap style={[styles.row, isTotal && styles.total]}>
+    <Row accessible isSpread canWrap gap="tiny" style={isTotal && styles.total}>
       <Typography variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'textPrimary' : 'textSecondary'}>
         {label}
       </Typography>
@@ -41,7 +41,6 @@ export default function DetailRow({ label, value, isTotal }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
   total: { paddingTop: spacing.gap, borderTopWidth: 1, borderTopColor: colors.border },
   value: { flexGrow: 1, flexShrink: 1 },
 })

@@ -36,15 +36,12 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
         <Row>
           {!isNarrow && <GiftThumbnail picture={item?.picture} photo={item?.photo} />}
           <Column isFlexible gap="none">
-            <Row isSpread canWrap style={styles.heading}>
-              <Typography variant="bodyStrong" style={styles.shrinking}>
-                {gift.giver_name}
-              </Typography>
-              <Typography variant="bodyStrong">{formatMoney(gift.amount_cents)}</Typography>
-            </Row>
+            <Typography variant="bodyStrong">{gift.giver_name}</Typography>
             <Typography variant="caption" color="textSecondary">
-              {t('payouts.received.giftTitle', { title: gift.gift_title, count: gift.shares_bought })} ·{' '}
-              {formatDate(gift.paid_at, 'short')}
+              {t('payouts.received.giftTitle', { title: gift.gift_title, count: gift.shares_bought })}
+            </Typography>
+            <Typography variant="label" color="goldText">
+              {formatMoney(gift.amount_cents)} · {formatDate(gift.paid_at, 'short')}
             </Typography>
           </Column>
         </Row>
@@ -79,7 +76,6 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
             <Button
               variant="secondary"
               isCompact
-              icon="heart-outline"
               label={t('payouts.received.thank')}
               onPress={() => shareThankYou(gift)}
             />
@@ -93,7 +89,5 @@ export default function ReceivedGiftCard({ gift }: { gift: ReceivedGift }) {
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.gap },
   summary: { gap: spacing.gap },
-  heading: { rowGap: 0 },
-  shrinking: { flexShrink: 1 },
   checkbox: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 })

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next'
 import type { GiftSectionProps } from '@/components/gifts/GiftGridScreen'
 import EmptyState from '@/components/screen/EmptyState'
 import ListScreen from '@/components/screen/ListScreen'
-import Skeleton from '@/components/screen/Skeleton'
-import Button from '@/components/ui/Button'
 import FilterChip from '@/components/ui/FilterChip'
+import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import { useReceivedGifts, useReceivedGiftsExport } from '@/hooks/useReceivedGifts'
 import { useSite } from '@/hooks/useSite'
@@ -24,19 +23,17 @@ export default function ReceivedGiftList({ frame, header }: GiftSectionProps) {
   const unthankedGifts = gifts.filter((gift) => !gift.is_thanked && !gift.refund_status)
 
   const toolbar = (
-    <Row isSpread canWrap gap="tiny">
+    <Row isSpread>
       <FilterChip
         icon="heart-outline"
         label={t('payouts.received.toThank', { giftCount: unthankedGifts.length })}
         isSelected={showsOnlyUnthanked}
         onPress={() => setShowsOnlyUnthanked(!showsOnlyUnthanked)}
       />
-      <Button
-        variant="text"
-        isCompact
+      <IconButton
         icon="download-outline"
         label={t('payouts.received.export')}
-        isLoading={giftsExport.isPending}
+        isDisabled={giftsExport.isPending}
         needsConnection
         onPress={giftsExport.mutate}
       />
@@ -73,9 +70,6 @@ export default function ReceivedGiftList({ frame, header }: GiftSectionProps) {
           {gifts.length > 0 && toolbar}
         </>
       }
-      skeleton={[0, 1].map((index) => (
-        <Skeleton key={index} height={160} />
-      ))}
       emptyState={emptyState}
       list={{
         data: showsOnlyUnthanked ? unthankedGifts : gifts,

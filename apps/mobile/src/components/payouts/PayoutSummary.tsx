@@ -51,20 +51,22 @@ export default function PayoutSummary({ balance }: { balance: Balance }) {
         />
         <PayoutTimingRow balance={balance} />
       </ListGroup>
-      <Card>
-        <DetailRow label={t('payouts.balance.gross')} value={formatMoney(balance.gross_cents)} />
-        <DetailRow label={t('payouts.balance.fees')} value={formatDeduction(balance.fee_cents)} />
-        {balance.refund_cents > 0 && (
-          <DetailRow label={t('payouts.balance.refunds')} value={formatDeduction(balance.refund_cents)} />
-        )}
-        <DetailRow label={t('payouts.balance.payouts')} value={formatDeduction(balance.payout_cents)} />
-        <DetailRow isTotal label={t('payouts.balance.total')} value={formatMoney(balance.balance_cents)} />
-        {feeRates.length > 0 && (
-          <Typography variant="caption" color="textSecondary">
-            {t('payouts.balance.feeRates', { rates: feeRates.join(' · ') })}
-          </Typography>
-        )}
-      </Card>
+      {balance.gross_cents > 0 && (
+        <Card>
+          <DetailRow label={t('payouts.balance.gross')} value={formatMoney(balance.gross_cents)} />
+          <DetailRow label={t('payouts.balance.fees')} value={formatDeduction(balance.fee_cents)} />
+          {balance.refund_cents > 0 && (
+            <DetailRow label={t('payouts.balance.refunds')} value={formatDeduction(balance.refund_cents)} />
+          )}
+          <DetailRow label={t('payouts.balance.payouts')} value={formatDeduction(balance.payout_cents)} />
+          <DetailRow isTotal label={t('payouts.balance.total')} value={formatMoney(balance.balance_cents)} />
+        </Card>
+      )}
+      {feeRates.length > 0 && (
+        <Typography variant="caption" color="textSecondary" align="center">
+          {t('payouts.balance.feeRates', { rates: feeRates.join(' · ') })}
+        </Typography>
+      )}
     </>
   )
 }

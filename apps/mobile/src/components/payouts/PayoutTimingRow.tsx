@@ -22,12 +22,7 @@ export default function PayoutTimingRow({ balance }: { balance: Balance }) {
 
   return (
     <>
-      <ListItem
-        icon="time-outline"
-        title={t('payouts.timing.title')}
-        subtitle={t('payouts.timing.summary')}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListItem icon="time-outline" title={t('payouts.timing.title')} onPress={() => setIsOpen(true)} />
       <Sheet title={t('payouts.timing.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListGroup>
           {PAYOUT_STAGES.map(({ name, icon }) => (

@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   },
   front: { width: 126, borderRadius: radii.small, boxShadow: '0 6px 18px rgba(20, 27, 45, 0.28)' },
   side: { position: 'absolute', width: 104 },
-  left: { transform: [{ translateX: -92 }, { translateY: 8 }, { rotate: '-9deg' }] },
-  right: { transform: [{ translateX: 92 }, { translateY: 8 }, { rotate: '9deg' }] },
+  left: { transform: [{ translateX: -78 }, { translateY: 8 }, { rotate: '-9deg' }] },
+  right: { transform: [{ translateX: 78 }, { translateY: 8 }, { rotate: '9deg' }] },
 })

@@ -17,7 +17,7 @@ export default function FinanceLink() {
         icon="wallet-outline"
         title={t('staff.finance.title')}
         subtitle={t('staff.finance.subtitle')}
-        trailing={count > 0 ? <Badge tone="warning" label={t('staff.finance.pending', { count })} /> : undefined}
+        trailing={count > 0 ? <Badge tone="warning" label={String(count)} /> : undefined}
         onPress={() => router.push('/staff/finance')}
       />
     </Card>

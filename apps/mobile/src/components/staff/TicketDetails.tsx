@@ -26,7 +26,7 @@ export default function TicketDetails({ ticket }: { ticket: StaffTicketThread })
           <ListItem
             icon="person-outline"
             title={requester.name || requester.email}
-            subtitle={`${requester.email} · ${LANGUAGE_NAMES[requester.locale]}`}
+            subtitle={`${requester.email}\n${LANGUAGE_NAMES[requester.locale]}`}
           />
         )}
         {ticket.contact !== '' && <ListItem icon="person-outline" title={ticket.contact} />}

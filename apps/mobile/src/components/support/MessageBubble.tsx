@@ -19,7 +19,7 @@ export default function MessageBubble({ message, isOwn }: { message: TicketMessa
           {message.body}
         </Typography>
       </View>
-      <Typography variant="caption" color="textSecondary" style={styles.caption}>
+      <Typography variant="caption" color="textSecondary" align={isOwn ? 'right' : undefined} style={styles.caption}>
         {`${author} · ${formatDate(message.created_at, 'dateTime')}`}
       </Typography>
     </Column>

@@ -44,7 +44,7 @@ export default function TicketRow({ ticket, icon, caption, badge, onPress }: Tic
               {ticket.subject}
             </Typography>
             {Boolean(caption) && (
-              <Typography variant="caption" color="goldText" numberOfLines={1}>
+              <Typography variant="caption" color="goldText">
                 {caption}
               </Typography>
             )}

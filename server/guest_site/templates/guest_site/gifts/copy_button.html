@@ -1,1 +1,1 @@
-{% load translations %}<button class="button block" type="button" data-copy="{{ copied_value }}" data-copied-label="{% text 'payment.copied' %}" aria-live="polite" hidden>{% text label_key %}</button>
+{% load translations %}<button class="button block{% if is_secondary %} secondary{% endif %}" type="button" data-copy="{{ copied_value }}" data-copied-label="{% text 'payment.copied' %}" aria-live="polite" hidden>{% text label_key %}</button>

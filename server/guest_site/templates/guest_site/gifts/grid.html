@@ -7,8 +7,8 @@
       <h3 class="gift-title" id="gift-{{ item.id }}">{{ item.title }}</h3>
       <p class="gift-price">{{ item.price_text }}{% if item.shares > 1 %} <span class="muted">{% text "gifts.perShare" %}</span>{% endif %}</p>
       {% if item.shares > 1 and item.available_share_count %}
-      <progress value="{{ item.shares_taken }}" max="{{ item.shares }}" aria-hidden="true"></progress>
       <p class="gift-caption muted">{% text "gifts.sharesLeft" count=item.available_share_count %}</p>
+      <progress value="{{ item.shares_taken }}" max="{{ item.shares }}" aria-hidden="true"></progress>
       {% endif %}
     </div>
     {% if not item.available_share_count %}

@@ -1,11 +1,11 @@
 {% load translations %}
 {% if instructions.pix_code %}
+{% include "guest_site/gifts/copy_button.html" with copied_value=instructions.pix_code label_key="payment.pix.copy" %}
 <img class="pix-qr" src="{{ pix_qr_url }}" width="220" height="220" alt="{% text 'payment.pix.qrLabel' %}">
 <div class="field">
   <p class="field-hint">{% text "payment.pix.codeLabel" %}</p>
   <p class="pix-code">{{ instructions.pix_code }}</p>
 </div>
-{% include "guest_site/gifts/copy_button.html" with copied_value=instructions.pix_code label_key="payment.pix.copy" %}
 <p class="field-hint">{% text "payment.pix.holderNotice" holder=instructions.holder %}</p>
 {% else %}
 <dl class="payment-details">
@@ -16,5 +16,5 @@
   <div><dt>{% text "payment.reference" %}</dt><dd>{{ payment.reference }}</dd></div>
 </dl>
 {% include "guest_site/gifts/copy_button.html" with copied_value=instructions.account label_key="payment.transfer.copyAccount" %}
-{% include "guest_site/gifts/copy_button.html" with copied_value=payment.reference label_key="payment.transfer.copyReference" %}
+{% include "guest_site/gifts/copy_button.html" with copied_value=payment.reference label_key="payment.transfer.copyReference" is_secondary=True %}
 {% endif %}

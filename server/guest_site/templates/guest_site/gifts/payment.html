@@ -18,8 +18,14 @@
     <span class="notice-icon">{% icon icon %}</span>
     <h1 class="card-title">{% text "payment."|add:state|add:".title" giver=payment.giver_name %}</h1>
     <p class="muted">{% text "payment."|add:state|add:".body" couple=couple_names %}</p>
+    <div class="gift-summary">
+      {% if item %}{% include "guest_site/gifts/picture.html" %}{% endif %}
+      <div>
+        <h2 class="gift-title">{{ payment.gift_title }}</h2>
+        {% if payment.shares_bought > 1 %}<p class="gift-caption muted">{% text "checkout.shareCount" count=payment.shares_bought %}</p>{% endif %}
+      </div>
+    </div>
     <dl class="payment-details">
-      <div><dt>{% text "payment.gift" %}</dt><dd>{{ payment.gift_title }}{% if payment.shares_bought > 1 %} ({% text "checkout.shareCount" count=payment.shares_bought %}){% endif %}</dd></div>
       <div><dt>{% text "payment.amount" %}</dt><dd>{{ amount_text }}</dd></div>
       {% if paid_date_text %}<div><dt>{% text "payment.paidAt" %}</dt><dd>{{ paid_date_text }}</dd></div>{% endif %}
       <div><dt>{% text "payment.reference" %}</dt><dd>{{ payment.reference }}</dd></div>

@@ -13,13 +13,16 @@ import { useTicketQueue } from '@/hooks/useStaffTickets'
 import { useUser } from '@/hooks/useUser'
 import type { TicketFilters } from '@/lib/api/staffConsole'
 
+const DEFAULT_FILTERS: TicketFilters = { status: 'open' }
+
 export default function TicketQueueRoute() {
   const { t } = useTranslation()
   const user = useUser()
-  const [filters, setFilters] = useState<TicketFilters>({ status: 'open' })
+  const [filters, setFilters] = useState(DEFAULT_FILTERS)
   const query = useTicketQueue(filters)
   const tickets = query.data ?? []
   const emptyKey = filters.status === 'open' && !filters.assignment && !filters.channel ? 'empty' : 'noMatch'
+  const clearAction = { label: t('staff.queue.noMatch.action'), onPress: () => setFilters(DEFAULT_FILTERS) }
 
   return (
     <ListScreen
@@ -43,9 +46,10 @@ export default function TicketQueueRoute() {
       }
       emptyState={
         <EmptyState
-          icon="checkmark-done-outline"
+          icon={emptyKey === 'empty' ? 'checkmark-done-outline' : 'options-outline'}
           title={t(`staff.queue.${emptyKey}.title`)}
           message={t(`staff.queue.${emptyKey}.message`)}
+          action={emptyKey === 'noMatch' ? clearAction : undefined}
         />
       }
       list={{

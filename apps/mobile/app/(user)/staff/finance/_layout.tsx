@@ -12,6 +12,7 @@ export default function FinanceLayout() {
   return (
     <Screen title={t('finance.title')}>
       <EmptyState
+        tone="neutral"
         icon="lock-closed-outline"
         title={t('finance.forbidden.title')}
         message={t('finance.forbidden.message')}

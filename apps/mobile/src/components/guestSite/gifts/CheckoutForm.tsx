@@ -2,13 +2,10 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import GiftPicture from '@/components/gifts/GiftPicture'
 import Column from '@/components/ui/Column'
-import Row from '@/components/ui/Row'
 import { useCheckoutForm, useGuestMoneyFormat } from '@/hooks/useCheckout'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useGuestSite, useGuestTheme } from '@/hooks/useGuestSite'
-import { useIsNarrow } from '@/hooks/useIsNarrow'
+import { useGuestSite } from '@/hooks/useGuestSite'
 import type { GiftOffer, GiftsSection, GiverPayment } from '@/lib/api/checkout'
 import { getPaymentMethodKey } from '@/lib/paymentMethods'
 
@@ -21,10 +18,9 @@ import GuestSubmit from '../ui/GuestSubmit'
 import GuestText from '../ui/GuestText'
 import GuestTextField from '../ui/GuestTextField'
 import GiftPrice from './GiftPrice'
+import GiftSummary from './GiftSummary'
 import PaymentDetail from './PaymentDetail'
 import ShareStepper from './ShareStepper'
-
-const PICTURE_SIZE = 80
 
 interface CheckoutFormProps {
   section: GiftsSection
@@ -34,9 +30,7 @@ interface CheckoutFormProps {
 
 export default function CheckoutForm({ section, item, previousPayment }: CheckoutFormProps) {
   const { t } = useTranslation()
-  const isNarrow = useIsNarrow()
   const { currency_code: currencyCode } = useGuestSite()
-  const { fieldRadius } = useGuestTheme()
   const formatMoney = useGuestMoneyFormat()
   const form = useCheckoutForm(section, item, previousPayment)
   const { control } = form
@@ -49,20 +43,9 @@ export default function CheckoutForm({ section, item, previousPayment }: Checkou
   return (
     <GuestPage title={t('guest.checkout.title')}>
       <GuestCard>
-        <Row>
-          {!isNarrow && (
-            <GiftPicture
-              photo={item.photo}
-              picture={item.picture}
-              height={PICTURE_SIZE}
-              style={{ width: PICTURE_SIZE, borderRadius: fieldRadius }}
-            />
-          )}
-          <Column isFlexible gap="none">
-            <GuestText variant="strong">{item.title}</GuestText>
-            <GiftPrice item={item} />
-          </Column>
-        </Row>
+        <GiftSummary itemId={item.id} title={item.title}>
+          <GiftPrice item={item} />
+        </GiftSummary>
         {item.shares > 1 && (
           <ShareStepper
             value={shareCount}

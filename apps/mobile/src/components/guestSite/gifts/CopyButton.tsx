@@ -5,10 +5,17 @@ import { showToast } from '@/lib/feedback'
 
 import GuestButton from '../ui/GuestButton'
 
-export default function CopyButton({ label, value }: { label: string; value: string }) {
+interface CopyButtonProps {
+  label: string
+  value: string
+  variant?: 'primary' | 'secondary'
+}
+
+export default function CopyButton({ label, value, variant }: CopyButtonProps) {
   const { t } = useTranslation()
   return (
     <GuestButton
+      variant={variant}
       icon="copy-outline"
       label={label}
       onPress={() => setStringAsync(value).then(() => showToast(t('guest.payment.copied')))}

@@ -32,12 +32,12 @@ export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffe
         </Column>
         {item.shares > 1 && !isGiven && (
           <Column gap="tiny">
+            <GuestText variant="caption" color="muted" style={styles.caption}>
+              {t('guest.gifts.sharesLeft', { count: item.available_share_count })}
+            </GuestText>
             <View aria-hidden style={[styles.track, { backgroundColor: colors.border }]}>
               <View style={{ width: `${(100 * item.shares_taken) / item.shares}%`, backgroundColor: colors.button }} />
             </View>
-            <GuestText variant="caption" color="muted">
-              {t('guest.gifts.sharesLeft', { count: item.available_share_count })}
-            </GuestText>
           </Column>
         )}
         {(canGive || isGiven) && (
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.small, padding: spacing.gap },
   texts: { flexGrow: 1 },
   title: { fontSize: 16, lineHeight: 21 },
+  caption: { fontSize: 13, lineHeight: 18 },
   track: { height: 6, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.pill },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.tiny },
   actionLabel: { flexShrink: 1, fontSize: 15 },

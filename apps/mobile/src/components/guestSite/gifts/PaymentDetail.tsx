@@ -12,8 +12,8 @@ export default function PaymentDetail({ label, value }: { label: string; value: 
   const isNarrow = useIsNarrow()
   if (!value) return null
   return (
-    <Row accessible isSpread canWrap style={[styles.row, { borderColor: colors.border }]}>
-      <GuestText variant="caption" color="muted">
+    <Row accessible isSpread canWrap gap="tiny" style={[styles.row, { borderColor: colors.border }]}>
+      <GuestText variant="caption" color="muted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </GuestText>
       <GuestText
@@ -30,7 +30,7 @@ export default function PaymentDetail({ label, value }: { label: string; value: 
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, paddingTop: spacing.gap, borderTopWidth: 1 },
+  row: { paddingTop: spacing.gap, borderTopWidth: 1 },
   value: { flexGrow: 1, flexShrink: 1, minWidth: 0, fontSize: 16 },
   stackedValue: { width: '100%' },
 })

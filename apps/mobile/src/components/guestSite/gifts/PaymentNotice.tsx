@@ -10,6 +10,7 @@ import GuestAlert from '../ui/GuestAlert'
 import GuestButton from '../ui/GuestButton'
 import GuestNotice from '../ui/GuestNotice'
 import GuestText from '../ui/GuestText'
+import GiftSummary from './GiftSummary'
 import PaymentDetail from './PaymentDetail'
 import TransferNotice from './TransferNotice'
 
@@ -35,7 +36,6 @@ export default function PaymentNotice({ payment, onRetry }: { payment: GiverPaym
     time: formatDate(payment.expires_at, 'time', locale, site.time_zone),
     city: site.city,
   })
-  const shareText = ` (${t('guest.checkout.shareCount', { count: payment.shares_bought })})`
 
   const waitingActions = (
     <>
@@ -68,10 +68,13 @@ export default function PaymentNotice({ payment, onRetry }: { payment: GiverPaym
       title={t(`guest.payment.${state}.title`, { giver: payment.giver_name })}
       message={t(`guest.payment.${state}.body`, { couple: coupleNames })}
     >
-      <PaymentDetail
-        label={t('guest.payment.gift')}
-        value={payment.gift_title + (payment.shares_bought > 1 ? shareText : '')}
-      />
+      <GiftSummary itemId={payment.gift_item_id} title={payment.gift_title}>
+        {payment.shares_bought > 1 && (
+          <GuestText variant="caption" color="muted">
+            {t('guest.checkout.shareCount', { count: payment.shares_bought })}
+          </GuestText>
+        )}
+      </GiftSummary>
       <PaymentDetail label={t('guest.payment.amount')} value={formatMoney(payment.amount_cents)} />
       {payment.paid_at && (
         <PaymentDetail

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
 import { usePayment } from '@/hooks/useCheckout'
-import { useGuestTheme } from '@/hooks/useGuestSite'
+import { useGuestNavigation, useGuestTheme } from '@/hooks/useGuestSite'
 import { useScreenStatus } from '@/hooks/useScreenQuery'
 import { translateErrorCode } from '@/i18n/errors'
 import { getErrorCode } from '@/lib/requestError'
@@ -17,10 +17,12 @@ import PaymentNotice from './PaymentNotice'
 export default function PaymentPage({ paymentId, token }: { paymentId: string; token: string }) {
   const { t } = useTranslation()
   const { colors } = useGuestTheme()
+  const { returnHome } = useGuestNavigation()
   const paymentQuery = usePayment(paymentId, token)
   const status = useScreenStatus(paymentQuery)
   const [isRetrying, setIsRetrying] = useState(false)
   const payment = paymentQuery.data
+  const errorCode = getErrorCode(paymentQuery.error)
 
   // If the expired payment's money arrives during the retry, the thank-you replaces the form.
   if (payment && isRetrying && payment.checkout_state !== 'paid') {
@@ -38,12 +40,12 @@ export default function PaymentPage({ paymentId, token }: { paymentId: string; t
         />
       )}
       {status === 'error' && (
-        <GuestNotice
-          icon="alert"
-          title={t('common.loadFailed')}
-          message={translateErrorCode(getErrorCode(paymentQuery.error), t)}
-        >
-          <GuestButton label={t('guest.payment.retry')} onPress={() => void paymentQuery.refetch()} />
+        <GuestNotice icon="alert" title={t('common.loadFailed')} message={translateErrorCode(errorCode, t)}>
+          {errorCode === 'payment_not_found' ? (
+            <GuestButton label={t('guest.site.backToSite')} onPress={() => returnHome()} />
+          ) : (
+            <GuestButton label={t('guest.payment.retry')} onPress={() => void paymentQuery.refetch()} />
+          )}
         </GuestNotice>
       )}
     </GuestPage>

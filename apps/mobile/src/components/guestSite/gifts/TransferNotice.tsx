@@ -44,7 +44,7 @@ export default function TransferNotice({ payment, instructions, children }: Prop
           <PaymentDetail label={t('guest.payment.transfer.account')} value={instructions.account} />
           <PaymentDetail label={t('guest.payment.reference')} value={payment.reference} />
           <CopyButton label={t('guest.payment.transfer.copyAccount')} value={instructions.account} />
-          <CopyButton label={t('guest.payment.transfer.copyReference')} value={payment.reference} />
+          <CopyButton variant="secondary" label={t('guest.payment.transfer.copyReference')} value={payment.reference} />
         </>
       )}
       {children}
