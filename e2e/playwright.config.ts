@@ -10,4 +10,9 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: browserOptions,
+  // The journey runs against a server of its own, whose database starts empty.
+  projects: [
+    { name: 'pages', testIgnore: 'journey.spec.ts' },
+    { name: 'journey', testMatch: 'journey.spec.ts' },
+  ],
 })

@@ -12,6 +12,7 @@ import {
   describeServerProcess,
   prepareDatabase,
   ROOT_DIRECTORY,
+  seedDemo,
   SERVER_DIRECTORY,
   WORKER_COMMAND,
 } from './server'
@@ -50,6 +51,7 @@ function printAddresses(): void {
 }
 
 prepareDatabase(serverEnvironment)
+seedDemo(serverEnvironment)
 mkdirSync(path.join(SERVER_DIRECTORY, 'var'), { recursive: true })
 
 const { result } = concurrently(

@@ -42,6 +42,7 @@ export function describeServerProcess(name: string, command: string, environment
   return { name, command: `poetry run ${command}`, cwd: SERVER_DIRECTORY, env: { ...DEV_SETTINGS, ...environment } }
 }
 
-export const API_COMMAND = 'uvicorn dev.asgi:application --log-level warning --lifespan off'
+// With the default keep-alive timeout, 5 seconds, a busy Node client reuses a connection that the server has closed.
+export const API_COMMAND = 'uvicorn dev.asgi:application --log-level warning --lifespan off --timeout-keep-alive 600'
 export const WORKER_COMMAND = 'celery --quiet --app config worker --queues celery,mail --pool threads --concurrency 3'
 export const BEAT_COMMAND = 'celery --quiet --app config beat'

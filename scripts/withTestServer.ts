@@ -1,5 +1,6 @@
 /**
  * Runs a command against a new Django server that has its own database, port and data directory.
+ * The database holds the demo data, unless `--empty` precedes the command.
  * The command finds the server in TEST_SERVER_URL. When that variable is already set, no server is started.
  */
 import { spawn } from 'node:child_process'
@@ -18,13 +19,16 @@ import {
   type Environment,
   prepareDatabase,
   runPython,
+  seedDemo,
   WORKER_COMMAND,
 } from './server'
 
 const START_TIMEOUT_MS = 120_000
 
+const isDatabaseEmpty = process.argv[2] === '--empty'
+
 async function runCommand(environment: Environment): Promise<number> {
-  const [command, ...args] = process.argv.slice(2)
+  const [command, ...args] = process.argv.slice(isDatabaseEmpty ? 3 : 2)
   const [exitCode] = await once(
     spawn(command, args, { env: { ...process.env, ...environment }, stdio: 'inherit' }),
     'exit',
@@ -34,13 +38,15 @@ async function runCommand(environment: Environment): Promise<number> {
 
 async function runWithNewServer(): Promise<number> {
   const port = await getPort()
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'convidalia-'))
   const environment = {
     PUBLIC_URL: `http://localhost:${port}`,
     DATABASE_NAME_SUFFIX: `_test_${port}`,
-    DATA_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'convidalia-')),
-    EMAIL_URL: 'dummymail://',
+    DATA_DIRECTORY: dataDirectory,
+    EMAIL_URL: `filemail:///${path.join(dataDirectory, 'mail')}`,
   }
   prepareDatabase(environment)
+  if (!isDatabaseEmpty) seedDemo(environment)
   const { commands, result } = concurrently([
     describeServerProcess('api', `${API_COMMAND} --port ${port}`, environment),
     describeServerProcess('worker', WORKER_COMMAND, environment),
@@ -54,7 +60,7 @@ async function runWithNewServer(): Promise<number> {
     commands.forEach((command) => command.kill('SIGKILL'))
     await serverStopped
     runPython(['-m', 'dev.database', 'drop'], environment)
-    rmSync(environment.DATA_DIRECTORY, { recursive: true })
+    rmSync(dataDirectory, { recursive: true })
   }
 }
 

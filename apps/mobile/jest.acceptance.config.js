@@ -4,6 +4,6 @@ module.exports = {
   ...config,
   projects: config.projects.map((project) => ({
     ...project,
-    testPathIgnorePatterns: ['/node_modules/', '/src/', '/dev/'],
+    testPathIgnorePatterns: ['/node_modules/', '/src/', '/dev/', '/journeys.test'],
   })),
 }

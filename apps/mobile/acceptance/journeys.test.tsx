@@ -1,8 +1,9 @@
-/** Each journey starts with no account, and does everything that the couple does through the app's screens. */
+/** `npm run test:journeys` runs these on a database without demo data. The couple acts only through the app's screens. */
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { t } from 'i18next'
 import { Share } from 'react-native'
 
+import { runManagementCommand } from '../../../scripts/server'
 import { fillField, pickDateTime, pressButton, renderAppOnServer } from '../dev/testing/renderApp'
 import { createTestFiles } from '../dev/testing/testFiles'
 import { anonymousApi, createAccount, createUniqueName, FIXED_CODE, getDateInDays } from '../dev/testServer/api'
@@ -38,6 +39,7 @@ async function publishNewSite(account, { partnerA, partnerB, city, countryCode }
   await pickDateTime(t('site.form.date'), getDateInDays(200))
   await fillField(t('site.form.city'), city)
   await fillField(t('site.form.slug'), createUniqueName('boda'))
+  await pressButton(t('site.form.region'))
   await pressButton(t('site.form.country'))
   await pressButton(t(`site.countries.${countryCode}`), 'radio')
   await pressButton(t('site.create.submit'))
@@ -79,6 +81,13 @@ async function withdrawBalance(couple, bankFields, amountPattern) {
   await screen.findByText(t('payouts.history.statuses.requested'))
 }
 
+async function markPayoutSent(couple) {
+  const email = `${createUniqueName('finance')}@example.com`
+  runManagementCommand(['create_staff', email, 'Rodrigo Teles', '--finance'])
+  const [payout] = (await couple.api.get(`/sites/${couple.site.id}/payouts`)).data.results
+  await (await createAccount(email)).api.post(`/finance/payouts/${payout.id}/sent`)
+}
+
 test('a couple in Recife goes from sign-up, through 320 imported guests, to a payout and a thank-you note', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
   const files = createTestFiles({ documents: [{ name: 'convidados.csv', bytes: buildGuestSpreadsheet() }] })
@@ -108,6 +117,8 @@ test('a couple in Recife goes from sign-up, through 320 imported guests, to a pa
     'accounts.branch_account': '98765432',
   }
   await withdrawBalance(couple, bankFields, 'R\\$\\s577,86')
+  await markPayoutSent(couple)
+  await screen.findByText(t('payouts.history.statuses.sent'))
 
   await pressButton(t('payouts.statement.title'))
   await pressButton(/Davi Rocha/)

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs'
+import { globalAgent } from 'node:http'
 import path from 'node:path'
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
@@ -22,6 +23,20 @@ const routeContext = Object.assign((key) => jest.requireActual(path.join(ROUTE_D
     readdirSync(ROUTE_DIRECTORY, { recursive: true })
       .filter((name) => name.endsWith('.tsx'))
       .map((name) => `./${name}`),
+})
+
+const webSockets = []
+
+function openSocket(url) {
+  const socket = new WebSocket(url).on('error', () => {})
+  webSockets.push(socket)
+  return socket
+}
+
+// Refetches and closing handshakes outlive the last test, and would keep Jest's worker from exiting.
+afterAll(() => {
+  webSockets.forEach((socket) => socket.terminate())
+  globalAgent.destroy()
 })
 
 async function launchApp(device, url) {
@@ -57,7 +72,6 @@ export function renderApp(url, { api = createInMemoryApi(), isSignedIn = true, s
 /** Opens the real routes at `url`, in English, on the running Django server, signed in as `account` when given. */
 export async function renderAppOnServer(url, { account = null, services = {} } = {}) {
   await account?.api.patch('/me', { locale: 'en' })
-  const openSocket = (socketUrl) => new WebSocket(socketUrl).on('error', () => {})
   return openApp(url, account?.tokens, { apiOrigin: SERVER_URL, openSocket, ...services })
 }
 

@@ -27,7 +27,7 @@ function TestPinMap({ center, onPinChange }) {
   return <Pressable testID="pin-map" onPress={() => onPinChange?.(center)} />
 }
 
-/** Returns the services of a test phone, and the controls that play the outside world. */
+/** Returns the services of a test phone, and the functions that simulate network, socket and push events. */
 export function createTestDevice({ httpAdapter = getAdapter('http'), ...overrides }) {
   const state = { isConnected: true, socket: null, networkListener: null, pushListeners: new Set() }
 
