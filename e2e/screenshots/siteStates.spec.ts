@@ -1,7 +1,7 @@
 import { buildEvent, buildSite } from '../../apps/mobile/dev/inMemoryApi/records'
-import { getDefaultAlbum, listAlbumPhotos } from '../../apps/mobile/dev/testServer/albums'
 import { createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
 import limits from '../../apps/mobile/src/generated/limits.json'
+import { downloadDemoPhotos } from './demoPhotos'
 import { getText, test } from './fixtures'
 
 const SUMMARY_PATH = '/sites/{site_id}/summary'
@@ -29,10 +29,12 @@ test('My Site with lapsed Premium, online and offline', async ({ preview }) => {
 })
 
 test('cover with a photo', async ({ preview }) => {
-  const account = await signInWithPassword()
-  const couple = { ...account, site: (await account.api.get('/sites')).data.results[0] }
-  const [photo] = await listAlbumPhotos(couple, (await getDefaultAlbum(couple)).id)
-  preview.api.setRecord('/sites/{site_id}/cover', { cover_photo: photo })
+  const couple = await createPublishedSite()
+  const [photo] = await downloadDemoPhotos()
+  const form = new FormData()
+  form.append('file', new Blob([new Uint8Array(photo.buffer)]), photo.name)
+  const { data: media } = await couple.api.post('/media', form)
+  await couple.api.put(`/sites/${couple.site.id}/cover`, { media_id: media.id })
   await preview.open('/cover', couple)
   await preview.waitForText('content.cover.replace')
   await preview.capture('site/cover-photo')

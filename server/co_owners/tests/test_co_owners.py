@@ -43,7 +43,7 @@ def test_an_invitation_is_sent_by_email(site, owner_client, smtp_server):
 
     [email] = smtp_server.messages
     assert email["To"] == "leo@example.com"
-    assert email["Subject"].strip() == "Ana Souza convidou você para cuidar do site do casamento"
+    assert email["Subject"].strip() == "Convite para cuidar do site de Ana & Leo"
 
 
 def test_accepting_makes_the_invitee_the_second_owner(owner, invitee, invitee_client, invitation_url):

@@ -7,7 +7,7 @@ import LanguageLinks from '@/components/auth/LanguageLinks'
 import WelcomeCards from '@/components/auth/WelcomeCards'
 import Button from '@/components/ui/Button'
 import Typography from '@/components/ui/Typography'
-import { colors, radii, spacing } from '@/theme'
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme'
 
 export default function WelcomeRoute() {
   const { t } = useTranslation()
@@ -24,7 +24,12 @@ export default function WelcomeRoute() {
         <Typography variant="wordmark" role="heading" align="center">
           {t('common.appName')}
         </Typography>
-        <Typography color="textSecondary" align="center" style={styles.tagline}>
+        <Typography
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.tagline}
+        >
           {t('auth.welcome.tagline')}
         </Typography>
         <Button label={t('auth.welcome.signIn')} onPress={() => router.push('/sign-in')} />

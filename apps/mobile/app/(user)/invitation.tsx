@@ -3,8 +3,8 @@ import { Redirect, router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import InvitationCard from '@/components/coOwners/InvitationCard'
+import CardSkeleton from '@/components/screen/CardSkeleton'
 import Screen from '@/components/screen/Screen'
-import Skeleton from '@/components/screen/Skeleton'
 import IconButton from '@/components/ui/IconButton'
 import { useReceivedInvitations } from '@/hooks/useCoOwners'
 import { useSiteQuery } from '@/hooks/useSite'
@@ -26,7 +26,7 @@ export default function InvitationRoute() {
         <IconButton icon="person-outline" label={t('common.tabs.account')} onPress={() => router.push('/profile')} />
       }
       query={invitationsQuery}
-      skeleton={<Skeleton height={420} />}
+      skeleton={<CardSkeleton pictureHeight={190} />}
     >
       {(invitations) => invitations.map((invitation) => <InvitationCard key={invitation.id} invitation={invitation} />)}
     </Screen>

@@ -5,6 +5,7 @@ import Screen from '@/components/screen/Screen'
 import Skeleton from '@/components/screen/Skeleton'
 import Card from '@/components/ui/Card'
 import Column from '@/components/ui/Column'
+import IconCircle from '@/components/ui/IconCircle'
 import SectionHeading from '@/components/ui/SectionHeading'
 import Typography from '@/components/ui/Typography'
 import { useLegalText } from '@/hooks/useAccount'
@@ -29,7 +30,8 @@ export default function LegalTextRoute() {
             {t('account.legal.revisedOn', { date: formatDate(revisedOn, 'long') })}
           </Typography>
           <Card>
-            <Typography variant="bodyStrong">{summary}</Typography>
+            <IconCircle icon={document === 'terms' ? 'document-text-outline' : 'shield-checkmark-outline'} />
+            <Typography>{summary}</Typography>
           </Card>
           {sections.map(({ heading, paragraphs }) => (
             <Column key={heading} gap="small">

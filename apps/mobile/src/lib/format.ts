@@ -76,9 +76,9 @@ const TIME_ZONE_CITIES: Record<string, string> = {
   Asuncion: 'Asunción',
 }
 
-/** `America/Sao_Paulo` reads as `Brasília (UTC-3)`. */
+/** `America/Sao_Paulo` reads as `Brasília (UTC−3)`. A line does not break at the minus sign. */
 export function formatTimeZone(timeZone: string): string {
   const cityId = timeZone.slice(timeZone.lastIndexOf('/') + 1)
-  const offset = DateTime.now().setZone(timeZone).toFormat('Z')
+  const offset = DateTime.now().setZone(timeZone).toFormat('Z').replace('-', '−')
   return `${TIME_ZONE_CITIES[cityId] ?? cityId.replaceAll('_', ' ')} (UTC${offset})`
 }

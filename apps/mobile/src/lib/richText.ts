@@ -13,6 +13,7 @@ const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>
 /** Reduces sanitized markup to one line, for a list's subtitle. */
 export function getPlainText(html: string): string {
   return html
+    .replace(/<\/li>\s*<li>/g, ' · ')
     .replace(/<(\/p|\/li|\/h3|br)>/g, ' ')
     .replace(/<[^>]*>/g, '')
     .replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity)

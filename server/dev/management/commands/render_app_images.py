@@ -8,8 +8,11 @@ from django.core.management.base import BaseCommand
 
 from core.models import Locale
 from layouts.content import HeroContent, get_sample_content
-from layouts.raster import render_hero_image
+from layouts.geometry import get_canvas_units
+from layouts.raster import rasterize_svg, render_hero_image
 from layouts.registry import DEFAULT_LAYOUT_ID, LAYOUTS
+from layouts.scene import build_scene
+from layouts.svg import draw_scene, wrap_svg
 
 OUTPUT_DIRECTORY = Path(settings.BASE_DIR).parent / "apps/mobile/assets"
 NAVY, GOLD, IVORY = "#141B2D", "#D7A35D", "#FCFAF6"
@@ -43,9 +46,12 @@ def write_welcome_cards(locale: str) -> None:
 
 
 def write_default_layout() -> None:
-    """Create Site writes the couple's names over this image."""
-    empty_content = HeroContent(partner_a="", partner_b="", locale=Locale.PORTUGUESE)
-    image = render_hero_image(LAYOUTS[DEFAULT_LAYOUT_ID], empty_content, BANNER_SIZE)
+    """Draw the default layout without text. The app writes the couple's names over it."""
+    layout = LAYOUTS[DEFAULT_LAYOUT_ID]
+    scene = build_scene(layout, "landscape", HeroContent("", "", Locale.PORTUGUESE), has_cover=False)
+    nodes = [node for node in scene if node.kind != "text"]
+    canvas_size = get_canvas_units("landscape", *BANNER_SIZE)
+    image = rasterize_svg(wrap_svg(*canvas_size, draw_scene(layout, nodes, canvas_size, None)), BANNER_SIZE, layout)
     image.save(OUTPUT_DIRECTORY / "default-layout.webp", quality=78)
 
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import DeletionNotice from '@/components/account/DeletionNotice'
 import RsvpSummaryCard from '@/components/guests/RsvpSummaryCard'
+import CardSkeleton from '@/components/screen/CardSkeleton'
 import ListSkeleton from '@/components/screen/ListSkeleton'
 import Screen from '@/components/screen/Screen'
-import Skeleton from '@/components/screen/Skeleton'
 import FigureCard from '@/components/site/FigureCard'
 import SetupChecklist from '@/components/site/SetupChecklist'
 import SiteCard from '@/components/site/SiteCard'
@@ -42,8 +42,8 @@ export default function MySiteRoute() {
   )
   const skeleton = (
     <>
-      <Skeleton height={264} />
-      <Skeleton height={110} />
+      <CardSkeleton pictureHeight={190} />
+      <CardSkeleton />
       <ListSkeleton />
     </>
   )

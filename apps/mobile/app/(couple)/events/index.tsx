@@ -2,9 +2,9 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import EventCard from '@/components/events/EventCard'
+import CardSkeleton from '@/components/screen/CardSkeleton'
 import EmptyState from '@/components/screen/EmptyState'
 import Screen from '@/components/screen/Screen'
-import Skeleton from '@/components/screen/Skeleton'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
 import limits from '@/generated/limits.json'
@@ -22,7 +22,7 @@ export default function EventsRoute() {
       actions={<IconButton icon="add" variant="primary" isDisabled={isFull} {...addAction} />}
       query={eventsQuery}
       skeleton={[0, 1].map((index) => (
-        <Skeleton key={index} height={220} />
+        <CardSkeleton key={index} pictureHeight={120} />
       ))}
     >
       {(events) => (

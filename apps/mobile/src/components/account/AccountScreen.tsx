@@ -41,7 +41,7 @@ export default function AccountScreen({ kind }: Pick<ScreenFrameProps, 'kind'>) 
       <DeletionNotice />
       <Card isFlush>
         <ListItem
-          leading={<Avatar name={user.name || user.email} size={60} />}
+          leading={<Avatar name={user.name || user.email} />}
           title={user.name || t('account.name.add')}
           subtitle={user.email}
           onPress={() => router.push('/profile/name')}

@@ -5,8 +5,8 @@ import ActionButton from '@/components/ui/ActionButton'
 import Badge from '@/components/ui/Badge'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
-import ListItem from '@/components/ui/ListItem'
 import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useDomainActions } from '@/hooks/useDomain'
 import type { Domain } from '@/lib/api/domains'
@@ -40,13 +40,17 @@ export default function CustomDomain({
 
   return (
     <>
-      <Card isFlush>
-        <ListItem
-          title={domain}
-          trailing={<Badge tone={STATUS_TONES[status]} label={t(`address.status.${status}.label`)} />}
-        />
+      <Card>
+        <Row>
+          <Badge tone={STATUS_TONES[status]} label={t(`address.status.${status}.label`)} />
+        </Row>
+        <Typography variant="bodyStrong" selectable>
+          {domain}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          {t(`address.status.${status}.message`)}
+        </Typography>
       </Card>
-      <Notice tone={STATUS_TONES[status]} message={t(`address.status.${status}.message`)} />
       {status !== 'active' && (
         <>
           {records.map((record) => (

@@ -34,7 +34,9 @@ export default function DnsRecordCard({ record, isFound }: DnsRecordCardProps) {
             <Typography variant="caption" color="textSecondary">
               {t(`address.records.${part}`)}
             </Typography>
-            <Typography selectable>{record[part]}</Typography>
+            <Typography variant="label" selectable>
+              {record[part]}
+            </Typography>
           </Column>
           <IconButton
             icon="copy-outline"

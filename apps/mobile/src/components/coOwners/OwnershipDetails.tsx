@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import EmptyState from '@/components/screen/EmptyState'
 import ActionButton from '@/components/ui/ActionButton'
 import Avatar from '@/components/ui/Avatar'
-import Badge from '@/components/ui/Badge'
 import ListGroup from '@/components/ui/ListGroup'
 import ListItem from '@/components/ui/ListItem'
 import Notice from '@/components/ui/Notice'
@@ -44,16 +43,15 @@ export default function OwnershipDetails({ ownership: { owners, invitation } }: 
           <ListItem
             key={id}
             leading={<Avatar name={name || email} />}
-            title={name || email}
-            subtitle={[name && email, isPrimary && t('account.coOwner.primary')].filter(Boolean).join('\n')}
-            trailing={id === user.id ? <Badge tone="gold" label={t('account.coOwner.you')} /> : undefined}
+            title={id === user.id ? t('account.coOwner.you') : name || t('account.coOwner.partner')}
+            subtitle={isPrimary ? `${email}\n${t('account.coOwner.primary')}` : email}
           />
         ))}
         {invitation && (
           <ListItem
             icon="mail-outline"
-            title={invitation.email}
-            subtitle={t('account.coOwner.invitedUntil', { date: formatDate(invitation.expires_at, 'long') })}
+            title={t('account.coOwner.invited')}
+            subtitle={`${invitation.email}\n${t('account.coOwner.invitedUntil', { date: formatDate(invitation.expires_at, 'short') })}`}
           />
         )}
       </ListGroup>

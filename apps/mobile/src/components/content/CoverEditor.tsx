@@ -7,6 +7,7 @@ import EmptyState from '@/components/screen/EmptyState'
 import ActionButton from '@/components/ui/ActionButton'
 import Card from '@/components/ui/Card'
 import ProgressMeter from '@/components/ui/ProgressMeter'
+import Typography from '@/components/ui/Typography'
 import { useSetCover } from '@/hooks/useContent'
 import { usePhotoUpload } from '@/hooks/usePhotoUpload'
 import type { Schema } from '@/lib/api/types'
@@ -46,6 +47,9 @@ export default function CoverEditor({ photo }: { photo: Schema<'Image'> | null }
               style={{ aspectRatio: Math.max(photo.width / photo.height, MIN_ASPECT_RATIO) }}
             />
           </Card>
+          <Typography variant="caption" color="textSecondary">
+            {t('content.cover.hint')}
+          </Typography>
           {chooseButton}
           <ActionButton
             variant="danger"
@@ -59,11 +63,7 @@ export default function CoverEditor({ photo }: { photo: Schema<'Image'> | null }
           />
         </>
       ) : (
-        <EmptyState
-          icon="image-outline"
-          title={t('content.cover.emptyTitle')}
-          message={t('content.cover.emptyMessage')}
-        >
+        <EmptyState icon="image-outline" title={t('content.cover.emptyTitle')} message={t('content.cover.hint')}>
           {chooseButton}
         </EmptyState>
       )}

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import DateTimeField from '@/components/form/DateTimeField'
@@ -5,6 +6,7 @@ import DeleteButton from '@/components/form/DeleteButton'
 import TextField from '@/components/form/TextField'
 import FormScreen from '@/components/screen/FormScreen'
 import ChipRow from '@/components/ui/ChipRow'
+import Column from '@/components/ui/Column'
 import FilterChip from '@/components/ui/FilterChip'
 import { useDeleteEvent, useEventForm } from '@/hooks/useEvents'
 import { useSite } from '@/hooks/useSite'
@@ -23,24 +25,28 @@ export default function EventEditor({ event }: { event?: WeddingEvent }) {
   const form = useEventForm(event, goBack)
   const deletion = useDeleteEvent()
   const { control } = form
+  const currentName = useWatch({ control, name: 'name' })
 
   return (
     <FormScreen title={t(event ? 'events.edit' : 'events.new')} form={form}>
-      <TextField control={control} name="name" label={t('events.form.name')} />
-      {!event && (
-        <ChipRow>
-          {SUGGESTED_NAMES.map((key) => {
-            const name = t(`events.suggestions.${key}`, { lng: site.locale })
-            return (
-              <FilterChip
-                key={key}
-                label={name}
-                onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })}
-              />
-            )
-          })}
-        </ChipRow>
-      )}
+      <Column gap="small">
+        <TextField control={control} name="name" label={t('events.form.name')} />
+        {!event && (
+          <ChipRow>
+            {SUGGESTED_NAMES.map((key) => {
+              const name = t(`events.suggestions.${key}`, { lng: site.locale })
+              return (
+                <FilterChip
+                  key={key}
+                  label={name}
+                  isSelected={name === currentName}
+                  onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+                />
+              )
+            })}
+          </ChipRow>
+        )}
+      </Column>
       <DateTimeField
         control={control}
         name="date"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
+import CardSkeleton from '@/components/screen/CardSkeleton'
 import ListSkeleton from '@/components/screen/ListSkeleton'
 import Screen from '@/components/screen/Screen'
-import Skeleton from '@/components/screen/Skeleton'
 import type { ScreenQuery } from '@/hooks/useScreenQuery'
 
 /** Shown while the account or the site is neither cached nor loaded yet. */
@@ -10,8 +10,8 @@ export default function StartupScreen({ query }: { query: ScreenQuery<unknown> }
   const { t } = useTranslation()
   const skeleton = (
     <>
-      <Skeleton height={220} />
-      <Skeleton height={110} />
+      <CardSkeleton pictureHeight={190} />
+      <CardSkeleton />
       <ListSkeleton />
     </>
   )

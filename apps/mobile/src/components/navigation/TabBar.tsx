@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
+import { useIsSmallWindow } from '@/hooks/useIsNarrow'
 import { playTapHaptic } from '@/lib/haptics'
 import { colors, fonts, radii, spacing } from '@/theme'
 
@@ -16,6 +17,7 @@ export interface Tab {
 }
 
 export default function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const isSmallWindow = useIsSmallWindow()
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.tiny) }]}>
       {tabs.map(({ name, label, icon, badgeCount = 0 }) => {
@@ -39,7 +41,7 @@ export default function TabBar({ tabs, state, navigation, insets }: BottomTabBar
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1}
-              style={[styles.label, !isSelected && styles.unselected]}
+              style={[styles.label, isSmallWindow && styles.smallLabel, !isSelected && styles.unselected]}
             >
               {label}
             </Typography>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   label: { fontSize: 11, letterSpacing: -0.2 },
+  smallLabel: { fontSize: 10 },
   unselected: { fontFamily: fonts.medium },
   dot: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import Column from '@/components/ui/Column'
 import { type ScreenQuery, usePullToRefresh } from '@/hooks/useScreenQuery'
 import { spacing } from '@/theme'
 
+import ListCell from './ListCell'
 import QueryContent from './QueryContent'
 import ScreenFrame, { type ScreenFrameProps } from './ScreenFrame'
 import ScreenIntro from './ScreenIntro'
@@ -35,6 +36,7 @@ export default function ListScreen<Item>({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <Column style={styles.header}>
             <ScreenIntro {...frame} query={query} />

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import Column from '@/components/ui/Column'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
+import { useIsSmallWindow } from '@/hooks/useIsNarrow'
 import { goBack } from '@/lib/navigation'
 import { sizes, spacing } from '@/theme'
-
-// Below this window width, a ten-letter title does not fit beside two actions at the full size.
-const MIN_FULL_TITLE_WIDTH = 360
 
 interface TitleBarProps {
   /** A root screen shows its title here; any other shows the back button, and its title scrolls with the content. */
@@ -20,7 +18,7 @@ interface TitleBarProps {
 
 export default function TitleBar({ rootTitle, actions }: TitleBarProps) {
   const { t } = useTranslation()
-  const hasSmallTitle = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH
+  const hasSmallTitle = useIsSmallWindow()
 
   return (
     <Row gap="small" style={styles.bar}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
@@ -11,6 +12,7 @@ import { usePublishing } from '@/hooks/usePublishing'
 import { useSite } from '@/hooks/useSite'
 import type { Summary } from '@/lib/api/summary'
 import { listSetupSteps, type SetupStep } from '@/lib/setupSteps'
+import { colors, radii, spacing } from '@/theme'
 
 import SetupStepRow from './SetupStepRow'
 
@@ -44,23 +46,43 @@ export default function SetupChecklist({ summary }: { summary: Summary }) {
       </Row>
       <ProgressMeter segments={[{ fraction: doneCount / steps.length, color: 'gold' }]} />
       <Column gap="none">
-        {steps.map(({ step, isDone }) => (
-          <SetupStepRow
-            key={step}
-            step={step}
-            isDone={isDone}
-            isNext={step === nextStep}
-            // Publishing changes what guests see, so only the labeled button does it.
-            onPress={isDone || step === 'publish' ? undefined : () => startStep(step)}
-          />
-        ))}
+        {steps.map(({ step, isDone }) =>
+          step === nextStep ? (
+            <Column key={step} style={styles.nextStep}>
+              <Column gap="none">
+                <Typography variant="bodyStrong">{t(`site.checklist.${step}.title`)}</Typography>
+                <Typography variant="caption" color="textSecondary">
+                  {t(`site.checklist.${step}.hint`)}
+                </Typography>
+              </Column>
+              <Button
+                isCompact
+                label={t(`site.checklist.${step}.action`)}
+                isLoading={isSaving}
+                needsConnection
+                onPress={() => startStep(step)}
+              />
+            </Column>
+          ) : (
+            <SetupStepRow
+              key={step}
+              title={t(`site.checklist.${step}.title`)}
+              isDone={isDone}
+              // The publish step depends on the steps before it.
+              onPress={isDone || step === 'publish' ? undefined : () => startStep(step)}
+            />
+          ),
+        )}
       </Column>
-      <Button
-        label={t(`site.checklist.${nextStep}.action`)}
-        isLoading={isSaving}
-        needsConnection
-        onPress={() => startStep(nextStep)}
-      />
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  nextStep: {
+    marginVertical: spacing.tiny,
+    padding: spacing.gap,
+    borderRadius: radii.small,
+    backgroundColor: colors.muted,
+  },
+})

@@ -1,38 +1,29 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import Column from '@/components/ui/Column'
 import Icon from '@/components/ui/Icon'
 import Touchable from '@/components/ui/Touchable'
 import Typography from '@/components/ui/Typography'
-import type { SetupStep } from '@/lib/setupSteps'
-import { sizes, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme'
 
 interface SetupStepRowProps {
-  step: SetupStep
+  title: string
   isDone: boolean
-  isNext: boolean
   onPress?(): void
 }
 
-export default function SetupStepRow({ step, isDone, isNext, onPress }: SetupStepRowProps) {
-  const { t } = useTranslation()
+export default function SetupStepRow({ title, isDone, onPress }: SetupStepRowProps) {
   const content = (
     <>
       <Icon
         name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
         size={22}
-        color={isDone ? 'success' : isNext ? 'goldText' : 'inputBorder'}
+        color={isDone ? 'success' : 'inputBorder'}
       />
-      <Column isFlexible gap="none">
-        <Typography variant={isNext ? 'bodyStrong' : 'body'} color={isDone ? 'textSecondary' : 'textPrimary'}>
-          {t(`site.checklist.${step}.title`)}
+      <Column isFlexible>
+        <Typography color={isDone ? 'textSecondary' : 'textPrimary'} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {title}
         </Typography>
-        {isNext && (
-          <Typography variant="caption" color="textSecondary">
-            {t(`site.checklist.${step}.hint`)}
-          </Typography>
-        )}
       </Column>
     </>
   )

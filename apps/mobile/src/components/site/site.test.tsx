@@ -48,6 +48,14 @@ test('a later step of the checklist can be opened first', async () => {
   expect(await screen.findByRole('tab', { name: 'Gifts', selected: true })).toBeVisible()
 })
 
+test('a new wedding date warns that events keep theirs', async () => {
+  await renderApp('/site-details', { api: createApi() })
+
+  await pickDateTime('Wedding date', '2090-10-07')
+
+  expect(screen.getByText(/Your events keep their dates/)).toBeVisible()
+})
+
 describe('Create Site', () => {
   test('the preview shows the names as they are typed', async () => {
     await renderApp('/create-site', { api: createApi({ site: null }) })

@@ -16,6 +16,8 @@ export interface CommonButtonProps {
   isCompact?: boolean
   isLoading?: boolean
   isDisabled?: boolean
+  /** Set it on a button that is one of a set of filters. */
+  isSelected?: boolean
   /** Disables the button while offline. Set it on every button that starts a write. */
   needsConnection?: boolean
   style?: StyleProp<ViewStyle>
@@ -35,6 +37,7 @@ export default function ButtonBase({
   isCompact,
   isLoading = false,
   isDisabled,
+  isSelected,
   needsConnection,
   contentColor,
   labelStyle,
@@ -48,6 +51,7 @@ export default function ButtonBase({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
+      aria-selected={isSelected}
       disabled={isUnavailable || isLoading}
       onPress={() => {
         playTapHaptic()

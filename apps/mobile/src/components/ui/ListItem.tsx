@@ -2,15 +2,16 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsNarrow } from '@/hooks/useIsNarrow'
-import { spacing } from '@/theme'
+import { MAX_ROW_TITLE_FONT_SCALE, spacing } from '@/theme'
 
 import Icon, { type IconName } from './Icon'
 import IconCircle from './IconCircle'
 import Touchable from './Touchable'
 import Typography from './Typography'
 
-// Keeps a 13-letter word on one line of a 320-point screen.
-const MAX_TITLE_FONT_SCALE = 1.75
+// A row that can be pressed shortens its subtitle, since its screen has the whole text.
+const MAX_LINE_COUNT = 3
+const MAX_STACKED_LINE_COUNT = 6
 
 interface ListItemProps {
   title: string
@@ -46,12 +47,16 @@ export default function ListItem({
         <Typography
           variant="bodyStrong"
           color={isDestructive ? 'danger' : 'textPrimary'}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_ROW_TITLE_FONT_SCALE}
         >
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={isStacked ? undefined : 3}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={onPress && (isStacked ? MAX_STACKED_LINE_COUNT : MAX_LINE_COUNT)}
+          >
             {subtitle}
           </Typography>
         )}

@@ -30,7 +30,7 @@ export default function Notice({ message, title, tone = 'neutral', icon, childre
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[tones[tone].fill] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />
-      <Column isFlexible gap="tiny">
+      <Column isFlexible gap="tiny" style={styles.texts}>
         {title && (
           <Typography variant="label" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {title}
@@ -44,7 +44,11 @@ export default function Notice({ message, title, tone = 'neutral', icon, childre
         >
           {message}
         </Typography>
-        {children}
+        {children ? (
+          <Column gap="small" style={styles.actions}>
+            {children}
+          </Column>
+        ) : null}
       </Column>
     </View>
   )
@@ -52,4 +56,6 @@ export default function Notice({ message, title, tone = 'neutral', icon, childre
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: spacing.gap, borderRadius: radii.small },
+  texts: { justifyContent: 'center' },
+  actions: { paddingTop: spacing.tiny },
 })

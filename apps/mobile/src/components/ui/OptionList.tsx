@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsNarrow } from '@/hooks/useIsNarrow'
-import { sizes, spacing } from '@/theme'
+import { MAX_ROW_TITLE_FONT_SCALE, sizes, spacing } from '@/theme'
 
 import Column from './Column'
 import Icon from './Icon'
@@ -41,7 +41,12 @@ export default function OptionList<Value extends string>({ options, value, onCha
             >
               {!isNarrow && option.leading}
               <Column isFlexible gap="none">
-                <Typography variant={isChecked ? 'bodyStrong' : 'body'}>{option.label}</Typography>
+                <Typography
+                  variant={isChecked ? 'bodyStrong' : 'body'}
+                  maxFontSizeMultiplier={MAX_ROW_TITLE_FONT_SCALE}
+                >
+                  {option.label}
+                </Typography>
                 {option.description && (
                   <Typography variant="caption" color="textSecondary">
                     {option.description}

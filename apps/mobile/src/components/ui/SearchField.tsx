@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { colors, fonts, radii, spacing, textStyles } from '@/theme'
+import { colors, fonts, MAX_CONTROL_FONT_SCALE, radii, spacing, textStyles } from '@/theme'
 
 import Icon from './Icon'
 import IconButton from './IconButton'
@@ -28,7 +28,7 @@ export default function SearchField({ value, placeholder, onChangeText }: Search
         autoCapitalize="none"
         returnKeyType="search"
         maxLength={100}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
