@@ -4,9 +4,10 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import partial
 
 from core.errors import InvalidInputError
-from guests.importing.headers import ColumnField, match_header, normalize_header
+from guests.importing.headers import ColumnField, list_companion_words, match_header, normalize_header
 from guests.importing.tables import SAMPLE_ROW_COUNT, Row
 from guests.importing.values import has_letter, is_placeholder, parse_count
 
@@ -56,6 +57,21 @@ def map_columns(
     if not any(column.field in NAME_FIELDS for column in columns):
         raise InvalidInputError("name_column_missing", "No column holds the guests' names.", field="file")
     return ColumnMapping(columns, header_row, data_rows, is_guessed)
+
+
+def pair_companion_columns(columns: list[Column]) -> dict[int, int]:
+    """Map the index of a companion's column to that of the last name: by header, or else the nearest to its left."""
+
+    def rank_candidate(last_name_index: int, index: int) -> tuple[bool, bool, int]:
+        words, last_name_words = (list_companion_words(columns[i].header) for i in (index, last_name_index))
+        return words == last_name_words, index < last_name_index, -abs(last_name_index - index)
+
+    companion_indexes = [index for index, column in enumerate(columns) if column.field == ColumnField.COMPANIONS]
+    return {
+        max(companion_indexes, key=partial(rank_candidate, index)): index
+        for index, column in enumerate(columns)
+        if column.field == ColumnField.COMPANION_LAST_NAME and companion_indexes
+    }
 
 
 def get_cell(row: Row, index: int) -> str:

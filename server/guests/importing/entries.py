@@ -8,7 +8,7 @@ from enum import StrEnum
 
 from core.errors import ConflictError
 from core.text import fold_text
-from guests.importing.columns import ColumnMapping, get_cell
+from guests.importing.columns import ColumnMapping, get_cell, pair_companion_columns
 from guests.importing.headers import ColumnField, is_mobile_header
 from guests.importing.tables import Row
 from guests.importing.values import (
@@ -72,6 +72,7 @@ class EntryReader:
         for index, column in enumerate(mapping.columns):
             self.indexes[column.field].append(index)
         self.indexes[ColumnField.PHONE].sort(key=lambda index: not is_mobile_header(mapping.columns[index].header))
+        self.companion_last_name_indexes = pair_companion_columns(mapping.columns)
 
     def read_entries(self) -> list[GuestEntry]:
         row_groups = self.group_rows()
@@ -170,8 +171,8 @@ class EntryReader:
         for index in self.indexes[ColumnField.COMPANIONS]:
             if not is_placeholder(text := get_cell(row, index)):
                 names = parse_companions(text, MAX_SEAT_COUNT)
-                if names and names[-1] and index + 1 in self.indexes[ColumnField.COMPANION_LAST_NAME]:
-                    names[-1] = f"{names[-1]} {get_cell(row, index + 1)}".strip()
+                if names and names[-1] and index in self.companion_last_name_indexes:
+                    names[-1] = f"{names[-1]} {get_cell(row, self.companion_last_name_indexes[index])}".strip()
                 companions += names
         return companions
 

@@ -75,6 +75,7 @@ HEADER_PATTERNS = {
     ColumnField.PHONE: f"{CONTACT_PREFIX}({MOBILE}|{PHONE}){CONTACT_DETAIL}",
 }
 COMPILED_PATTERNS = {column_field: re.compile(pattern) for column_field, pattern in HEADER_PATTERNS.items()}
+COMPANION_WORD_PATTERN = re.compile(rf"{COMPANION}|\d+")
 MOBILE_PATTERN = re.compile(rf"\b{MOBILE}\b")
 
 
@@ -89,6 +90,11 @@ def match_header(header: str) -> ColumnField | None:
         return None
     text = normalize_header(header)
     return next((column_field for column_field, pattern in COMPILED_PATTERNS.items() if pattern.fullmatch(text)), None)
+
+
+def list_companion_words(header: str) -> list[str]:
+    """Return what identifies a companion: "Child 2 First Name" and "Child 2 Last Name" give the same words."""
+    return [match[0] for match in COMPANION_WORD_PATTERN.finditer(fold_text(header))]
 
 
 def is_mobile_header(header: str) -> bool:

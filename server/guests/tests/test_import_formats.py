@@ -165,6 +165,14 @@ def test_a_households_people_become_seat_names(site, owner_client):
     assert [seat["name"] for seat in seats] == ["Otto Braga", "Lia Braga", "Téo"]
 
 
+def test_a_companions_last_name_is_found_in_any_column_order(site, owner_client):
+    content = "Partner Last Name,Name,Child 1 First Name,Partner First Name\nLima,Otto Braga,Téo,Lia"
+
+    upload_list(owner_client, site, content)
+
+    assert [seat["name"] for seat in site.guests.get().seat_answers] == ["Otto Braga", "Téo", "Lia Lima"]
+
+
 def test_the_mapping_can_be_corrected(site, owner_client):
     content = "Nome;Quem;Quantos\nMesa 1;Ana Lima;3"
 
