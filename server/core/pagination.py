@@ -29,7 +29,7 @@ def build_page_response(
     pagination = Pagination()
     page_rows = pagination.paginate_queryset(rows, request)
     assert pagination.page is not None
-    # `serializer.data` would keep every row in a reference cycle, until the next full garbage collection.
+    # `serializer.data` would keep every model instance in a reference cycle.
     serializer = serializer_class()
     return Response(
         {
