@@ -49,6 +49,16 @@ test('a guest changes the answer later', async ({ page }) => {
   expect((await fetchInvitedGuest(invitation)).rsvp).toBe('no')
 })
 
+test('sending while offline explains why and keeps what was typed', async ({ page, context }) => {
+  await page.goto(`${(await createInvitation()).site.url}/rsvp`)
+  await context.setOffline(true)
+
+  await searchByName(page, 'Davi Rocha')
+
+  await expect(page.getByRole('alert')).toContainText('sem internet')
+  await expect(page.getByLabel('Nome e sobrenome')).toHaveValue('Davi Rocha')
+})
+
 test.describe('without JavaScript, 320 pixels wide', () => {
   test.use({ javaScriptEnabled: false, viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' })
 

@@ -64,7 +64,7 @@ def render_site_image(site: Site, layout: Layout, content: HeroContent, size: tu
     return Image.open(BytesIO(render_cached_jpeg(layout.id, content, size, cover_name)))
 
 
-@lru_cache(maxsize=16)
+@lru_cache(maxsize=4)
 def render_cached_jpeg(layout_id: str, content: HeroContent, size: tuple[int, int], cover_name: str | None) -> bytes:
     """All personal invitations of a site share this picture, and differ only in their strip."""
     cover_jpeg = read_cover(cover_name, max(size)) if cover_name else None

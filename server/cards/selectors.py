@@ -47,7 +47,7 @@ def get_hero_content(site: Site) -> HeroContent:
 
 def get_card_content(site: Site, kind: str) -> HeroContent:
     wording = get_wording(site, kind)
-    content = replace(get_hero_content(site), eyebrow=wording.headline, message=wording.message, caption_scale=0.9)
+    content = replace(get_hero_content(site), eyebrow=wording.headline, message=wording.message, caption_scale=1.05)
     return replace(content, details=list_invitation_details(site)) if kind == CardKind.INVITATION else content
 
 

@@ -11,10 +11,10 @@ from django.views.decorators.csrf import csrf_exempt
 from guest_site.rendering import build_html_response, render_page
 from guest_site.requests import SiteRequest
 from guest_site.sections.registry import SECTIONS
-from guest_site.selectors import format_couple_names, get_public_document
+from guest_site.selectors import get_public_document
 from guest_site.site_state import SiteState
+from layouts.css import build_theme_css
 from layouts.registry import LAYOUTS
-from layouts.web import build_theme_css
 from sites.models import Site
 
 
@@ -57,7 +57,7 @@ def build_site_context(state: SiteState, base_path: str) -> dict[str, Any]:
     return {
         "site": document,
         "locale": document["locale"],
-        "couple_names": format_couple_names(document),
+        "couple_names": document["couple_names"],
         "theme_css": get_theme_css(document["presentation"]["layout_id"]),
         "base_path": base_path,
         "home_path": base_path or "/",

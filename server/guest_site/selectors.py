@@ -54,7 +54,8 @@ def get_public_document(state: SiteState) -> PublicDocument:
         "link_preview_url": get_link_preview_path(site),
         "sections": {section.name: section.get_content(site) for section in SECTIONS},
     }
-    return dict(PublicSiteSerializer(content).data)
+    # `.data` would keep a reference to the serializer in the cache.
+    return PublicSiteSerializer().to_representation(content)
 
 
 def get_countdown_end(site: Site) -> datetime:
@@ -74,7 +75,3 @@ def find_invitation(state: SiteState, link_token: str) -> Mapping[str, Any] | No
 @cache
 def compile_invitation_query() -> CompiledQuery:
     return compile_query(Guest.objects.filter(link_token="placeholder").values_list(*INVITATION_COLUMNS))
-
-
-def format_couple_names(document: PublicDocument) -> str:
-    return str(document["couple_names"])

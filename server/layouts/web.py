@@ -9,13 +9,11 @@ from django.utils.safestring import SafeString
 
 from layouts.compositions import COMPOSITIONS
 from layouts.content import HeroContent, join_names
-from layouts.css import build_scene_css, build_theme_css
+from layouts.css import build_scene_css
 from layouts.definitions import Layout
 from layouts.geometry import MINIMUM_CANVAS_SIZES
 from layouts.intros.catalog import add_intro, get_intro_duration
 from layouts.scene import build_scene
-
-__all__ = ["HeroMarkup", "build_theme_css", "render_hero"]
 
 
 @dataclass(frozen=True)

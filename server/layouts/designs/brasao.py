@@ -1,10 +1,11 @@
-"""An engraved crest with laurels, a crown and scrolled corners."""
+"""A painted crest with roses and a ribbon, on a trellis inside a beaded border."""
 
 from collections.abc import Iterator
 
-from layouts.artwork.colors import shade_color
+from layouts.artwork.colors import WHITE, shade_color
 from layouts.artwork.curves import Curve, parse_points
-from layouts.artwork.foliage import LeafShape, draw_branch, draw_leaves
+from layouts.artwork.flowers import draw_blossom, draw_bud, draw_peony, draw_rose
+from layouts.artwork.foliage import OVATE, LeafShape, draw_branch, draw_branches, draw_leaf_fan, draw_leaves, draw_sprig
 from layouts.artwork.layers import (
     add_landscape_layer,
     add_opposite_layers,
@@ -19,10 +20,12 @@ from layouts.artwork.svg import (
     draw_circle,
     draw_line,
     draw_path,
+    draw_rectangle,
     draw_stroke,
     move_shape,
     transpose_shape,
 )
+from layouts.colors import mix_colors
 from layouts.definitions import Design, Layer, Typography
 from layouts.palettes import select_palettes
 
@@ -56,17 +59,59 @@ def draw_crown(drawing: Drawing) -> str:
     )
 
 
+def draw_posy(drawing: Drawing) -> str:
+    """Draw roses about the origin, 120 units across."""
+    palette = drawing.palette
+    ivory = mix_colors(palette.secondary, WHITE, 0.55)
+    return drawing.mirror_shape(
+        draw_leaf_fan(drawing, draw_leaves(drawing, OVATE), 34, (-40, 10, 60), 28),
+        drawing.scatter_shape(draw_peony(drawing, ivory), "32,-6,19"),
+        drawing.scatter_shape(draw_blossom(drawing, ivory), "54,-20,8 22,16,7"),
+    ) + drawing.scatter_shape(draw_rose(drawing, palette.secondary), "0,0,25")
+
+
+def draw_ribbon(drawing: Drawing) -> str:
+    """Draw two tails that wave outwards from the origin."""
+    color = drawing.palette.button
+    satin = drawing.define_linear_fill(color, shade_color(color, 0.6), color)
+    return drawing.mirror_shape(
+        draw_path("M74 4C88 0 98 2 102 10L92 18C90 12 84 12 76 15Z", shade_color(color, 1.4)),
+        draw_path("M102 10C106 20 116 20 130 12L124 22 134 27C114 34 96 32 92 18Z", satin),
+        draw_path("M0 0C30 14 54 12 74 4L76 15C54 25 26 24 0 10Z", satin),
+    )
+
+
 def draw_crest(drawing: Drawing) -> Iterator[str]:
     palette = drawing.palette
     shield = (
         "M0-76C14-62 40-62 54-68Q56-54 70-50C62-20 74 10 62 40 52 64 18 68 0"
         " 86-18 68-52 64-62 40-74 10-62-20-70-50Q-56-54-54-68C-40-62-14-62 0-76Z"
     )
-    yield drawing.mirror_shape(draw_laurel(drawing, Curve("-16,110 44,86 86,40 96,-14 84,-58"), 29))
-    yield draw_path(shield, palette.surface, palette.line, 2)
-    yield move_shape(draw_line(shield, palette.line, 0.7), scale=0.93)
-    yield drawing.mirror_shape(move_shape(draw_flourish(drawing), 20 - 76j, -2, 0.6))
-    yield move_shape(draw_crown(drawing), -86j, scale=0.92)
+    foil = drawing.define_linear_fill(shade_color(palette.line, 1.5), shade_color(palette.line, 0.6), palette.line)
+    bud = move_shape(draw_bud(drawing, palette.secondary), scale=0.13)
+    yield move_shape(draw_ribbon(drawing), 88j)
+    yield drawing.mirror_shape(
+        draw_laurel(drawing, Curve("20,92 86,62 116,6 112,-52"), 24),
+        draw_sprig(drawing, Curve("60,60 108,48 130,22"), bud, 15, count=3),
+        draw_branches(drawing, draw_leaves(drawing, OVATE), 26, "10,90 64,64 88,6 84,-66", spacing=0.3),
+    )
+    yield draw_path(shield, palette.surface, foil, 5)
+    yield move_shape(draw_line(shield, palette.line, 0.7), scale=0.91)
+    yield drawing.mirror_shape(
+        move_shape(draw_flourish(drawing), 20 - 78j, -6, 0.7),
+        drawing.scatter_shape(draw_peony(drawing, mix_colors(palette.secondary, WHITE, 0.55)), "86,16,14"),
+        drawing.scatter_shape(draw_rose(drawing, palette.secondary), "80,-48,12 76,40,12"),
+    )
+    yield move_shape(draw_posy(drawing), 80j)
+    yield move_shape(draw_crown(drawing), -86j, scale=1.05)
+
+
+def draw_trellis(drawing: Drawing) -> Iterator[str]:
+    """The pattern lies under the text, so it barely differs from the background."""
+    color = mix_colors(drawing.palette.background, drawing.palette.line, 0.16)
+    rosette = drawing.repeat_radially(move_shape(draw_path(OGEE_PETAL, color), 2, scale=0.1), 4)
+    yield drawing.mirror_shape(draw_line("M0-36C0-20 24-18 24 0S0 20 0 36", color, 1.2))
+    yield rosette + drawing.mirror_shape(drawing.repeat_linearly(rosette, 2, 72j, 24 - 36j))
 
 
 def draw_corner(drawing: Drawing) -> Iterator[str]:
@@ -80,7 +125,10 @@ def draw_corner(drawing: Drawing) -> Iterator[str]:
 
 
 def draw_rule(drawing: Drawing) -> Iterator[str]:
-    yield draw_line("M-1 2H21", drawing.palette.line, 2.4) + draw_line("M-1 6.5H21", drawing.palette.line, 0.7)
+    palette = drawing.palette
+    yield draw_rectangle(-1, 0, 22, 14, palette.button)
+    yield draw_dots([5 + 7j, 15 + 7j], palette.on_button, 2.2, 0.7)
+    yield draw_line("M-1 15H21", palette.line, 2)
 
 
 def draw_side_rule(drawing: Drawing) -> Iterator[str]:
@@ -92,9 +140,17 @@ def draw_divider(drawing: Drawing) -> Iterator[str]:
     yield move_shape(draw_path(DIAMOND, drawing.palette.line), scale=0.45)
 
 
+def draw_corner_block(drawing: Drawing) -> Iterator[str]:
+    palette = drawing.palette
+    yield draw_rectangle(0, 0, 22, 22, palette.line) + draw_rectangle(0, 0, 20, 20, palette.button)
+    yield move_shape(draw_path(DIAMOND, palette.on_button, opacity=0.8), 10 + 10j, scale=0.5)
+    yield move_shape("".join(draw_corner(drawing)), 14 + 14j, scale=0.86)
+
+
 def draw_footer(drawing: Drawing) -> Iterator[str]:
-    yield drawing.mirror_shape(draw_laurel(drawing, Curve("-12,34 50,22 104,-12"), 26))
-    yield draw_crown(drawing)
+    yield move_shape(draw_ribbon(drawing), 14j)
+    yield drawing.mirror_shape(draw_laurel(drawing, Curve("20,6 80,0 134,-24"), 24))
+    yield draw_posy(drawing)
 
 
 DESIGN = Design(
@@ -106,14 +162,15 @@ DESIGN = Design(
     typography=Typography(
         display="cormorant", accent="cormorant-italic", body="lora", is_uppercase=True, letter_spacing=0.08
     ),
-    palettes=select_palettes("champagne porcelain jade marsala cobalt midnight emerald onyx"),
+    palettes=select_palettes("marsala champagne porcelain jade cobalt midnight emerald onyx"),
     layers=(
-        *add_landscape_layer(Layer(create_artwork(260, 250, draw_crest, is_centered=True), target="panel"), 1.34),
+        Layer(create_artwork(48, 72, draw_trellis, is_centered=True), repeat="both"),
+        *add_landscape_layer(Layer(create_artwork(290, 270, draw_crest, is_centered=True), target="panel"), 1.22),
         *add_opposite_layers(
-            Layer(create_artwork(20, 8, draw_rule), "top", repeat="x", dy=5),
-            Layer(create_artwork(8, 20, draw_side_rule), "left", repeat="y", dx=5),
+            Layer(create_artwork(20, 18, draw_rule), "top", repeat="x"),
+            Layer(create_artwork(18, 20, draw_side_rule), "left", repeat="y"),
         ),
-        *create_corner_layers(Layer(create_artwork(110, 110, draw_corner), "top-left", dx=15, dy=15, scale=0.86)),
+        *create_corner_layers(Layer(create_artwork(110, 110, draw_corner_block), "top-left")),
     ),
     divider=create_divider(draw_divider),
     footer=create_footer(draw_footer),

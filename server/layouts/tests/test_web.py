@@ -7,11 +7,12 @@ from PIL import Image
 
 from layouts import assets
 from layouts.content import HeroContent, get_sample_content
+from layouts.css import build_theme_css
 from layouts.definitions import Layout
 from layouts.registry import DEFAULT_LAYOUT_ID, DESIGNS, LAYOUTS
 from layouts.svg import count_rendered_elements
 from layouts.typefaces import FONT_DIRECTORY, TYPEFACES
-from layouts.web import build_theme_css, render_hero
+from layouts.web import render_hero
 
 DEFAULT_LAYOUT = LAYOUTS[DEFAULT_LAYOUT_ID]
 # The rest of the 250 KB of a first view belongs to the page's own HTML, CSS and scripts.

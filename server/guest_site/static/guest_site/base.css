@@ -12,7 +12,7 @@
 :root {
   --field-radius: min(var(--button-radius), 0.875rem);
   --color-tint: color-mix(in srgb, var(--color-button) 8%, var(--color-surface));
-  --nav-height: 3.5rem;
+  --nav-height: min(3.5rem, 22vw);
   scroll-padding-top: var(--nav-height);
   -webkit-text-size-adjust: 100%;
 }
@@ -33,6 +33,7 @@ body {
   font: 1.125rem/1.6 var(--font-body);
   word-spacing: 0.06em;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 main {
@@ -107,6 +108,7 @@ main {
 
 .centered,
 .countdown p,
+.notice :is(p, li),
 .site-footer p {
   text-align: center;
   text-wrap: balance;
@@ -140,7 +142,7 @@ main {
 .card-title,
 .footer-names {
   color: var(--color-heading);
-  font: 400 calc(min(1.75rem, 13vw) * var(--heading-scale)) / 1.2 var(--font-display);
+  font: 400 calc(min(1.75rem, 11vw) * var(--heading-scale)) / 1.2 var(--font-display);
   letter-spacing: var(--heading-spacing);
   text-transform: var(--heading-transform);
   text-wrap: balance;
@@ -155,7 +157,6 @@ main {
   margin: 0 auto 2rem;
   color: var(--color-muted);
   text-align: center;
-  text-wrap: pretty;
 }
 
 .layout-divider {
@@ -213,7 +214,7 @@ main {
   padding: 0.625rem 1rem;
   background: #141b2d;
   color: #fff;
-  font-size: 1rem;
+  font-size: min(0.875rem, 6.5vw);
   text-align: center;
 }
 
@@ -228,7 +229,8 @@ main {
   width: fit-content;
   max-width: 100%;
   min-height: var(--nav-height);
-  padding-inline: 1rem;
+  padding-inline: 16px;
+  font-size: min(1em, 8vw);
   font-weight: 600;
   text-decoration: none;
 }
@@ -257,6 +259,13 @@ main {
 .layout-footer {
   width: 100%;
   margin-top: 1.5rem;
+}
+
+@media (min-width: 56rem) {
+  .layout-divider,
+  .layout-footer {
+    zoom: 1.35;
+  }
 }
 
 .footer-credit {

@@ -103,7 +103,13 @@ legend {
 
 /* An option cannot wrap, and one that is clipped shows a wrong price. */
 .field select {
-  font-size: min(1em, 6vw);
+  padding-right: 36px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 20px center / 6px 6px no-repeat,
+    linear-gradient(-45deg, transparent 50%, currentColor 50%) right 14px center / 6px 6px no-repeat,
+    var(--color-surface);
+  font-size: min(1em, 5.5vw);
 }
 
 .field :focus-visible {

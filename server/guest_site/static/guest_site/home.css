@@ -17,7 +17,7 @@
   padding: 0.5rem 1rem;
   background: var(--color-button);
   color: var(--color-on-button);
-  font-size: 1rem;
+  font-size: min(1rem, 7vw);
   font-weight: 600;
   line-height: 1.3;
   text-decoration: none;
@@ -47,8 +47,8 @@
   display: flex;
   align-items: center;
   height: calc(var(--nav-height) - 1px);
-  padding-inline: clamp(0.75rem, 2vw, 1.25rem);
-  font-size: 1rem;
+  padding-inline: clamp(12px, 2vw, 1.25rem);
+  font-size: min(1rem, 7vw);
   font-weight: 600;
   text-decoration: none;
   white-space: nowrap;
@@ -78,17 +78,31 @@ main > .section:nth-of-type(even) {
   --color-heading: var(--color-on-button);
   --color-muted: var(--color-on-button);
   --color-line: color-mix(in srgb, var(--color-on-button) 35%, transparent);
-  padding-block: clamp(2.5rem, 7vw, 4rem);
   background: var(--color-button);
   text-align: center;
 }
 
+.countdown .stack {
+  padding-block: clamp(2.5rem, 7vw, 4rem);
+}
+
 .cover-photo {
+  display: block;
   width: 100%;
-  max-height: 36rem;
-  margin-bottom: 1.5rem;
-  border-radius: var(--card-radius);
+  max-height: min(125vw, 40rem);
   object-fit: cover;
+}
+
+@media (min-width: 56rem) {
+  .countdown:has(.cover-photo) {
+    display: grid;
+    grid-template-columns: 55% 45%;
+    align-items: center;
+  }
+
+  .cover-photo {
+    min-height: 100%;
+  }
 }
 
 .countdown-clock {
@@ -115,6 +129,7 @@ main > .section:nth-of-type(even) {
 }
 
 .story {
+  font-size: clamp(1.125rem, 1.6vw, 1.25rem);
   line-height: 1.75;
 }
 
@@ -145,8 +160,14 @@ main > .section:nth-of-type(even) {
   text-align: center;
 }
 
-.event-body p {
+.event-body time,
+.event-venue {
+  display: block;
   text-wrap: balance;
+}
+
+.event-body .muted {
+  font-size: 1rem;
 }
 
 .event-body .button-row {

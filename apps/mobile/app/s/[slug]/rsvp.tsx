@@ -6,9 +6,10 @@ import ClosedNotice from '@/components/guestSite/rsvp/ClosedNotice'
 import ConfirmationPage from '@/components/guestSite/rsvp/ConfirmationPage'
 import LookupPage from '@/components/guestSite/rsvp/LookupPage'
 import SupportPhone from '@/components/guestSite/rsvp/SupportPhone'
+import GuestButton from '@/components/guestSite/ui/GuestButton'
 import GuestPage from '@/components/guestSite/ui/GuestPage'
 import { type SeatDraft, useRememberedInvitation } from '@/hooks/useGuestRsvp'
-import { useGuestSite } from '@/hooks/useGuestSite'
+import { useGuestNavigation, useGuestSite } from '@/hooks/useGuestSite'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
 type RsvpStep =
@@ -19,6 +20,7 @@ type RsvpStep =
 export default function GuestRsvpRoute() {
   const { t } = useTranslation()
   const { sections } = useGuestSite()
+  const { returnHome } = useGuestNavigation()
   const { invitation: rememberedInvitation } = useRememberedInvitation()
   const [chosenStep, setStep] = useState<RsvpStep>()
   // After a deep link, the remembered invitation loads later than the first render.
@@ -36,7 +38,9 @@ export default function GuestRsvpRoute() {
   if (!sections.rsvp?.is_open) {
     return (
       <GuestPage title={t('guest.rsvp.navLabel')}>
-        <ClosedNotice />
+        <ClosedNotice>
+          <GuestButton label={t('guest.site.backToSite')} onPress={() => returnHome()} />
+        </ClosedNotice>
         <SupportPhone />
       </GuestPage>
     )

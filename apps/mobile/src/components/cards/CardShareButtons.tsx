@@ -8,6 +8,7 @@ import { shareUrl } from '@/lib/api/request'
 import type { Schema } from '@/lib/api/types'
 import { showErrorToast } from '@/lib/feedback'
 import { resolveUrl } from '@/lib/urls'
+import { spacing } from '@/theme'
 
 /** `fileStem` is the name of the shared file, without its extension. */
 export default function CardShareButtons({ files, fileStem }: { files: Schema<'CardFiles'>; fileStem: string }) {
@@ -41,4 +42,4 @@ export default function CardShareButtons({ files, fileStem }: { files: Schema<'C
   )
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.cardPadding } })

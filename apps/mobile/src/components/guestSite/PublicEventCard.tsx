@@ -41,7 +41,7 @@ export default function PublicEventCard({ event }: { event: Schema<'PublicEvent'
           <GuestText variant="strong" align="center" style={styles.time}>
             {event.time_text}
           </GuestText>
-          <GuestText color="muted" align="center">
+          <GuestText variant="caption" color="muted" align="center">
             {event.date_text}
           </GuestText>
         </View>
@@ -50,19 +50,21 @@ export default function PublicEventCard({ event }: { event: Schema<'PublicEvent'
           <GuestText variant="strong" align="center">
             {event.venue}
           </GuestText>
-          <GuestText color="muted" align="center" selectable>
+          <GuestText variant="caption" color="muted" align="center" selectable>
             {event.address}
           </GuestText>
         </View>
-        <Row canWrap style={styles.buttons}>
+        <Row canWrap gap="small" style={styles.buttons}>
           <GuestButton
             isCompact
+            style={styles.button}
             icon="navigate-outline"
             label={t('guest.events.directions')}
             onPress={openDirections}
           />
           <GuestButton
             isCompact
+            style={styles.button}
             variant="secondary"
             label={t('guest.events.waze')}
             onPress={() => openExternalUrl(event.waze_url)}
@@ -82,8 +84,9 @@ export default function PublicEventCard({ event }: { event: Schema<'PublicEvent'
 
 const styles = StyleSheet.create({
   map: { height: 170 },
-  body: { paddingHorizontal: spacing.screenPadding, paddingTop: spacing.section, paddingBottom: spacing.gap },
+  body: { paddingHorizontal: spacing.gap, paddingTop: spacing.section, paddingBottom: spacing.gap },
   time: { fontSize: 24, lineHeight: 32 },
   rule: { width: 48, height: 1, alignSelf: 'center' },
-  buttons: { justifyContent: 'center', marginTop: spacing.tiny },
+  buttons: { marginTop: spacing.tiny },
+  button: { flexGrow: 1 },
 })

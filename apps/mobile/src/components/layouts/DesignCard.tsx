@@ -34,10 +34,10 @@ export default function DesignCard({ design, layout, isCurrent }: DesignChoice &
           <DesignBadge design={design} />
         )}
       </View>
-      <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <Typography variant="bodyStrong" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {design.name}
       </Typography>
-      <Row gap="tiny" canWrap>
+      <Row gap="tiny" canWrap style={styles.swatches}>
         {design.layouts.map((option) => (
           <PaletteSwatch key={option.id} layout={option} size={SWATCH_SIZE} />
         ))}
@@ -48,6 +48,8 @@ export default function DesignCard({ design, layout, isCurrent }: DesignChoice &
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingBottom: spacing.screenPadding },
+  swatches: { justifyContent: 'center' },
   current: { borderWidth: 2, borderColor: colors.primary },
-  badge: { position: 'absolute', top: spacing.small, right: spacing.small },
+  // The badge straddles the thumbnail's bottom edge, where it hides the least artwork.
+  badge: { alignSelf: 'center', marginTop: -20 },
 })

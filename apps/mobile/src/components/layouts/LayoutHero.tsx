@@ -5,7 +5,7 @@ import Typography from '@/components/ui/Typography'
 import { useIntro } from '@/hooks/useIntro'
 import type { Presentation } from '@/lib/api/layouts'
 import type { Schema } from '@/lib/api/types'
-import { radii, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme'
 
 import SceneView from './SceneView'
 
@@ -39,7 +39,7 @@ export default function LayoutHero({ presentation, cover, height, width, onActio
       {!isFinished && (
         <Pressable role="button" style={[StyleSheet.absoluteFill, styles.skipArea]} onPress={skipIntro}>
           <View style={[styles.skipLabel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-            <Typography variant="label" style={{ color: colors.ink }}>
+            <Typography variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={{ color: colors.ink }}>
               {t('guest.hero.skip_intro')}
             </Typography>
           </View>

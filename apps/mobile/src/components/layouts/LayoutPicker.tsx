@@ -107,5 +107,5 @@ export default function LayoutPicker({ isOnboarding }: { isOnboarding: boolean }
 const styles = StyleSheet.create({
   leftCell: { paddingRight: spacing.gap / 2 },
   rightCell: { paddingLeft: spacing.gap / 2 },
-  renew: { alignSelf: 'flex-start' },
+  renew: { alignSelf: 'flex-start', marginTop: spacing.small },
 })

@@ -1,9 +1,9 @@
 {% load images translations %}
-<section class="section countdown" aria-labelledby="countdown-title">
+<section class="countdown" aria-labelledby="countdown-title">
+  {% if site.cover_photo and not site.presentation.shows_cover %}
+  <img class="cover-photo" src="{{ site.cover_photo|rendition_url:640 }}" srcset="{{ site.cover_photo|srcset }}" sizes="(min-width: 56rem) 55vw, 100vw" width="{{ site.cover_photo.width }}" height="{{ site.cover_photo.height }}" alt="{{ couple_names }}" loading="lazy">
+  {% endif %}
   <div class="container narrow stack">
-    {% if site.cover_photo and not site.presentation.shows_cover %}
-    <img class="cover-photo" src="{{ site.cover_photo|rendition_url:640 }}" srcset="{{ site.cover_photo|srcset }}" sizes="(min-width: 38rem) 34rem, 90vw" width="{{ site.cover_photo.width }}" height="{{ site.cover_photo.height }}" alt="{{ couple_names }}" loading="lazy">
-    {% endif %}
     {% if site.days_until_wedding > 0 %}
     <p class="eyebrow">{% text "site.countdown.eyebrow" %}</p>
     <h2 class="section-title" id="countdown-title">{% text "site.countdown.daysLeft" count=site.days_until_wedding %}</h2>

@@ -12,7 +12,7 @@
     {% include "guest_site/partials/divider.html" %}
     <ul class="stack">
       {% for event in site.sections.events.items %}
-      <li><strong>{{ event.name }} · {{ event.time_text }}</strong><br><span class="muted">{{ event.date_text }}<br>{{ event.venue }}</span></li>
+      <li><strong>{{ event.name }} · {{ event.time_text }}</strong><p class="field-hint">{{ event.date_text }}<br>{{ event.venue }}</p></li>
       {% endfor %}
     </ul>
     {% else %}

@@ -17,7 +17,7 @@
     {% if guest.seats > 1 %}<a class="button secondary" href="{{ form_path }}">{% text "rsvp.answerBySeat" %}</a>{% endif %}
     <button class="button secondary" name="everyone" value="no">{% text "rsvp.everyoneNo" count=guest.seats %}</button>
   </form>
-  <p class="muted">{% text "rsvp.deadline" date=site.sections.rsvp.deadline_text %}</p>
+  <p class="field-hint">{% text "rsvp.deadline" date=site.sections.rsvp.deadline_text %}</p>
   {% else %}
   <div class="action-list">
     {% if guest.rsvp == "yes" %}<a class="button" href="{{ base_path }}/events.ics">{% icon "calendar" %}{% text "events.addToCalendar" %}</a>{% endif %}

@@ -11,7 +11,7 @@
     <summary>{% text "rsvp.lookup.useCode" %}{% icon "forward" %}</summary>
     <form class="stack code-form" method="post" action="{{ base_path }}/rsvp">
       {% include "guest_site/rsvp/hidden_seat_fields.html" %}
-      {% include "guest_site/partials/field.html" with name="invite_code" value=invite_code label_key="rsvp.lookup.code" hint_key="rsvp.lookup.codeHint" error_key=code_error_key is_required=True %}
+      {% include "guest_site/partials/field.html" with name="invite_code" value=invite_code label_key="rsvp.lookup.code" hint_key="rsvp.lookup.codeHint" error_key=code_error_key has_focus=is_code_form_open is_required=True %}
       <button class="button block">{% text "rsvp.lookup.submitCode" %}</button>
     </form>
   </details>

@@ -5,6 +5,7 @@ import { type SeatDraft, useAnswerForm } from '@/hooks/useGuestRsvp'
 import type { Invitation } from '@/lib/api/guestRsvp'
 
 import GuestButton from '../ui/GuestButton'
+import GuestErrorAlert from '../ui/GuestErrorAlert'
 import GuestPage from '../ui/GuestPage'
 import GuestSubmit from '../ui/GuestSubmit'
 import GuestText from '../ui/GuestText'
@@ -47,13 +48,16 @@ export default function AnswerPage({ invitation, draft, onAnswered, onSearchAgai
           asksForName={count > 1}
         />
       ))}
-      <GuestSubmit form={{ ...form, errorCode }} label={t('guest.rsvp.submit')} />
-      {STALE_INVITATION_CODES.includes(errorCode ?? '') && (
-        <GuestButton
-          variant="secondary"
-          label={t('guest.rsvp.lookup.submit')}
-          onPress={() => onSearchAgain(form.getValues('seat_answers'))}
-        />
+      {STALE_INVITATION_CODES.includes(errorCode ?? '') ? (
+        <>
+          <GuestErrorAlert code={errorCode} />
+          <GuestButton
+            label={t('guest.rsvp.lookup.submit')}
+            onPress={() => onSearchAgain(form.getValues('seat_answers'))}
+          />
+        </>
+      ) : (
+        <GuestSubmit form={{ ...form, errorCode }} label={t('guest.rsvp.submit')} />
       )}
       <SupportPhone />
     </GuestPage>

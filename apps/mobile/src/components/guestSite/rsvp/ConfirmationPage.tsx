@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import LayoutDivider from '@/components/layouts/LayoutDivider'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useGuestNavigation, useGuestSite } from '@/hooks/useGuestSite'
 
@@ -16,7 +17,7 @@ interface ConfirmationPageProps {
 
 export default function ConfirmationPage({ confirmedCount, onChange }: ConfirmationPageProps) {
   const { t } = useTranslation()
-  const { sections } = useGuestSite()
+  const { presentation, sections } = useGuestSite()
   const { addToCalendar, returnHome } = useGuestNavigation()
   const isAttending = confirmedCount > 0
   const title = t(isAttending ? 'guest.rsvp.confirmed.yesTitle' : 'guest.rsvp.confirmed.noTitle')
@@ -33,6 +34,7 @@ export default function ConfirmationPage({ confirmedCount, onChange }: Confirmat
       >
         {isAttending && (
           <>
+            <LayoutDivider presentation={presentation} />
             {sections.events?.items.map((event) => (
               <View key={event.id} accessible>
                 <GuestText variant="strong" align="center">

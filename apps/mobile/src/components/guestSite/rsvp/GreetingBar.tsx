@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import Touchable from '@/components/ui/Touchable'
 import { useRememberedInvitation } from '@/hooks/useGuestRsvp'
 import { useGuestTheme } from '@/hooks/useGuestSite'
-import { sizes, spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme'
 
 import GuestIcon from '../ui/GuestIcon'
 import GuestText from '../ui/GuestText'
@@ -18,7 +18,7 @@ export default function GreetingBar({ onPress }: { onPress(): void }) {
   return (
     <Touchable onPress={onPress} style={[styles.bar, { backgroundColor: colors.button }]}>
       <GuestIcon name="mail-outline" color="on_button" />
-      <GuestText variant="strong" color="on_button" style={styles.text}>
+      <GuestText variant="strong" color="on_button" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
         {t('guest.rsvp.invitationFor', { name: invitation.name })}
       </GuestText>
     </Touchable>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import LayoutFooter from '@/components/layouts/LayoutFooter'
 import { useCoupleNames, useGuestSite, useGuestTheme } from '@/hooks/useGuestSite'
-import { spacing } from '@/theme'
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
 
 import GuestFrame from './GuestFrame'
 import GuestHeading from './GuestHeading'
@@ -26,7 +26,12 @@ export default function GuestPage({ title, footer, children }: PropsWithChildren
   const { colors } = useGuestTheme()
   const insets = useSafeAreaInsets()
   const coupleNames = (
-    <GuestText variant="strong" numberOfLines={1} style={styles.coupleNames}>
+    <GuestText
+      variant="strong"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={styles.coupleNames}
+    >
       {useCoupleNames()}
     </GuestText>
   )
