@@ -35,7 +35,7 @@ test('e-mails to guests', async ({ page }) => {
 
   for (const [kind, note] of Object.entries(notes)) {
     await couple.api.post(`${sitePath}/mailings`, { kind, note })
-    await captureNextEmail(page, mailbox, kind.replaceAll('_', '-'), 1400)
+    await captureNextEmail(page, mailbox, kind.replaceAll('_', '-'), 1320)
   }
 
   await page.getByRole('link').last().click()

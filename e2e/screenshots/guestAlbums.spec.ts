@@ -3,6 +3,7 @@ import { createPublishedSite, type TestCouple } from '../../apps/mobile/dev/test
 import { downloadDemoPhotos } from './demoPhotos'
 import { captureScreen, getText, test } from './fixtures'
 import { LANGUAGE } from './settings'
+import { openWebSection } from './webSections'
 
 const CAPTION = 'Fevereiro de 2019. Um bloco em Olinda, uma sombrinha emprestada.'
 
@@ -35,7 +36,7 @@ test('guest albums in the app and on the web', async ({ preview, page }) => {
   await preview.pressButton('guest.album.slideshow')
   await preview.capture('guest-albums/app-slideshow')
 
-  await page.goto(`${site.url}/#album`)
+  await openWebSection(page, site.url, 'album')
   await captureScreen(page, 'guest-albums/web-section', 1500)
   for (const [name, album] of Object.entries({ grid, empty, story })) {
     await page.goto(`${site.url}/albums/${album.id}`)

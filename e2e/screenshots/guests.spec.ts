@@ -1,5 +1,10 @@
 import { buildMailing, GUESTS_PATH } from '../../apps/mobile/dev/inMemoryApi/guestRecords'
-import { createDraftSite, createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import {
+  createDraftSite,
+  createPublishedSite,
+  getDateInDays,
+  signInWithPassword,
+} from '../../apps/mobile/dev/testServer/api'
 import { pickFiles } from './filePicker'
 import { getText, test } from './fixtures'
 import { LANGUAGE } from './settings'
@@ -35,7 +40,7 @@ test('guest list', async ({ preview, page }) => {
   await preview.capture('guests/regroup')
   await preview.pressButton('common.back')
   await preview.goOffline()
-  await preview.fillField('guests.search', 'xyz')
+  await page.getByRole('searchbox').fill('xyz')
   await preview.capture('guests/offline-no-results')
 })
 
@@ -150,6 +155,12 @@ test('sending over the daily limit', async ({ preview }) => {
   await preview.open('/guests/mailings/mailing-1', await signInWithPassword())
   await preview.waitForText('invitations.result.sending')
   await preview.capture('guests/send-progress')
+})
+
+test('sending on the wedding day', async ({ preview }) => {
+  await preview.open('/guests/send', await createPublishedSite({ wedding_date: getDateInDays(0) }))
+  await preview.waitForText('invitations.closed.title')
+  await preview.capture('guests/send-closed')
 })
 
 test('guests loading', async ({ preview }) => {

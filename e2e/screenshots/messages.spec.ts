@@ -1,6 +1,7 @@
 import { anonymousApi, createPublishedSite, type TestCouple } from '../../apps/mobile/dev/testServer/api'
 import { captureScreen, getText, test } from './fixtures'
 import { LANGUAGE } from './settings'
+import { openWebSection } from './webSections'
 
 const MESSAGES_PATH = '/sites/{site_id}/messages'
 const APPROVED_MESSAGES = {
@@ -76,7 +77,7 @@ test('guest messages on the web', async ({ page }) => {
   await page.goto(`${site.url}/messages`)
   await captureScreen(page, 'messages/web-wall', 1200)
 
-  await page.goto(`${(await createPublishedSite({ locale: LANGUAGE })).site.url}/#messages`)
+  await openWebSection(page, (await createPublishedSite({ locale: LANGUAGE })).site.url, 'messages')
   await captureScreen(page, 'messages/web-empty')
 
   await page.getByLabel(getText('guest.messages.form.author')).last().fill('Davi Rocha')

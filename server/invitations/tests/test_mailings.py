@@ -34,6 +34,11 @@ def create_guests(site, guest_count):
     return Guest.objects.bulk_create(guests)
 
 
+def delete_guests(client, site, guests):
+    response = client.post(f"/api/sites/{site.id}/guests/delete", {"guest_ids": [guest.id for guest in guests]})
+    assert response.status_code == 204
+
+
 def run_sweeps():
     advance_deliveries()
     deliver_due_emails()
@@ -88,14 +93,24 @@ def test_a_reminder_skips_a_guest_who_has_answered(site, owner, owner_client):
     assert response.json()["unsent"][0]["skip_reason"] == "already_answered"
 
 
-def test_a_refused_address_fails_and_leaves_the_guest_uninvited(site, owner_client, smtp_server):
-    GuestFactory(site=site, email="gone@example.com")
+@pytest.fixture
+def refused_guest(site, smtp_server):
     smtp_server.refused_recipients.add("gone@example.com")
+    return GuestFactory(site=site, email="gone@example.com")
 
+
+def test_a_refused_address_is_listed_as_failed(site, owner_client, refused_guest):
     mailing = get_mailing(owner_client, site, send_mailing(owner_client, site))
+
+    assert mailing["unsent"][0]["status"] == "failed"
+
+
+def test_a_refused_address_leaves_the_guest_uninvited(site, owner_client, refused_guest):
+    send_mailing(owner_client, site)
+
     run_sweeps()
 
-    assert (mailing["unsent"][0]["status"], site.guests.get().invited_at) == ("failed", None)
+    assert site.guests.get().invited_at is None
 
 
 def test_mail_stays_sending_while_smtp_is_down(site, owner_client, smtp_server):
@@ -121,7 +136,7 @@ def test_the_excess_is_sent_at_local_midnight(db, smtp_server, daily_limit_of_tw
 def test_a_guest_deleted_overnight_gets_nothing(site, owner_client, smtp_server, daily_limit_of_two):
     guests = create_guests(site, 3)
     send_mailing(owner_client, site)
-    guests[2].delete()
+    delete_guests(owner_client, site, guests[2:])
 
     with time_machine.travel(timedelta(days=1)):
         run_sweeps()
@@ -137,9 +152,9 @@ def test_a_queued_guest_is_not_queued_twice(site, owner_client, daily_limit_of_t
 
 
 def test_deleting_guests_does_not_restore_the_limit(site, owner_client, daily_limit_of_two):
-    create_guests(site, 2)
+    guests = create_guests(site, 2)
     send_mailing(owner_client, site)
-    site.guests.all().delete()
+    delete_guests(owner_client, site, guests)
     create_guests(site, 1)
 
     assert send_mailing(owner_client, site).json()["counts"]["queued"] == 1

@@ -15,10 +15,14 @@ def get_unsubscribe_path(message):
     return urlsplit(message["List-Unsubscribe"].strip(" <>")).path
 
 
-def test_both_parts_hold_the_personal_link_and_the_unsubscribe_link(guest, message):
-    for body in [get_text_body(message), get_html_body(message)]:
-        assert get_personal_url(guest) in body
-        assert get_unsubscribe_path(message) in body
+@pytest.mark.parametrize("get_body", [get_text_body, get_html_body])
+def test_each_part_holds_the_personal_link(guest, message, get_body):
+    assert get_personal_url(guest) in get_body(message)
+
+
+@pytest.mark.parametrize("get_body", [get_text_body, get_html_body])
+def test_each_part_holds_the_unsubscribe_link(message, get_body):
+    assert get_unsubscribe_path(message) in get_body(message)
 
 
 def test_the_card_is_a_public_image(message, browser):
@@ -56,16 +60,29 @@ def test_the_email_is_in_the_sites_language(site, guest, owner_client, smtp_serv
 
 
 @pytest.mark.parametrize("partner_name", ['Zoë, "<b>" <x@example.com>', 'Zoe, "<b>" <x@example.com>'])
-def test_typed_text_stays_text(site, owner_client, smtp_server, partner_name):
+def test_a_partners_name_stays_text_in_the_from_header(site, guest, owner_client, smtp_server, partner_name):
     Site.objects.filter(id=site.id).update(partner_a=partner_name)
-    GuestFactory(site=site, name="<b>{{ city }}</b> D'Ávila", email="ana@example.com")
+
+    send_mailing(owner_client, site)
+
+    assert [address.display_name for address in smtp_server.messages[0]["From"].addresses] == [f"{partner_name} & Leo"]
+
+
+def test_typed_markup_is_escaped_in_the_html_part(site, owner_client, smtp_server):
+    Site.objects.filter(id=site.id).update(partner_a="<b>Zoe</b>")
+    GuestFactory(site=site, name="<b>Ana</b>", email="ana@example.com")
 
     send_mailing(owner_client, site, note="<b>Venha</b>")
 
-    message = smtp_server.messages[0]
-    assert [address.display_name for address in message["From"].addresses] == [f"{partner_name} & Leo"]
-    assert "<b>" not in get_html_body(message)
-    assert "Olá, <b>{{ city }}</b> D'Ávila!" in get_text_body(message)
+    assert "<b>" not in get_html_body(smtp_server.messages[0])
+
+
+def test_a_guests_name_is_verbatim_in_the_text_part(site, owner_client, smtp_server):
+    GuestFactory(site=site, name="<b>{{ city }}</b> D'Ávila", email="ana@example.com")
+
+    send_mailing(owner_client, site)
+
+    assert "Olá, <b>{{ city }}</b> D'Ávila!" in get_text_body(smtp_server.messages[0])
 
 
 def test_opening_the_unsubscribe_link_changes_nothing(site, message, browser):

@@ -1,5 +1,7 @@
 from urllib.parse import parse_qs, urlsplit
 
+import pytest
+
 from guests.selectors import get_personal_url
 
 
@@ -7,11 +9,18 @@ def get_whatsapp_path(guest):
     return f"/api/sites/{guest.site_id}/guests/{guest.id}/whatsapp-message"
 
 
-def test_the_whatsapp_link_opens_the_guests_chat_with_the_personal_link(guest, owner_client):
-    url = urlsplit(owner_client.get(get_whatsapp_path(guest), {"kind": "invitation"}).json()["url"])
+@pytest.fixture
+def whatsapp_url(guest, owner_client):
+    return urlsplit(owner_client.get(get_whatsapp_path(guest), {"kind": "invitation"}).json()["url"])
 
-    text = parse_qs(url.query)["text"][0]
-    assert (url.netloc, url.path) == ("wa.me", "/5581998761234")
+
+def test_the_whatsapp_link_opens_the_guests_chat(whatsapp_url):
+    assert (whatsapp_url.netloc, whatsapp_url.path) == ("wa.me", "/5581998761234")
+
+
+def test_the_whatsapp_text_is_personal(guest, whatsapp_url):
+    text = parse_qs(whatsapp_url.query)["text"][0]
+
     assert text.startswith("Olá, Conceição Araújo!")
     assert text.endswith(f"{get_personal_url(guest)}\n\nAna & Leo")
 

@@ -2,6 +2,11 @@ import { t } from 'i18next'
 
 import type { GuestTotals } from '@/lib/guestList'
 
+const NO_BREAK_SPACE = '\u00a0'
+
+/** A line can break between the two totals, but not between a number and its unit. */
 export function describeGuestTotals({ invitationCount, peopleCount }: GuestTotals): string {
-  return `${t('guests.invitationCount', { count: invitationCount })} · ${t('guests.peopleCount', { count: peopleCount })}`
+  return [t('guests.invitationCount', { count: invitationCount }), t('guests.peopleCount', { count: peopleCount })]
+    .map((total) => total.replace(' ', NO_BREAK_SPACE))
+    .join(' · ')
 }

@@ -19,6 +19,9 @@
   padding: 1.25rem 24px 1.5rem;
   text-align: center;
 }
+.message figcaption {
+  font-size: min(0.875rem, 7vw);
+}
 .message::before {
   content: '“' / '';
   height: 1.5rem;

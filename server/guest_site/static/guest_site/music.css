@@ -46,7 +46,7 @@
   align-items: center;
   gap: 12px;
   padding-inline: 12px;
-  font-size: 0.875rem;
+  font-size: min(0.875rem, 6vw);
   font-variant-numeric: lining-nums tabular-nums;
   white-space: nowrap;
 }
@@ -64,7 +64,7 @@
   min-height: 3.25rem;
   padding: 0.5rem 12px;
   border-radius: var(--field-radius);
-  font-size: 1rem;
+  font-size: min(1rem, 7.5vw);
   line-height: 1.3;
   text-decoration: none;
 }

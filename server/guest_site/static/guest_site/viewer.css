@@ -63,8 +63,8 @@
   inset: 0 0 auto;
   display: flex;
   align-items: center;
-  gap: 0.5rem;
-  padding: 0.75rem 0.75rem 1.5rem 1.25rem;
+  gap: 8px;
+  padding: 12px 12px 24px 20px;
   background: linear-gradient(rgb(0 0 0 / 65%), transparent);
 }
 
@@ -76,14 +76,14 @@
 .viewer-button {
   display: grid;
   place-items: center;
-  width: 2.75rem;
-  height: 2.75rem;
+  width: 44px;
+  height: 44px;
   padding: 0;
   border: 0;
   border-radius: 50%;
   background: rgb(60 64 74 / 70%);
   color: inherit;
-  font-size: 1.125rem;
+  font-size: 18px;
   cursor: pointer;
 }
 
@@ -96,24 +96,25 @@
 .viewer-previous,
 .viewer-next {
   position: absolute;
-  top: calc(50% - 1.375rem);
+  top: calc(50% - 22px);
 }
 
 .viewer-previous {
-  left: 0.75rem;
+  left: 12px;
 }
 
 .viewer-next {
-  right: 0.75rem;
+  right: 12px;
 }
 
 .viewer-caption {
   position: absolute;
   inset: auto 0 0;
   max-height: 30%;
-  padding: 1rem max(1.25rem, 50% - 20rem) 1.5rem;
+  padding: 16px max(20px, 50% - 20rem) 24px;
   overflow: auto;
   background: rgb(11 13 18 / 75%);
   text-align: center;
+  font-size: min(1em, 7.5vw);
   white-space: pre-line;
 }

@@ -7,11 +7,11 @@
   <title>{{ title }} · Convidalia</title>
   <link rel="icon" href="data:,">
   <style nonce="{{ nonce }}">
-    body { margin: 0; background: #fcfaf6; color: #141b2d; font: 1.0625rem/1.6 system-ui, sans-serif; text-align: center }
-    main { box-sizing: border-box; display: grid; gap: 1rem; place-content: center; justify-items: center; min-height: 100svh; max-width: 28rem; margin: auto; padding: 2rem 1.5rem; overflow-wrap: anywhere }
-    h1 { margin: 0; font: 400 1.875rem/1.2 Georgia, serif; text-wrap: balance }
+    body { margin: 0; background: #fcfaf6; color: #141b2d; font: 1rem/1.5 system-ui, sans-serif; text-align: center }
+    main { box-sizing: border-box; display: grid; gap: 1rem; place-content: center; justify-items: center; min-height: 100svh; max-width: 28rem; margin: auto; padding: 32px 20px; overflow-wrap: anywhere }
+    h1 { margin: 0; font: 400 min(1.875rem, 13vw)/1.2 Georgia, serif; text-wrap: balance }
     p { margin: 0; color: #565f70 }
-    button { margin-top: .5rem; padding: .875rem 2rem; border: 1px solid #141b2d; border-radius: 999px; background: #141b2d; color: #fff; font: inherit; font-weight: 600; cursor: pointer }
+    button { margin-top: .5rem; padding: 14px 32px; border: 1px solid #141b2d; border-radius: 28px; background: #141b2d; color: #fff; font: inherit; font-weight: 600; cursor: pointer }
     button[name] { background: none; color: inherit }
     .wordmark { margin-top: 2rem; color: #855c1b; font: italic 1.375rem Georgia, serif }
   </style>

@@ -3,11 +3,13 @@
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="color-scheme" content="light only">
   <title>{{ notice.subject }}</title>
 </head>
 <body style="margin:0;padding:28px 16px;background:#FCFAF6;color:#141B2D;font:16px/1.55 -apple-system,'Segoe UI',Helvetica,Arial,sans-serif">
   <div style="max-width:480px;margin:0 auto">
-    <p style="margin:0 0 20px;text-align:center;font:32px Georgia,serif">Convidalia</p>
+    <p style="margin:0;text-align:center;font:32px Georgia,serif">Convidalia</p>
+    <div style="width:44px;margin:12px auto 22px;border-top:2px solid #D7A35D"></div>
     <div style="padding:28px 24px;background:#FFFFFF;border:1px solid #E8E2D8;border-radius:22px;overflow-wrap:anywhere">
       <h1 style="margin:0;font-size:20px;line-height:1.3">{{ notice.subject }}</h1>
       {% for paragraph in notice.paragraphs %}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import ListCell from '@/components/screen/ListCell'
 import Column from '@/components/ui/Column'
 import { useCoupleNames, useGuestTheme } from '@/hooks/useGuestSite'
 import { type ScreenQuery, usePullToRefresh, useScreenStatus } from '@/hooks/useScreenQuery'
@@ -53,11 +54,12 @@ export default function GuestListPage<Item>({ title, header, query, list }: Gues
   return (
     <GuestFrame barContent={coupleNames}>
       <FlashList
+        CellRendererComponent={ListCell}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column style={styles.header}>
             <GuestHeading title={title} />
-            {header}
+            <Column style={styles.centered}>{header}</Column>
           </Column>
         }
         ListFooterComponent={footer}
@@ -71,5 +73,6 @@ export default function GuestListPage<Item>({ title, header, query, list }: Gues
 const styles = StyleSheet.create({
   coupleNames: { flex: 1, paddingRight: spacing.screenPadding },
   content: { paddingHorizontal: spacing.screenPadding },
-  header: { alignItems: 'center', paddingTop: 32, paddingBottom: spacing.section },
+  centered: { alignItems: 'center' },
+  header: { paddingTop: 32, paddingBottom: spacing.section },
 })

@@ -9,6 +9,7 @@ import IconCircle from '@/components/ui/IconCircle'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useGuestExport } from '@/hooks/useGuests'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { GuestExport } from '@/lib/api/guests'
 
 interface ExportCardProps {
@@ -19,12 +20,13 @@ interface ExportCardProps {
 
 export default function ExportCard({ kind, icon, rowCount }: ExportCardProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const download = useGuestExport()
 
   return (
     <Card>
       <Row>
-        <IconCircle icon={icon} />
+        {!isNarrow && <IconCircle icon={icon} />}
         <Column isFlexible gap="none">
           <Typography variant="bodyStrong">{t(`guests.export.${kind}.title`)}</Typography>
           <Typography variant="caption" color="textSecondary">
@@ -32,7 +34,9 @@ export default function ExportCard({ kind, icon, rowCount }: ExportCardProps) {
           </Typography>
         </Column>
       </Row>
-      <Typography color="textSecondary">{t(`guests.export.${kind}.description`)}</Typography>
+      <Typography variant={isNarrow ? 'caption' : 'body'} color="textSecondary">
+        {t(`guests.export.${kind}.description`)}
+      </Typography>
       <Row gap="small" canWrap>
         {(['xlsx', 'csv'] as const).map((fileFormat) => (
           <Button

@@ -9,6 +9,7 @@ import IconCircle from '@/components/ui/IconCircle'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Guest } from '@/lib/api/guests'
 
 import RsvpBadge from './RsvpBadge'
@@ -22,11 +23,12 @@ function getSeatRsvp(attending: boolean | null): Guest['rsvp'] {
 export default function GuestAnswerCard({ guest }: { guest: Guest }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
+  const isNarrow = useIsNarrow()
 
   return (
     <Card>
       <Row isSpread canWrap>
-        <Column gap="none" style={styles.status}>
+        <Column isFlexible gap="none" style={isNarrow && styles.fullRow}>
           <Typography variant="bodyStrong">{t(`guests.page.status.${guest.rsvp}`)}</Typography>
           {guest.rsvp_source && guest.answered_at && (
             <Typography variant="caption" color="textSecondary">
@@ -64,5 +66,5 @@ export default function GuestAnswerCard({ guest }: { guest: Guest }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexShrink: 1 },
+  fullRow: { minWidth: '100%' },
 })

@@ -8,10 +8,13 @@ import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import SearchField from '@/components/ui/SearchField'
 import type { GuestFilter } from '@/hooks/useGuestList'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Guest } from '@/lib/api/guests'
 
 import GroupSheet from './GroupSheet'
 import { RSVP_VALUES } from './rsvpStyles'
+
+const MIN_FULL_PLACEHOLDER_WIDTH = 350
 
 interface GuestFiltersProps {
   filter: GuestFilter
@@ -21,6 +24,7 @@ interface GuestFiltersProps {
 
 export default function GuestFilters({ filter, matchingGuests, onChange }: GuestFiltersProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow(MIN_FULL_PLACEHOLDER_WIDTH)
   const [isGroupSheetOpen, setIsGroupSheetOpen] = useState(false)
 
   return (
@@ -29,7 +33,7 @@ export default function GuestFilters({ filter, matchingGuests, onChange }: Guest
         <Column isFlexible>
           <SearchField
             value={filter.search}
-            placeholder={t('guests.search')}
+            placeholder={t(isNarrow ? 'guests.searchShort' : 'guests.search')}
             onChangeText={(search) => onChange({ search })}
           />
         </Column>

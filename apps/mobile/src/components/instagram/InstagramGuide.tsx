@@ -8,6 +8,7 @@ import ListGroup from '@/components/ui/ListGroup'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { openExternalUrl } from '@/lib/externalLinks'
 import { colors, radii, spacing } from '@/theme'
 
@@ -22,6 +23,7 @@ interface InstagramGuideProps {
 
 export default function InstagramGuide({ errorKey, isOpening, onPickArchive }: InstagramGuideProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
 
   return (
     <Screen
@@ -41,13 +43,13 @@ export default function InstagramGuide({ errorKey, isOpening, onPickArchive }: I
     >
       <ListGroup>
         {INSTRUCTION_KEYS.map((step, index) => (
-          <Row key={step} style={styles.step}>
+          <Row key={step} canWrap style={styles.step}>
             <View style={styles.number}>
               <Typography variant="label" color="goldText" maxFontSizeMultiplier={1.3}>
                 {index + 1}
               </Typography>
             </View>
-            <Column isFlexible gap="tiny">
+            <Column isFlexible gap="tiny" style={isNarrow && styles.fullRow}>
               <Typography variant="bodyStrong">{t(`albums.instagram.steps.${step}.title`)}</Typography>
               <Typography variant="caption" color="textSecondary">
                 {t(`albums.instagram.steps.${step}.body`)}
@@ -69,6 +71,7 @@ export default function InstagramGuide({ errorKey, isOpening, onPickArchive }: I
 
 const styles = StyleSheet.create({
   step: { alignItems: 'flex-start', padding: spacing.cardPadding },
+  fullRow: { minWidth: '100%' },
   number: {
     width: 32,
     height: 32,

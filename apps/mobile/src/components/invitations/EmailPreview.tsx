@@ -29,7 +29,7 @@ export default function EmailPreview({ preview, note }: { preview: MailingPrevie
           </Typography>
         ))}
         <View style={[styles.button, { backgroundColor: preview.colors.button }]}>
-          <Typography variant="badge" style={{ color: preview.colors.on_button }}>
+          <Typography variant="badge" align="center" style={{ color: preview.colors.on_button }}>
             {preview.button_label}
           </Typography>
         </View>

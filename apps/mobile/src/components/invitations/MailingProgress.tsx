@@ -8,6 +8,7 @@ import Notice from '@/components/ui/Notice'
 import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Mailing } from '@/lib/api/invitations'
 
 const STATUS_TONES = { sent: 'success', queued: 'warning', skipped: 'neutral', failed: 'danger' } as const
@@ -15,6 +16,7 @@ const STATUSES = Object.keys(STATUS_TONES) as (keyof typeof STATUS_TONES)[]
 
 export default function MailingProgress({ counts }: { counts: Mailing['counts'] }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const emailCount = counts.sent + counts.sending + counts.queued + counts.failed
   const isSending = counts.sending > 0
   const hasSent = !isSending && counts.sent > 0
@@ -22,7 +24,9 @@ export default function MailingProgress({ counts }: { counts: Mailing['counts'] 
   return (
     <Card>
       <Row aria-live="polite">
-        <IconCircle icon={hasSent ? 'checkmark' : 'paper-plane-outline'} tone={hasSent ? 'success' : 'gold'} />
+        {!isNarrow && (
+          <IconCircle icon={hasSent ? 'checkmark' : 'paper-plane-outline'} tone={hasSent ? 'success' : 'gold'} />
+        )}
         <Column isFlexible gap="none">
           <Typography variant="heading">
             {t(isSending ? 'invitations.result.sending' : 'invitations.result.finished')}

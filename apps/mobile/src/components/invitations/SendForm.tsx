@@ -39,6 +39,7 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
   const recipients = listAudience(audience)
   const emailCount = recipients.filter(canReceiveEmail).length
   const phoneRecipients = recipients.filter((guest) => guest.phone !== '')
+  const unreachableCount = recipients.filter((guest) => !canReceiveEmail(guest) && guest.phone === '').length
 
   const form = useMailingForm(kind, recipients, (mailing) => router.replace(`/guests/mailings/${mailing.id}`))
   const note = useWatch({ control: form.control, name: 'note' })
@@ -103,6 +104,7 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
         <SectionHeading title={t('invitations.send.recipients')} />
         <OptionList<Audience> options={audiences.map(describeAudience)} value={audience} onChange={setAudience} />
         {recipients.length === 0 && <Notice message={t('invitations.errors.no_recipients')} />}
+        {unreachableCount > 0 && <Notice message={t('invitations.send.unreachable', { count: unreachableCount })} />}
         {deferredCount > 0 && <Notice tone="warning" message={t('invitations.deferred', { count: deferredCount })} />}
         <SectionHeading title={t('invitations.send.preview')} />
         <QueryContent query={previewQuery} skeleton={<Skeleton height={480} />}>

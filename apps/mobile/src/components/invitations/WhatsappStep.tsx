@@ -12,6 +12,7 @@ import ProgressMeter from '@/components/ui/ProgressMeter'
 import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useWhatsappMessage, type WhatsappQueue } from '@/hooks/useInvitations'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useSite } from '@/hooks/useSite'
 import type { Guest } from '@/lib/api/guests'
 import type { MessageKind } from '@/lib/api/invitations'
@@ -30,6 +31,7 @@ interface WhatsappStepProps {
 export default function WhatsappStep({ guest, kind, guestCount, queue }: WhatsappStepProps) {
   const { t } = useTranslation()
   const site = useSite()
+  const isNarrow = useIsNarrow()
   const messageQuery = useWhatsappMessage(guest.id, kind)
   const url = messageQuery.data?.url
   const position = t('invitations.whatsapp.position', { number: queue.stepCount + 1, total: guestCount })
@@ -64,7 +66,7 @@ export default function WhatsappStep({ guest, kind, guestCount, queue }: Whatsap
       <ProgressMeter segments={[{ fraction: queue.stepCount / guestCount, color: 'success' }]} />
       <Card>
         <Row aria-live="polite">
-          <Avatar name={guest.name} />
+          {!isNarrow && <Avatar name={guest.name} />}
           <Column isFlexible gap="none">
             <Typography variant="bodyStrong">{guest.name}</Typography>
             <Typography variant="caption" color="textSecondary">
@@ -74,7 +76,7 @@ export default function WhatsappStep({ guest, kind, guestCount, queue }: Whatsap
         </Row>
         <QueryContent query={messageQuery} skeleton={<Skeleton height={240} radius={radii.small} />}>
           {({ text }) => (
-            <Column style={styles.bubble}>
+            <Column style={[styles.bubble, !isNarrow && styles.indented]}>
               <Typography variant="caption">{text}</Typography>
             </Column>
           )}
@@ -88,8 +90,8 @@ export default function WhatsappStep({ guest, kind, guestCount, queue }: Whatsap
 }
 
 const styles = StyleSheet.create({
+  indented: { marginLeft: spacing.section },
   bubble: {
-    marginLeft: spacing.section,
     padding: spacing.cardPadding,
     borderRadius: radii.small,
     borderBottomRightRadius: spacing.tiny,

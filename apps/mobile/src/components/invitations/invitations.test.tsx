@@ -43,6 +43,12 @@ test('nothing is sent when the couple declines the confirmation', async () => {
   expect(api.listRequests('post', MAILINGS_PATH)).toEqual([])
 })
 
+test('recipients without an e-mail or a phone are counted before sending', async () => {
+  await renderApp('/guests/send', { api: createGuestListApi([...GUESTS, buildGuest()]) })
+
+  expect(await screen.findByText(/1 guest can’t be reached/)).toBeVisible()
+})
+
 test('a draft is asked to publish first', async () => {
   const api = createGuestListApi(GUESTS, createInMemoryApi({ site: buildSite({ status: 'draft' }) }))
   await renderApp('/guests/send', { api })
@@ -61,16 +67,23 @@ test('the skipped list leads into the WhatsApp queue', async () => {
   expect(await screen.findByText('(11) 91234-5678')).toBeVisible()
 })
 
-test("the queue opens a guest's message and moves to the next guest", async () => {
+test("the queue opens a guest's message", async () => {
   await renderApp(QUEUE_URL, { api: createApi() })
 
   await pressButton('Open in WhatsApp')
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://wa.me/olga')
+})
+
+test('the queue moves to the next guest after opening a message', async () => {
+  await renderApp(QUEUE_URL, { api: createApi() })
+
+  await pressButton('Open in WhatsApp')
+
   expect(await screen.findByText('Rui Teles')).toBeVisible()
 })
 
-test('undo removes the mark and returns to that guest', async () => {
+test('undo deletes the delivery', async () => {
   const api = createApi()
   await renderApp(QUEUE_URL, { api })
   await pressButton('Open in WhatsApp')
@@ -78,10 +91,18 @@ test('undo removes the mark and returns to that guest', async () => {
   await pressButton('Undo')
 
   expect(api.listRequests('delete', DELIVERY_PATH)).toHaveLength(1)
+})
+
+test('undo returns to the previous guest', async () => {
+  await renderApp(QUEUE_URL, { api: createApi() })
+  await pressButton('Open in WhatsApp')
+
+  await pressButton('Undo')
+
   expect(await screen.findByText('Olga Prado')).toBeVisible()
 })
 
-test('a failed mark keeps the queue on the same guest', async () => {
+test('a failure to record the delivery keeps the queue on the same guest', async () => {
   const api = createApi()
   api.fail('post', MESSAGE_PATH, 500, 'unknown')
   await renderApp(QUEUE_URL, { api })

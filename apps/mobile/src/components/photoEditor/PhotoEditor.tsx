@@ -10,7 +10,6 @@ import ChipRow from '@/components/ui/ChipRow'
 import Column from '@/components/ui/Column'
 import FilterChip from '@/components/ui/FilterChip'
 import Icon from '@/components/ui/Icon'
-import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import { usePhotoEditor } from '@/hooks/usePhotoEditor'
 import type { AlbumPhoto } from '@/lib/api/albums'
@@ -83,8 +82,9 @@ export default function PhotoEditor({ photo }: { photo: AlbumPhoto }) {
     <ScreenFrame
       title={t('albums.editor.title')}
       actions={
-        <IconButton
-          icon="arrow-undo-outline"
+        <Button
+          variant="text"
+          isCompact
           label={t('albums.editor.restore')}
           isDisabled={!editor.canRestore}
           onPress={editor.restoreOriginal}

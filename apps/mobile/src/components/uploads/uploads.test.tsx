@@ -34,12 +34,20 @@ async function queueOffline(app) {
   await screen.findByText('1 photo queued')
 }
 
-test('a sent photo appears in the album and leaves no copy on the phone', async () => {
-  const { files } = await openAlbum()
+test('an uploaded photo appears in the album', async () => {
+  await openAlbum()
 
   await pressButton('Add photos')
 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeVisible()
+})
+
+test('an uploaded photo leaves no copy on the phone', async () => {
+  const { files } = await openAlbum()
+
+  await pressButton('Add photos')
+  await screen.findByRole('button', { name: 'Photo 1 of 1' })
+
   expect(files.listFiles('uploads')).toEqual([])
 })
 
