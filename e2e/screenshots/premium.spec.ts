@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { createDraftSite } from '../../apps/mobile/dev/testServer/api'
-import { getText, test } from './fixtures'
+import { test } from './fixtures'
 
 const PREMIUM_URL = '/premium?layoutId=azulejo-cobalt'
 
