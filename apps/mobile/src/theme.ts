@@ -73,7 +73,7 @@ export const sizes = { touchTarget: 44, control: 52, icon: 20 } as const
 export const MAX_CONTROL_FONT_SCALE = 1.5
 
 /** Keeps a 13-letter word on one line of a list row on a 320-point screen. */
-export const MAX_ROW_TITLE_FONT_SCALE = 1.75
+export const MAX_ROW_TITLE_FONT_SCALE = 1.6
 
 export const animations = { fadeDurationMs: 300, pulseDurationMs: 900, pressedScale: 0.98 } as const
 
