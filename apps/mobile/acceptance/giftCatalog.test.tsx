@@ -17,7 +17,7 @@ test("a variant chosen in the catalogue joins the list in the site's language", 
   const couple = await createDraftSite()
   await renderAppOnServer('/gifts?section=catalog', { account: couple })
 
-  await fillField('Gift or destination', 'boat trip noronha')
+  await fillField('Search ideas', 'boat trip noronha')
   await screen.findByText('1 idea')
   await pressButton(/Boat trip/)
   await pressButton('Só para nós dois')

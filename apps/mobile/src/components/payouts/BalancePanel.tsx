@@ -3,7 +3,6 @@ import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import Row from '@/components/ui/Row'
 import Typography from '@/components/ui/Typography'
 import { useFormatters } from '@/hooks/useFormatters'
 import type { Balance } from '@/lib/api/payouts'
@@ -15,29 +14,32 @@ export default function BalancePanel({ balance, children }: PropsWithChildren<{ 
   const { formatMoney } = useFormatters()
   return (
     <LinearGradient colors={[colors.primary, colors.primaryRaised]} start={[0, 0]} end={[1, 1]} style={styles.panel}>
-      <Row isSpread canWrap gap="small">
-        <View accessible style={styles.figures}>
-          <Typography variant="caption" color="textOnPrimarySecondary">
-            {t('payouts.balance.available')}
-          </Typography>
-          <Typography variant="figure" color="textOnPrimary">
-            {balance ? formatMoney(balance.balance_cents) : '—'}
-          </Typography>
-        </View>
-        {children}
-      </Row>
-      <Typography variant="caption" color="textOnPrimarySecondary">
-        {balance ? t('payouts.balance.giftTotal', { amount: formatMoney(balance.gift_total_cents) }) : ' '}
-      </Typography>
+      <View accessible style={styles.figures}>
+        <Typography variant="caption" color="textOnPrimarySecondary">
+          {t('payouts.balance.available')}
+        </Typography>
+        <Typography variant="figure" color="textOnPrimary">
+          {balance ? formatMoney(balance.balance_cents) : '—'}
+        </Typography>
+        <Typography variant="caption" color="textOnPrimarySecondary">
+          {balance ? t('payouts.balance.giftTotal', { amount: formatMoney(balance.gift_total_cents) }) : ' '}
+        </Typography>
+      </View>
+      {children ? <View style={styles.action}>{children}</View> : null}
     </LinearGradient>
   )
 }
 
 const styles = StyleSheet.create({
   panel: {
-    gap: spacing.tiny,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
     padding: spacing.cardPadding,
     borderRadius: radii.card,
   },
-  figures: { flexShrink: 1, gap: 2 },
+  // The figures take a row's free space, so the button grows only when it wraps to its own row.
+  figures: { flexGrow: 1000, flexShrink: 1, gap: 2 },
+  action: { flexGrow: 1 },
 })

@@ -5,6 +5,7 @@ import GiftPicture from '@/components/gifts/GiftPicture'
 import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
 import { useGuestNavigation, useGuestTheme } from '@/hooks/useGuestSite'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { GiftOffer } from '@/lib/api/checkout'
 import { radii, sizes, spacing } from '@/theme'
 
@@ -13,10 +14,14 @@ import GuestIcon from '../ui/GuestIcon'
 import GuestText from '../ui/GuestText'
 import GiftPrice from './GiftPrice'
 
+// In points. Below it, half the window does not fit a 14-letter word at the full title size.
+const MIN_FULL_SIZE_TITLE_WIDTH = 360
+
 export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffer; isCheckoutOpen: boolean }) {
   const { t } = useTranslation()
   const { colors, buttonRadius } = useGuestTheme()
   const { openPage } = useGuestNavigation()
+  const isNarrow = useIsNarrow(MIN_FULL_SIZE_TITLE_WIDTH)
   const isGiven = item.available_share_count === 0
   const canGive = isCheckoutOpen && !isGiven
 
@@ -25,7 +30,7 @@ export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffe
       <GiftPicture photo={item.photo} picture={item.picture} />
       <View style={styles.body}>
         <Column gap="tiny" style={styles.texts}>
-          <GuestText variant="strong" numberOfLines={4} style={styles.title}>
+          <GuestText variant="strong" numberOfLines={4} style={isNarrow ? styles.narrowTitle : styles.title}>
             {item.title}
           </GuestText>
           <GiftPrice item={item} />
@@ -64,6 +69,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.small, padding: spacing.gap },
   texts: { flexGrow: 1 },
   title: { fontSize: 16, lineHeight: 21 },
+  narrowTitle: { fontSize: 14, lineHeight: 19 },
   caption: { fontSize: 13, lineHeight: 18 },
   track: { height: 6, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.pill },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.tiny },

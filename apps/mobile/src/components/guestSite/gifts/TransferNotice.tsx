@@ -10,6 +10,8 @@ import GuestText from '../ui/GuestText'
 import CopyButton from './CopyButton'
 import PaymentDetail from './PaymentDetail'
 
+const MAX_AMOUNT_FONT_SCALE = 1.15
+
 interface TransferNoticeProps {
   payment: GiverPayment
   instructions: NonNullable<GiverPayment['transfer_instructions']>
@@ -26,7 +28,7 @@ export default function TransferNotice({ payment, instructions, children }: Prop
       title={t(isPix ? 'guest.payment.pix.title' : 'guest.payment.transfer.title')}
       message={t(isPix ? 'guest.payment.pix.copyBody' : 'guest.payment.transfer.body')}
     >
-      <GuestText variant="strong" align="center" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+      <GuestText variant="strong" align="center" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE} style={styles.amount}>
         {formatMoney(payment.amount_cents)}
       </GuestText>
       {isPix ? (
