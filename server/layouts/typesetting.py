@@ -11,6 +11,7 @@ from layouts.nodes import Node, NodeRole, Text, TextAlignment
 from layouts.typefaces import LINE_BOX_HEIGHT, TYPEFACES, measure_text
 
 BUTTON_HEIGHT = 50
+MIN_BUTTON_WIDTH = 160
 BUTTON_RADII: dict[ButtonShape, int] = {"pill": 25, "rounded": 10, "square": 0}
 PART_GAP = 15
 SCRIPT_DESCENDER_GAP = 8
@@ -88,7 +89,7 @@ def wrap_rows(area: TextArea, text: Text) -> list[Row]:
 
 def build_action_row(layout: Layout, area: TextArea, label: str, scale: float) -> Row:
     text = Text(label, f"{layout.design.typography.body}-bold", 16, layout.palette.on_button)
-    width = min(measure_text(label, text.typeface_id) * text.size + 60, area.box.width.units)
+    width = min(max(measure_text(label, text.typeface_id) * text.size + 60, MIN_BUTTON_WIDTH), area.box.width.units)
     height = BUTTON_HEIGHT * scale
     x = 0 if area.alignment == "left" else (area.box.width.units - width) / 2
     radius = BUTTON_RADII[layout.design.button_shape] * scale

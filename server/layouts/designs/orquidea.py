@@ -98,7 +98,7 @@ DESIGN = Design(
     styles=("floral", "tropical"),
     composition="split_photo",
     intro="handwriting",
-    typography=Typography(display="italiana", accent="allura", body="jost"),
+    typography=Typography(display="cormorant-italic", accent="allura", body="jost"),
     palettes=select_palettes("fuchsia mauve lavender champagne peach aubergine emerald onyx"),
     layers=(
         Layer(SPRAY, "top", "panel", "center", dy=2, scale=0.92, is_in_front=True, only="portrait"),

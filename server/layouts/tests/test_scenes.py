@@ -57,16 +57,23 @@ def test_names_of_1_to_60_letters_stay_inside_the_text_area(design_id):
             assert list_overflowing_lines(layout, orientation, create_content(*names)) == []
 
 
-@pytest.mark.parametrize("cover_jpeg", [None, COVER_JPEG], ids=["without_cover", "with_cover"])
 @pytest.mark.parametrize("design_id", DESIGNS)
-def test_design_renders_names_of_1_and_60_letters(design_id, cover_jpeg):
+def test_design_renders_names_of_1_and_60_letters(design_id):
     layout = get_first_layout(design_id)
 
-    short, long = (render_hero_image(layout, create_content(*names), (98, 160), cover_jpeg) for names in NAME_PAIRS[:2])
+    short, long = (render_hero_image(layout, create_content(*names), (98, 160)) for names in NAME_PAIRS[:2])
 
     assert ImageChops.difference(short, long).getbbox() is not None
-    has_cover_pixels = any(green > 245 and red < 10 for _, (red, green, _) in long.getcolors(98 * 160))
-    assert has_cover_pixels == (cover_jpeg is not None and has_photo_slot(layout.design))
+
+
+@pytest.mark.parametrize("design_id", DESIGNS)
+def test_design_shows_the_cover_only_in_a_photo_slot(design_id):
+    layout = get_first_layout(design_id)
+
+    image = render_hero_image(layout, create_content(), (98, 160), COVER_JPEG)
+
+    has_cover_pixels = any(green > 245 and red < 10 for _, (red, green, _) in image.getcolors(98 * 160))
+    assert has_cover_pixels == has_photo_slot(layout.design)
 
 
 @given(
@@ -107,14 +114,14 @@ def test_intro_lasts_under_three_seconds(intro_id, orientation):
 
 
 @pytest.mark.parametrize("intro_id", INTROS)
-def test_intro_ends_with_the_scene_at_rest(intro_id):
+def test_intro_ends_with_the_nodes_untransformed(intro_id):
     nodes = [node for node in build_intro_nodes(intro_id, "portrait") if node.animation and node.role != "overlay"]
 
     assert {node.animation.keyframes[-1] for node in nodes} <= {Keyframe(1), Keyframe(1, reveal=1)}
 
 
 @pytest.mark.parametrize("intro_id", INTROS)
-def test_intro_ends_with_its_overlay_out_of_sight(intro_id):
+def test_intro_ends_with_its_overlay_invisible(intro_id):
     overlays = [node for node in build_intro_nodes(intro_id, "portrait") if node.role == "overlay"]
     endings = [node.animation.keyframes[-1] for node in overlays]
 

@@ -37,7 +37,7 @@
 .button.compact {
   min-height: 2.75rem;
   padding: 0.375rem 16px;
-  font-size: 1rem;
+  font-size: min(1rem, 8vw);
 }
 
 .button.block {
@@ -215,8 +215,9 @@ legend {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 0.75rem;
+  gap: 12px;
   min-height: 2.75rem;
+  font-size: min(1em, 9vw);
   font-weight: 600;
   list-style: none;
   cursor: pointer;

@@ -69,7 +69,14 @@ export default function GuestHome() {
         onScroll={handleScroll}
         scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.accent} />}
+        refreshControl={
+          <RefreshControl
+            {...refreshProps}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
       >
         <GreetingBar onPress={() => scrollToSection('rsvp')} />
         <LayoutHero

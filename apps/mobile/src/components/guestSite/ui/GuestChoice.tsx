@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
     minWidth: '45%',
+    maxWidth: '100%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

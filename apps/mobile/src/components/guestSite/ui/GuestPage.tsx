@@ -4,12 +4,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import LayoutFooter from '@/components/layouts/LayoutFooter'
-import { useCoupleNames, useGuestSite, useGuestTheme } from '@/hooks/useGuestSite'
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme'
+import { useGuestSite, useGuestTheme } from '@/hooks/useGuestSite'
+import { spacing } from '@/theme'
 
 import GuestFrame from './GuestFrame'
 import GuestHeading from './GuestHeading'
-import GuestText from './GuestText'
 
 // Keeps the focused field's error and the button after it above the keyboard.
 const KEYBOARD_CLEARANCE = 110
@@ -25,19 +24,9 @@ export default function GuestPage({ title, footer, children }: PropsWithChildren
   const { presentation } = useGuestSite()
   const { colors } = useGuestTheme()
   const insets = useSafeAreaInsets()
-  const coupleNames = (
-    <GuestText
-      variant="strong"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      style={styles.coupleNames}
-    >
-      {useCoupleNames()}
-    </GuestText>
-  )
 
   return (
-    <GuestFrame barContent={coupleNames}>
+    <GuestFrame>
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -59,7 +48,6 @@ export default function GuestPage({ title, footer, children }: PropsWithChildren
 }
 
 const styles = StyleSheet.create({
-  coupleNames: { flex: 1, paddingRight: spacing.screenPadding },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.cardPadding, paddingHorizontal: spacing.screenPadding, paddingTop: 32 },
   footer: { paddingHorizontal: spacing.screenPadding, paddingTop: spacing.gap, borderTopWidth: 1 },
