@@ -5,7 +5,6 @@ import { z } from 'zod'
 
 import {
   buildGuestsQuery,
-  buildRsvpCountsQuery,
   buildRsvpRecordsQuery,
   createGuest,
   deleteGuests,
@@ -42,10 +41,6 @@ export function useGuestGroups(): string[] {
   const { locale } = useSite()
   const guests = useGuests().data
   return useMemo(() => listGroups(guests ?? [], locale), [guests, locale])
-}
-
-export function useRsvpCounts() {
-  return useQuery(buildRsvpCountsQuery(useSite().id))
 }
 
 export function useRsvpRecords(guestId: string) {

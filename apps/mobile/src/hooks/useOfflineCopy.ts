@@ -10,7 +10,7 @@ import { buildOwnershipQuery } from '@/lib/api/coOwners'
 import { buildDomainQuery } from '@/lib/api/domains'
 import { buildEventsQuery } from '@/lib/api/events'
 import { buildGiftItemsQuery } from '@/lib/api/gifts'
-import { buildGuestsQuery, buildRsvpCountsQuery } from '@/lib/api/guests'
+import { buildGuestsQuery } from '@/lib/api/guests'
 import { buildDesignsQuery } from '@/lib/api/layouts'
 import { buildMessagesQuery } from '@/lib/api/messages'
 import { buildTracksQuery } from '@/lib/api/music'
@@ -26,7 +26,6 @@ const START_DELAY_MS = 1500
 
 const SITE_QUERY_BUILDERS = [
   buildGuestsQuery,
-  buildRsvpCountsQuery,
   buildEventsQuery,
   buildGiftItemsQuery,
   buildBalanceQuery,

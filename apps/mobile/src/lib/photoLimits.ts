@@ -1,8 +1,7 @@
-import { MAX_FILE_BYTES } from './files'
+import limits from '@/generated/limits.json'
 
-// The server refuses more pixels than MAX_PIXEL_COUNT, and stores no edge longer than MAX_EDGE.
-const MAX_PIXEL_COUNT = 70_000_000
-const MAX_EDGE = 4096
+// The server refuses more than `maxFileBytes` or `maxPixelCount`, and stores no edge longer than `maxEdge`.
+const { maxEdge, maxFileBytes, maxPixelCount } = limits.upload
 
 interface PhotoSize {
   width: number
@@ -12,6 +11,6 @@ interface PhotoSize {
 
 /** Returns the width to which the phone shrinks a photo that the server would refuse, or null to send it as it is. */
 export function findReducedWidth({ width, height, sizeBytes }: PhotoSize): number | null {
-  if (sizeBytes <= MAX_FILE_BYTES && width * height <= MAX_PIXEL_COUNT) return null
-  return Math.round(width * Math.min(1, MAX_EDGE / Math.max(width, height)))
+  if (sizeBytes <= maxFileBytes && width * height <= maxPixelCount) return null
+  return Math.round(width * Math.min(1, maxEdge / Math.max(width, height)))
 }

@@ -139,7 +139,7 @@
 }
 
 .album-list > li {
-  width: min(50% - 0.5rem, 18rem);
+  width: clamp(min(8rem, 100%), 50% - 0.5rem, 18rem);
 }
 
 .album-link {

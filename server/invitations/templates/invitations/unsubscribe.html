@@ -11,7 +11,7 @@
     main { box-sizing: border-box; display: grid; gap: 1rem; place-content: center; justify-items: center; min-height: 100svh; max-width: 28rem; margin: auto; padding: 32px 20px; overflow-wrap: anywhere }
     h1 { margin: 0; font: 400 min(1.875rem, 13vw)/1.2 Georgia, serif; text-wrap: balance }
     p { margin: 0; color: #565f70 }
-    button { margin-top: .5rem; padding: 14px 32px; border: 1px solid #141b2d; border-radius: 28px; background: #141b2d; color: #fff; font: inherit; font-weight: 600; cursor: pointer }
+    button { margin-top: .5rem; padding: 14px 28px; border: 1px solid #141b2d; border-radius: 28px; background: #141b2d; color: #fff; font: inherit; font-size: min(1rem, 8vw); font-weight: 600; cursor: pointer }
     button[name] { background: none; color: inherit }
     .wordmark { margin-top: 2rem; color: #855c1b; font: italic 1.375rem Georgia, serif }
   </style>

@@ -11,6 +11,7 @@ import ListRowFrame from '@/components/ui/ListRowFrame'
 import Notice from '@/components/ui/Notice'
 import { type ImportDraft, useImportReview } from '@/hooks/useGuestImport'
 import { translateError } from '@/i18n/errors'
+import { joinTotals } from '@/i18n/guestTotals'
 import { showToast } from '@/lib/feedback'
 
 import ColumnMapping from './ColumnMapping'
@@ -48,7 +49,7 @@ export default function ImportReviewScreen({ draft, onChangeSource }: { draft: I
   return (
     <ListScreen
       title={t('guests.import.review')}
-      subtitle={preview.guests.length > 0 ? totals.join(' · ') : t('guests.import.nothingNew')}
+      subtitle={preview.guests.length > 0 ? joinTotals(...totals) : t('guests.import.nothingNew')}
       actions={
         <Button
           variant="text"

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import ListCell from '@/components/screen/ListCell'
 import Column from '@/components/ui/Column'
-import { useCoupleNames, useGuestTheme } from '@/hooks/useGuestSite'
+import { useGuestTheme } from '@/hooks/useGuestSite'
 import { type ScreenQuery, usePullToRefresh, useScreenStatus } from '@/hooks/useScreenQuery'
 import { getErrorCode } from '@/lib/requestError'
 import { spacing } from '@/theme'
@@ -16,7 +16,6 @@ import GuestErrorAlert from './ui/GuestErrorAlert'
 import GuestFrame from './ui/GuestFrame'
 import GuestHeading from './ui/GuestHeading'
 import GuestOfflineNote from './ui/GuestOfflineNote'
-import GuestText from './ui/GuestText'
 
 interface GuestListPageProps<Item> {
   title: string
@@ -33,11 +32,6 @@ export default function GuestListPage<Item>({ title, header, query, list }: Gues
   const insets = useSafeAreaInsets()
   const status = useScreenStatus(query)
 
-  const coupleNames = (
-    <GuestText variant="strong" numberOfLines={1} style={styles.coupleNames}>
-      {useCoupleNames()}
-    </GuestText>
-  )
   const footer = (
     <Column style={{ paddingTop: spacing.gap, paddingBottom: insets.bottom + spacing.section }}>
       {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} color={colors.button} />}
@@ -52,7 +46,7 @@ export default function GuestListPage<Item>({ title, header, query, list }: Gues
   )
 
   return (
-    <GuestFrame barContent={coupleNames}>
+    <GuestFrame>
       <FlashList
         CellRendererComponent={ListCell}
         contentContainerStyle={styles.content}
@@ -71,7 +65,6 @@ export default function GuestListPage<Item>({ title, header, query, list }: Gues
 }
 
 const styles = StyleSheet.create({
-  coupleNames: { flex: 1, paddingRight: spacing.screenPadding },
   content: { paddingHorizontal: spacing.screenPadding },
   centered: { alignItems: 'center' },
   header: { paddingTop: 32, paddingBottom: spacing.section },

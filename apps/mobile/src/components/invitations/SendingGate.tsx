@@ -21,6 +21,7 @@ export default function SendingGate({ title, children }: PropsWithChildren<{ tit
           icon="heart-outline"
           title={t('invitations.closed.title')}
           message={t('invitations.errors.sending_closed')}
+          action={{ label: t('invitations.closed.action'), onPress: () => router.replace('/guests/export') }}
         />
       ) : (
         <EmptyState

@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query'
 
+import limits from '@/generated/limits.json'
 import { TRANSIENT_QUERY } from '@/lib/queryClient'
 
 import { fetchAllPages, sendRequest } from './request'
@@ -12,8 +13,8 @@ export type PublicPhoto = Schema<'PublicPhoto'>
 export type AlbumChanges = Schema<'PatchedAlbumChangeRequest'>
 export type PhotoEdit = Schema<'PhotoEdit'>
 
-export const MAX_ALBUM_COUNT = 30
-export const MAX_PHOTO_COUNT = 2000
+export const MAX_ALBUM_COUNT = limits.site.maxAlbumCount
+export const MAX_PHOTO_COUNT = limits.site.maxPhotoCount
 
 export function buildAlbumsQuery(siteId: string) {
   return queryOptions({

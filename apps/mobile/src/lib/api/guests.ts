@@ -1,5 +1,7 @@
 import { queryOptions } from '@tanstack/react-query'
 
+import limits from '@/generated/limits.json'
+
 import { fetchAllPages, sendRequest, shareDownload } from './request'
 import type { Schema } from './types'
 
@@ -15,20 +17,13 @@ export interface GuestExport {
   file_format: 'xlsx' | 'csv'
 }
 
-export const MAX_GUEST_COUNT = 5000
+export const MAX_GUEST_COUNT = limits.site.maxGuestCount
 
 /** The whole list, in the alphabetical order of the site's locale, so that search and filters work offline. */
 export function buildGuestsQuery(siteId: string) {
   return queryOptions({
     queryKey: ['guests', siteId],
     queryFn: () => fetchAllPages('/sites/{site_id}/guests', { params: { site_id: siteId } }),
-  })
-}
-
-export function buildRsvpCountsQuery(siteId: string) {
-  return queryOptions({
-    queryKey: ['guests', siteId, 'counts'],
-    queryFn: () => sendRequest('get', '/sites/{site_id}/guests/counts', { params: { site_id: siteId } }),
   })
 }
 

@@ -1,12 +1,14 @@
 import { queryOptions } from '@tanstack/react-query'
 
+import limits from '@/generated/limits.json'
+
 import { fetchAllPages, sendRequest } from './request'
 import type { Schema } from './types'
 
 export type Track = Schema<'Track'>
 type TrackInput = Schema<'TrackInputRequest'>
 
-export const MAX_TRACK_COUNT = 50
+export const MAX_TRACK_COUNT = limits.site.maxTrackCount
 
 export function buildTracksQuery(siteId: string) {
   return queryOptions({
