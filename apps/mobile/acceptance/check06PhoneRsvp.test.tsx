@@ -12,7 +12,7 @@ test('check 6: a phone RSVP of "no" recorded by staff replaces the answer, with 
   await renderAppOnServer('/', { account: await signInAsSpecialist() })
 
   await pressButton('Phone RSVP', 'tab')
-  await fillField('Couple, city or address', site.slug)
+  await fillField('Couple or city', site.slug)
   await pressButton(/Ana & Leo/)
   await fillField('Name or invitation code', 'conceicao')
   await pressButton(/Yes, 2\/3/)

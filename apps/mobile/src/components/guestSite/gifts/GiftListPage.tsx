@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import ChipRow from '@/components/ui/ChipRow'
 import Column from '@/components/ui/Column'
 import Row from '@/components/ui/Row'
-import { useCoupleNames } from '@/hooks/useGuestSite'
 import type { GiftOffer } from '@/lib/api/checkout'
 import type { SectionProps } from '@/lib/api/guestSite'
 import { spacing } from '@/theme'
@@ -58,13 +57,7 @@ export default function GiftListPage({ section }: SectionProps<'gifts'>) {
   )
 
   return (
-    <GuestFrame
-      barContent={
-        <GuestText variant="strong" numberOfLines={1} style={styles.coupleNames}>
-          {useCoupleNames()}
-        </GuestText>
-      }
-    >
+    <GuestFrame>
       <FlashList
         data={splitIntoRows(items)}
         keyExtractor={([firstItem]) => firstItem.id}
@@ -79,5 +72,4 @@ export default function GiftListPage({ section }: SectionProps<'gifts'>) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.section, paddingBottom: spacing.small },
-  coupleNames: { flex: 1, paddingRight: spacing.screenPadding },
 })
