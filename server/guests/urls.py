@@ -7,7 +7,6 @@ urlpatterns = [
     path("guest/rsvp", public.GuestRsvpView.as_view()),
     path("guest/invitations/<str:token>", public.PersonalInvitationView.as_view()),
     path("sites/<uuid:site_id>/guests", guests.GuestListView.as_view()),
-    path("sites/<uuid:site_id>/guests/counts", guests.RsvpCountsView.as_view()),
     path("sites/<uuid:site_id>/guests/import", spreadsheets.GuestImportView.as_view()),
     path("sites/<uuid:site_id>/guests/export", spreadsheets.GuestExportView.as_view()),
     path("sites/<uuid:site_id>/guests/regroup", guests.GuestRegroupView.as_view()),

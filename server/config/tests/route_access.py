@@ -109,7 +109,6 @@ ALLOWED_CALLERS = {
     "GET /sites/{site_id}/guests/{guest_id}/deliveries": OWNERS,
     "GET /sites/{site_id}/guests/{guest_id}/whatsapp-message": OWNERS,
     "POST /sites/{site_id}/guests/{guest_id}/whatsapp-message": OWNERS,
-    "GET /sites/{site_id}/guests/counts": OWNERS,
     "POST /sites/{site_id}/guests/delete": OWNERS,
     "GET /sites/{site_id}/guests/export": OWNERS,
     "POST /sites/{site_id}/guests/import": OWNERS,

@@ -88,7 +88,7 @@ def test_the_totals_agree_with_the_list_and_the_caterers_list(site, owner, owner
     GuestFactory(site=site, seats=4)
     path = f"/api/sites/{site.id}/guests"
 
-    counts = owner_client.get(f"{path}/counts").json()
+    counts = owner_client.get(f"/api/sites/{site.id}/summary").json()["rsvp_counts"]
 
     assert counts == {
         "invitations": {"total": 3, "yes": 1, "no": 1, "pending": 1},

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from core.idempotency import idempotent
 from core.pagination import PAGE_PARAMETERS, build_page_response, describe_page
 from core.serializers import validate_input
-from guests.selectors import count_rsvps, list_guests
+from guests.selectors import list_guests
 from guests.serializers.guests import (
     GuestChangesSerializer,
     GuestInputSerializer,
@@ -16,7 +16,6 @@ from guests.serializers.guests import (
     GuestSelectionSerializer,
     GuestSerializer,
     RegroupInputSerializer,
-    RsvpCountsSerializer,
     RsvpRecordSerializer,
 )
 from guests.serializers.seats import RsvpInputSerializer
@@ -65,12 +64,6 @@ class GuestAnswerListView(SiteOwnerView):
         guest = get_object_or_404(self.site.guests, id=guest_id)
         record_rsvp(guest=guest, actor=self.user, **validate_input(RsvpInputSerializer, request.data))
         return Response(GuestSerializer(guest).data)
-
-
-class RsvpCountsView(SiteOwnerView):
-    @extend_schema(responses=RsvpCountsSerializer)
-    def get(self, request: Request, site_id: UUID) -> Response:
-        return Response(RsvpCountsSerializer(count_rsvps(site=self.site)).data)
 
 
 class GuestRegroupView(SiteOwnerView):
