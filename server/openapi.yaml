@@ -3334,34 +3334,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /sites/{site_id}/guests/counts:
-    get:
-      operationId: get_rsvp_counts
-      description: Open to the site's owners. Handlers reach every row through `self.site`.
-      parameters:
-      - in: path
-        name: site_id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - sites
-      security:
-      - jwtAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/RsvpCounts'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
   /sites/{site_id}/guests/delete:
     post:
       operationId: post_guest_deletion
