@@ -6,7 +6,7 @@
   justify-content: center;
   gap: 0.5rem;
   min-height: 3.25rem;
-  padding: 0.625rem 24px;
+  padding: 0.625rem min(24px, 4vw);
   border: 1.5px solid var(--color-button);
   border-radius: var(--button-radius);
   background: var(--color-button);
@@ -149,19 +149,22 @@ legend {
 }
 
 .choices {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(6.5rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 0.625rem;
 }
 
 .choices.stacked {
+  display: grid;
   grid-template-columns: minmax(0, 1fr);
 }
 
 .choice {
   display: flex;
+  flex: 1;
   align-items: center;
   gap: 0.625rem;
+  min-width: fit-content;
   min-height: 3.25rem;
   padding: 0.5rem 12px;
   border: 1.5px solid var(--color-muted);
