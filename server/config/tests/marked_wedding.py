@@ -37,7 +37,7 @@ class MarkedWedding:
 def send_request(client, method, path, body):
     response = getattr(client, method)(f"/api{path}", body)
     assert response.status_code < 300, response.json()
-    return response.data
+    return response.json() if response.content else None
 
 
 def create_marked_wedding(site):
