@@ -10,10 +10,13 @@ import { formatTimeZone } from '@/lib/format'
 import type { SiteFormValues } from '@/lib/siteForm'
 
 export default function RegionFields({ form, isCountryLocked }: { form: SiteForm; isCountryLocked?: boolean }) {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const { control } = form
   const [countryCode, timeZone] = useWatch({ control, name: ['country_code', 'time_zone'] })
   const country = getCountry(countryCode)
+  const countryOptions = COUNTRY_CODES.map((code) => ({ value: code, label: t(`site.countries.${code}`) })).sort(
+    (first, second) => first.label.localeCompare(second.label, i18n.language),
+  )
   const timeZones = [...new Set([...country.time_zones, timeZone])]
 
   function applyCountryDefaults(newCountryCode: string): void {
@@ -33,7 +36,7 @@ export default function RegionFields({ form, isCountryLocked }: { form: SiteForm
         hint={t(isCountryLocked ? 'site.form.currencyLocked' : 'site.form.currency', {
           currency: country.currency_code,
         })}
-        options={COUNTRY_CODES.map((code) => ({ value: code, label: t(`site.countries.${code}`) }))}
+        options={countryOptions}
         isDisabled={isCountryLocked}
         onValueChange={applyCountryDefaults}
       />
