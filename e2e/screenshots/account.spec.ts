@@ -15,6 +15,11 @@ test('account', async ({ preview }) => {
   await preview.capture('account/privacy-policy')
   await preview.pressButton('common.back')
 
+  await preview.pressButton('account.legal.terms')
+  await preview.waitForText('account.legal.revisedOn')
+  await preview.capture('account/terms')
+  await preview.pressButton('common.back')
+
   await preview.pressButton('account.password.change')
   await preview.pressButton('common.save')
   await preview.capture('account/password')
@@ -48,6 +53,15 @@ test('export and deletion', async ({ preview }) => {
   await preview.pressButton('account.deletion.submit')
   await preview.waitForText('account.deletion.pending.title')
   await preview.capture('account/deletion-pending')
+})
+
+test('an export that is being built', async ({ preview }) => {
+  const timestamp = new Date().toISOString()
+  const dataExport = { id: '1', download_url: null, size_bytes: null, created_at: timestamp, expires_at: timestamp }
+  preview.api.setRecord('/me/data-export', { export: dataExport })
+  await preview.open('/profile/export', await createPublishedSite())
+  await preview.waitForText('account.export.pending.title')
+  await preview.capture('account/export-pending')
 })
 
 test('inviting a co-owner', async ({ preview }) => {

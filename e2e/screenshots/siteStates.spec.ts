@@ -1,5 +1,5 @@
 import { buildEvent, buildSite } from '../../apps/mobile/dev/inMemoryApi/records'
-import { createPublishedSite, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
+import { createPublishedSite, getDateInDays, signInWithPassword } from '../../apps/mobile/dev/testServer/api'
 import limits from '../../apps/mobile/src/generated/limits.json'
 import { downloadDemoPhotos } from './demoPhotos'
 import { getText, test } from './fixtures'
@@ -68,6 +68,24 @@ test('a failed save', async ({ preview }) => {
   await preview.pressButton('common.save')
   await preview.waitForText('common.errors.unknown')
   await preview.capture('site/details-failed', 1250)
+})
+
+test('saving a new date', async ({ preview, page }) => {
+  preview.api.stall('patch', '/sites/{site_id}')
+  await preview.open('/site-details', await createPublishedSite())
+  await preview.pressButton('site.form.date')
+  await page.locator('input[type=date]').fill(getDateInDays(250))
+  await preview.pressButton('site.form.date')
+  await preview.pressButton('common.save')
+  await preview.waitForText('site.form.checkEvents')
+  await preview.capture('site/details-saving', 1250)
+})
+
+test('a screen that throws', async ({ preview }) => {
+  preview.api.addRoute('get', SUMMARY_PATH, () => ({ status: 200, body: {} }))
+  await preview.open('/site', await signInWithPassword())
+  await preview.waitForText('common.loadFailed')
+  await preview.capture('site/crash')
 })
 
 test('an unknown route', async ({ preview }) => {
