@@ -114,3 +114,18 @@ test('web states', async ({ page }) => {
     await captureScreen(page, `guest-web/${name}`)
   }
 })
+
+test('web site after the wedding', async ({ page, request }) => {
+  const { site } = await createSampleSite()
+  await request.post(`${SERVER_URL}/dev/sites/${site.id}/backdate-wedding`)
+  await page.goto(`${site.url}/#content`)
+  await captureScreen(page, 'guest-web/after-wedding')
+})
+
+test('a form sent from the preview of a draft', async ({ page }) => {
+  const { site } = await createDraftSite({ locale: LANGUAGE })
+  await page.goto(`${SERVER_URL}${site.preview_url}`)
+  await page.goto(`${SERVER_URL}/s/${site.slug}/rsvp`)
+  await searchByName(page, 'Davi Rocha')
+  await captureScreen(page, 'guest-web/preview-read-only')
+})

@@ -66,3 +66,10 @@ test('setup jobs', async ({ preview, page }) => {
     await preview.pressButton('common.back')
   }
 })
+
+test('no setup jobs', async ({ preview }) => {
+  preview.api.setRows('/staff/setup-jobs', [])
+  await preview.open('/staff/setup-jobs', await signInAsSpecialist())
+  await preview.waitForText('staff.jobs.empty.title')
+  await preview.capture('staff/jobs-empty')
+})

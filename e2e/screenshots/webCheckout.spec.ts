@@ -9,6 +9,7 @@ import {
   pressSandboxButton,
   startPayment,
 } from '../../apps/mobile/dev/testServer/payments'
+import { signInAsFinanceStaff } from '../../apps/mobile/dev/testServer/staff'
 import { captureScreen, getText } from './fixtures'
 import { LANGUAGE } from './settings'
 
@@ -71,4 +72,21 @@ test('web bank transfer in Mexico', async ({ page }) => {
 
   await page.goto(`${couple.site.url}/gifts/payments/${payment.id}?token=${payment.token}`)
   await captureScreen(page, 'web-gifts/payment-transfer', 1000)
+})
+
+test('web refunded payment and closed checkout', async ({ page }) => {
+  const couple = await createPublishedSite({ locale: LANGUAGE })
+  const item = await createHoneymoonItem(couple)
+  const { id, token } = await giveGift(couple, item.id)
+  await couple.api.post(`/sites/${couple.site.id}/received-gifts/${id}/refund`)
+  const { api: financeApi } = await signInAsFinanceStaff()
+  const { data: refunds } = await financeApi.get('/finance/refunds')
+  const refund = refunds.results.find((row: { payment: { id: string } }) => row.payment.id === id)
+  await financeApi.post(`/finance/refunds/${refund.id}/complete`)
+  await page.goto(`${couple.site.url}/gifts/payments/${id}?token=${token}`)
+  await captureScreen(page, 'web-gifts/payment-refunded')
+
+  await couple.api.put('/me/deletion')
+  await page.goto(`${couple.site.url}/gifts/${item.id}`)
+  await captureScreen(page, 'web-gifts/checkout-closed')
 })
