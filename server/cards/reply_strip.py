@@ -31,7 +31,7 @@ def render_reply_strip(layout: Layout, strip: ReplyStrip, pixel_width: int) -> I
     ]
     for line, typeface_id, center_y in zip(strip.lines, (body, f"{body}-bold"), (62, 80), strict=True):
         size = min(12, TEXT_WIDTH / measure_text(line, typeface_id))
-        elements.append(draw_text(Text(line, typeface_id, size, palette.ink, alignment="left"), MARGIN, center_y))
+        elements.append(draw_text(Text(line, typeface_id, size, palette.text, alignment="left"), MARGIN, center_y))
     size_in_pixels = (pixel_width, round(pixel_width * HEIGHT / WIDTH))
     return rasterize_svg(wrap_svg(WIDTH, HEIGHT, "".join(elements)), size_in_pixels, layout)
 

@@ -77,7 +77,7 @@ class MailingSerializer(MailingSummarySerializer):
 
 class MessageColorsSerializer(serializers.Serializer):
     surface = serializers.CharField()
-    ink = serializers.CharField()
+    text = serializers.CharField()
     heading = serializers.CharField()
     button = serializers.CharField()
     on_button = serializers.CharField()

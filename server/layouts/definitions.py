@@ -13,7 +13,7 @@ Anchor = Literal["top-left", "top", "top-right", "left", "center", "right", "bot
 LayerTarget = Literal["canvas", "panel", "photo", "text"]
 Repeat = Literal["none", "x", "y", "both"]
 ColorRole = Literal[
-    "background", "surface", "ink", "muted", "heading", "accent", "button", "on_button", "line",
+    "background", "surface", "text", "muted", "heading", "accent", "button", "on_button", "line",
     "primary", "secondary", "tertiary", "highlight", "foliage", "foliage_light",
 ]  # fmt: skip
 ColorFamily = Literal["green", "blue", "pink", "red", "orange", "yellow", "purple", "neutral", "dark"]
@@ -33,13 +33,13 @@ IntroId = Literal[
 class PageColors:
     """The #rrggbb colours of text, controls and surfaces.
 
-    `ink`, `muted`, `heading`, `accent` and `button` reach a contrast of 4.5 on both `background` and `surface`,
+    `text`, `muted`, `heading`, `accent` and `button` reach a contrast of 4.5 on both `background` and `surface`,
     and `on_button` on `button`. `line` and `border` are decoration only.
     """
 
     background: str
     surface: str
-    ink: str
+    text: str
     muted: str
     heading: str
     accent: str

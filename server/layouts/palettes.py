@@ -29,12 +29,12 @@ def create_palette(palette_id: str, family: ColorFamily, page_colors: str, artwo
     is_dark = is_dark_color(background)
     surface = mix_colors(background, WHITE, 0.055 if is_dark else 0.7)
     heading, accent = ensure_contrast(heading, background, surface), ensure_contrast(accent, background, surface)
-    ink = heading if is_dark else mix_colors(heading, "#24211f", 0.7)
+    text = heading if is_dark else mix_colors(heading, "#24211f", 0.7)
     return Palette(
-        id=palette_id, family=family, background=background, surface=surface, ink=ink,
-        muted=ensure_contrast(mix_colors(ink, background, 0.25), background, surface), heading=heading, accent=accent,
+        id=palette_id, family=family, background=background, surface=surface, text=text,
+        muted=ensure_contrast(mix_colors(text, background, 0.25), background, surface), heading=heading, accent=accent,
         button=accent if is_dark else heading, on_button=background if is_dark else WHITE, line=line,
-        border=mix_colors(background, ink, 0.14), primary=primary, secondary=secondary, tertiary=tertiary,
+        border=mix_colors(background, text, 0.14), primary=primary, secondary=secondary, tertiary=tertiary,
         highlight=highlight, foliage=foliage, foliage_light=foliage_light,
     )  # fmt: skip
 

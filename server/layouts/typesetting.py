@@ -71,7 +71,7 @@ def build_caption_rows(layout: Layout, area: TextArea, content: HeroContent, par
         case "eyebrow":
             return wrap_rows(area, Text(content.eyebrow.upper(), f"{body}-bold", 13 * scale, palette.accent, 0.2))
         case "message":
-            return wrap_rows(area, Text(content.message, body, 13.5 * scale, palette.ink))
+            return wrap_rows(area, Text(content.message, body, 13.5 * scale, palette.text))
         case "details":
             lines = [Text(line.upper(), f"{body}-bold", 14 * scale, palette.muted, 0.12) for line in content.details]
             return [row for line in lines for row in wrap_rows(area, line)]

@@ -15,7 +15,7 @@ from layouts.scene import has_photo_slot
 from layouts.typefaces import FONT_DIRECTORY, TYPEFACES, load_advances
 
 TEXT_ROLE_PAIRS = [
-    *product(["ink", "muted", "heading", "accent", "button"], ["background", "surface"]),
+    *product(["text", "muted", "heading", "accent", "button"], ["background", "surface"]),
     ("on_button", "button"),
 ]
 

@@ -66,7 +66,7 @@ export function createGuestListApi(guests: Schema<'Guest'>[], api = createInMemo
     body: 'É com muita alegria que convidamos você para o nosso casamento.',
     button_label: 'Confirmar presença',
     card_url: '/card-images/invitation.jpg',
-    colors: { surface: '#ffffff', ink: '#222222', heading: '#334433', button: '#334433', on_button: '#ffffff' },
+    colors: { surface: '#ffffff', text: '#222222', heading: '#334433', button: '#334433', on_button: '#ffffff' },
     remaining_email_count: 500,
   })
   return api

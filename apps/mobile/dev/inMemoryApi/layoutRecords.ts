@@ -1,6 +1,6 @@
 import type { Schema } from '../../src/lib/api/types'
 
-const INK = '#34483a'
+const TEXT_COLOR = '#34483a'
 const PAPER = '#f7f7f0'
 
 function buildFont(id: string): Schema<'FontFile'> {
@@ -32,7 +32,7 @@ export function buildTextNode(value: string, fields: Partial<Schema<'SceneNode'>
     fill: null,
     stroke: null,
     stroke_width: 0,
-    text: { value, typeface_id: 'cormorant', size: 50, color: INK, letter_spacing: 0, alignment: 'center' },
+    text: { value, typeface_id: 'cormorant', size: 50, color: TEXT_COLOR, letter_spacing: 0, alignment: 'center' },
     animation: null,
     ...fields,
   }
@@ -46,11 +46,11 @@ export function buildPresentation(nodes = [buildTextNode('Ana e Leo')]): Schema<
       colors: {
         background: PAPER,
         surface: '#ffffff',
-        ink: INK,
-        muted: INK,
-        heading: INK,
-        accent: INK,
-        button: INK,
+        text: TEXT_COLOR,
+        muted: TEXT_COLOR,
+        heading: TEXT_COLOR,
+        accent: TEXT_COLOR,
+        button: TEXT_COLOR,
         on_button: '#ffffff',
         line: '#c6b27e',
         border: '#dcddd5',
@@ -81,7 +81,7 @@ export function buildDesign(id: string, fields: Partial<Schema<'Design'>> = {}):
     palette_name: paletteId,
     color_family: colorFamily,
     background: PAPER,
-    swatch: INK,
+    swatch: TEXT_COLOR,
     thumbnail_url: `/layout-assets/1/thumbnails/${id}-${paletteId}/en.webp`,
   })
   return {

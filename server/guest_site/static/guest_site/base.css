@@ -29,7 +29,7 @@ body {
   min-height: 100svh;
   margin: 0;
   background: var(--color-background);
-  color: var(--color-ink);
+  color: var(--color-text);
   font: 1.125rem/1.6 var(--font-body);
   word-spacing: 0.06em;
   overflow-wrap: anywhere;
@@ -60,7 +60,7 @@ main {
 }
 
 :focus-visible {
-  outline: 3px solid var(--color-ink);
+  outline: 3px solid var(--color-text);
   outline-offset: 3px;
 }
 

@@ -6,7 +6,7 @@
   justify-content: center;
   gap: 0.5rem;
   min-height: 3.25rem;
-  padding: 0.625rem min(24px, 4vw);
+  padding: 0.625rem clamp(12px, 100vw - 17rem, 24px);
   border: 1.5px solid var(--color-button);
   border-radius: var(--button-radius);
   background: var(--color-button);
@@ -22,14 +22,14 @@
 
 .button.secondary {
   background: none;
-  color: var(--color-ink);
+  color: var(--color-text);
 }
 
 .button.plain {
   padding-inline: 0.5rem;
   border-color: transparent;
   background: none;
-  color: var(--color-ink);
+  color: var(--color-text);
   text-decoration: underline;
   text-underline-offset: 0.2em;
 }
@@ -97,7 +97,7 @@ legend {
   border: 1.5px solid var(--color-muted);
   border-radius: var(--field-radius);
   background: var(--color-surface);
-  color: var(--color-ink);
+  color: var(--color-text);
   font: inherit;
 }
 
@@ -145,7 +145,7 @@ legend {
 
 .alert.info {
   background: var(--color-tint);
-  color: var(--color-ink);
+  color: var(--color-text);
 }
 
 .choices {
@@ -203,7 +203,7 @@ legend {
 
 .badge.quiet {
   background: var(--color-tint);
-  color: var(--color-ink);
+  color: var(--color-text);
 }
 
 .action-list {

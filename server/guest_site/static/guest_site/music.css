@@ -15,7 +15,7 @@
   border: 1px solid var(--color-border);
   border-radius: 50%;
   background: var(--color-surface);
-  color: var(--color-ink);
+  color: var(--color-text);
   font-size: 18px;
   box-shadow: 0 2px 12px rgb(0 0 0 / 18%);
   list-style: none;

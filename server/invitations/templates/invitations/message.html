@@ -15,7 +15,7 @@
     <tr><td>
       <a href="{{ recipient.personal_url }}" style="color:{{ colors.heading }};text-decoration:none"><img src="{{ card_url }}" width="520" alt="{{ content.subject }}" style="display:block;width:100%;height:auto;border:0;border-bottom:1px solid {{ colors.border }};font:22px/1.4 Georgia,serif;text-align:center"></a>
     </td></tr>
-    <tr><td align="center" style="padding:30px 24px 32px;color:{{ colors.ink }};font:16px/1.6 -apple-system,'Segoe UI',Helvetica,Arial,sans-serif;overflow-wrap:anywhere">
+    <tr><td align="center" style="padding:30px 24px 32px;color:{{ colors.text }};font:16px/1.6 -apple-system,'Segoe UI',Helvetica,Arial,sans-serif;overflow-wrap:anywhere">
       <h1 style="margin:0;color:{{ colors.heading }};font:400 26px/1.25 Georgia,serif">{{ greeting }}</h1>
       <p style="margin:14px 0 0">{{ content.body }}</p>
       {% if note %}<p style="margin:18px 0 0;font:italic 17px/1.6 Georgia,serif">{{ note|linebreaksbr }}</p>{% endif %}

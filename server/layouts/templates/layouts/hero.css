@@ -76,11 +76,11 @@
   border: 1px solid var(--color-border);
   border-radius: var(--button-radius);
   background: var(--color-surface);
-  color: var(--color-ink);
+  color: var(--color-text);
   font: 600 0.875rem/1.3 var(--font-body);
 }
 .hero-skip :focus-visible + span {
-  outline: 3px solid var(--color-ink);
+  outline: 3px solid var(--color-text);
 }
 @keyframes hero-skip-end {
   to {

@@ -12,7 +12,7 @@ const CARD_ASPECT_RATIO = 5 / 7
 
 /** The e-mail's subject, card and wording, in the colors of the site's layout. */
 export default function EmailPreview({ preview, note }: { preview: MailingPreview; note: string }) {
-  const inkStyle = { color: preview.colors.ink }
+  const textStyle = { color: preview.colors.text }
   return (
     <Card isFlush>
       <Typography variant="label" style={styles.subject}>
@@ -24,7 +24,7 @@ export default function EmailPreview({ preview, note }: { preview: MailingPrevie
           {preview.greeting}
         </Typography>
         {[preview.body, note].filter(Boolean).map((paragraph, index) => (
-          <Typography key={index} variant="caption" align="center" style={inkStyle}>
+          <Typography key={index} variant="caption" align="center" style={textStyle}>
             {paragraph}
           </Typography>
         ))}

@@ -39,7 +39,7 @@ export default function LayoutHero({ presentation, cover, height, width, onActio
       {!isFinished && (
         <Pressable role="button" style={[StyleSheet.absoluteFill, styles.skipArea]} onPress={skipIntro}>
           <View style={[styles.skipLabel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-            <Typography variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={{ color: colors.ink }}>
+            <Typography variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={{ color: colors.text }}>
               {t('guest.hero.skip_intro')}
             </Typography>
           </View>

@@ -62,7 +62,7 @@ export default function SiteSample({ preview, introKey }: { preview: Schema<'Lay
           <Text allowFontScaling={false} style={[styles.text, { fontFamily: fonts.bold, color: theme.colors.accent }]}>
             {formatDate(site.wedding_date, 'long', getRegionalLocale(site.locale, site.country_code))}
           </Text>
-          <Text allowFontScaling={false} style={[styles.text, { fontFamily: fonts.body, color: theme.colors.ink }]}>
+          <Text allowFontScaling={false} style={[styles.text, { fontFamily: fonts.body, color: theme.colors.text }]}>
             {site.city}
           </Text>
         </View>

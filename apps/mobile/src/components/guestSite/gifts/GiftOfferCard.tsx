@@ -54,7 +54,12 @@ export default function GiftOfferCard({ item, isCheckoutOpen }: { item: GiftOffe
             ]}
           >
             {isGiven && <GuestIcon name="checkmark" size={16} />}
-            <GuestText variant="strong" color={isGiven ? 'ink' : 'on_button'} align="center" style={styles.actionLabel}>
+            <GuestText
+              variant="strong"
+              color={isGiven ? 'text' : 'on_button'}
+              align="center"
+              style={styles.actionLabel}
+            >
               {t(isGiven ? 'guest.gifts.given' : 'guest.gifts.give')}
             </GuestText>
           </Row>

@@ -31,7 +31,7 @@ export default function PaymentPage({ paymentId, token }: { paymentId: string; t
   return (
     <GuestPage>
       {payment && <PaymentNotice payment={payment} onRetry={() => setIsRetrying(true)} />}
-      {status === 'loading' && <ActivityIndicator size="large" color={colors.ink} aria-label={t('common.loading')} />}
+      {status === 'loading' && <ActivityIndicator size="large" color={colors.text} aria-label={t('common.loading')} />}
       {status === 'offline' && (
         <GuestNotice
           icon="cloud-offline-outline"

@@ -16,7 +16,7 @@ export default function GuestButton({ variant = 'primary', style, ...props }: Gu
   return (
     <ButtonBase
       {...props}
-      contentColor={isPrimary ? colors.on_button : colors.ink}
+      contentColor={isPrimary ? colors.on_button : colors.text}
       labelStyle={[styles.label, { fontFamily: fonts.bold }, variant === 'plain' && styles.underlined]}
       style={[
         variant === 'plain' ? styles.plain : styles.bordered,

@@ -32,7 +32,7 @@ export default function GuestChoice({ label, isSelected, onPress }: GuestChoiceP
         isSelected && { borderColor: colors.button, backgroundColor: colors.tint },
       ]}
     >
-      <GuestIcon name={isSelected ? 'radio-button-on' : 'radio-button-off'} color={isSelected ? 'ink' : 'muted'} />
+      <GuestIcon name={isSelected ? 'radio-button-on' : 'radio-button-off'} color={isSelected ? 'text' : 'muted'} />
       <GuestText style={styles.label}>{label}</GuestText>
     </Touchable>
   )

@@ -9,6 +9,6 @@ interface GuestIconProps {
   color?: GuestColorName
 }
 
-export default function GuestIcon({ name, size = 22, color = 'ink' }: GuestIconProps) {
+export default function GuestIcon({ name, size = 22, color = 'text' }: GuestIconProps) {
   return <Ionicons name={name} size={size} color={useGuestTheme().colors[color]} aria-hidden />
 }

@@ -17,15 +17,15 @@ export default function GuestRichText({ html }: { html: string }) {
   return (
     <EnrichedText
       selectable
-      style={{ ...BODY_STYLES.body, fontFamily: fonts.body, color: colors.ink }}
+      style={{ ...BODY_STYLES.body, fontFamily: fonts.body, color: colors.text }}
       htmlStyle={{
         h1: SUBHEADING_STYLE,
         h2: SUBHEADING_STYLE,
         h3: SUBHEADING_STYLE,
-        a: { color: colors.ink, textDecorationLine: 'underline' },
+        a: { color: colors.text, textDecorationLine: 'underline' },
         ul: { bulletColor: colors.accent },
-        ol: { markerColor: colors.ink },
-        blockquote: { borderColor: colors.accent, borderWidth: 2, color: colors.ink },
+        ol: { markerColor: colors.text },
+        blockquote: { borderColor: colors.accent, borderWidth: 2, color: colors.text },
       }}
       onLinkPress={({ url }) => openExternalUrl(url)}
     >

@@ -40,7 +40,7 @@ export default function GuestText({ variant = 'body', color, align, style, ...pr
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[BODY_STYLES[variant], { fontFamily, color: colors[color ?? 'ink'], textAlign: align }, style]}
+      style={[BODY_STYLES[variant], { fontFamily, color: colors[color ?? 'text'], textAlign: align }, style]}
       {...props}
     />
   )

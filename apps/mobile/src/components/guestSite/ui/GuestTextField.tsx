@@ -29,7 +29,7 @@ export default function GuestTextField<Values extends FieldValues>({
     borderRadius: fieldRadius,
     borderColor: error ? appColors.danger : colors.muted,
     backgroundColor: colors.surface,
-    color: colors.ink,
+    color: colors.text,
     fontFamily: fonts.body,
   }
 
@@ -52,7 +52,7 @@ export default function GuestTextField<Values extends FieldValues>({
         onBlur={onBlur}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
-        cursorColor={colors.ink}
+        cursorColor={colors.text}
         maxFontSizeMultiplier={2}
         style={[styles.input, themeStyle, inputProps.multiline && styles.multiline, style]}
         {...inputProps}
