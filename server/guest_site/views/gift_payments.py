@@ -22,7 +22,7 @@ STATE_ICONS = {
     CheckoutState.EXPIRED: "clock",
     CheckoutState.PAID: "heart",
     CheckoutState.FAILED: "alert",
-    CheckoutState.REFUNDED: "back",
+    CheckoutState.REFUNDED: "undo",
 }
 
 
