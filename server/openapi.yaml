@@ -8395,7 +8395,7 @@ components:
       properties:
         surface:
           type: string
-        ink:
+        text:
           type: string
         heading:
           type: string
@@ -8406,9 +8406,9 @@ components:
       required:
       - button
       - heading
-      - ink
       - on_button
       - surface
+      - text
     MessageInputRequest:
       type: object
       properties:
@@ -11151,7 +11151,7 @@ components:
           type: string
         surface:
           type: string
-        ink:
+        text:
           type: string
         muted:
           type: string
@@ -11173,11 +11173,11 @@ components:
       - border
       - button
       - heading
-      - ink
       - line
       - muted
       - on_button
       - surface
+      - text
     Ticket:
       type: object
       description: Base for responses built from a model. Read-only fields are all
