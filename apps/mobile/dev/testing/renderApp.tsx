@@ -34,9 +34,14 @@ function openSocket(url) {
 }
 
 // Refetches and closing handshakes outlive the last test, and would keep Jest's worker from exiting.
-afterAll(() => {
+afterAll(async () => {
   webSockets.forEach((socket) => socket.terminate())
+  const requestSockets = Object.values(globalAgent.sockets).flat()
+  const closings = requestSockets.map((socket) => new Promise((resolve) => socket.once('close', resolve)))
   globalAgent.destroy()
+  // A request that rejects after Jest's teardown sets the exit code to 1.
+  await Promise.all(closings)
+  await new Promise((resolve) => setTimeout(resolve))
 })
 
 async function launchApp(device, url) {
