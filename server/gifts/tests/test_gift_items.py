@@ -53,6 +53,14 @@ def test_an_item_without_a_picture_has_that_of_its_category(site, owner_client):
     assert picture["url"] == "/static/catalog/pictures/paw-prints.webp"
 
 
+def test_an_item_whose_picture_was_removed_has_that_of_its_category(site, owner_client):
+    GiftItemFactory(site=site, category="pets", picture_id="removed-picture")
+
+    (item,) = owner_client.get(get_list_url(site)).json()["results"]
+
+    assert item["picture"]["url"] == "/static/catalog/pictures/paw-prints.webp"
+
+
 def test_a_catalogue_item_brings_its_category_and_picture(site, owner_client):
     item = create_item(owner_client, site, catalog_id="sofa.linen.navy.3-seats").json()
 
