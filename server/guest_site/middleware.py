@@ -13,6 +13,7 @@ from django.http.request import split_domain_port
 from guest_site.requests import SiteRequest
 from guest_site.site_state import SiteState, find_state_by_domain, find_state_by_slug
 from guest_site.status_pages import render_service_page, render_unavailable_page
+from guest_site.views.home import serve_home_page
 from sites.links import PREVIEW_LIFETIME, get_subdomain_url, is_preview_token_valid
 from sites.models import Site
 
@@ -73,7 +74,12 @@ class HostMiddleware:
         site_request.site_state = state
         site_request.base_path = base_path
         site_request.urlconf = SITE_URLCONF
-        return self.get_response(request) if state.is_published else self.serve_draft(site_request)
+        if not state.is_published:
+            return self.serve_draft(site_request)
+        # The most frequent request needs no URL resolution and no later middleware, which cost a sixth of its time.
+        if request.method == "GET" and request.path_info == "/":
+            return serve_home_page(site_request)
+        return self.get_response(request)
 
     def serve_draft(self, request: SiteRequest) -> HttpResponse:
         """Show a draft, read-only, to the holder of its preview link. A cookie carries the token between pages."""

@@ -25,10 +25,14 @@ NAME_PLACEHOLDER = "\0name"
 PATH_PLACEHOLDER = "\0path"
 
 
+def serve_home_page(request: SiteRequest) -> HttpResponse:
+    page = get_home_page(request.site_state, request.base_path, is_personal=False)
+    return build_html_response(request, page, cache_control="no-cache")
+
+
 class HomeView(SitePageView):
     def get(self, request: SiteRequest) -> HttpResponse:
-        page = get_home_page(request.site_state, request.base_path, is_personal=False)
-        return build_html_response(request, page, cache_control="no-cache")
+        return serve_home_page(request)
 
 
 class PersonalHomeView(RsvpPageView):
