@@ -1,6 +1,7 @@
 """Phone numbers are stored in E.164."""
 
 import re
+from functools import cache
 
 import phonenumbers
 from phonenumbers import NumberParseException, PhoneNumber, PhoneNumberFormat
@@ -13,7 +14,6 @@ RETIRED_MEXICAN_PREFIX = re.compile(r"^(?:521?|1|4[45])(?=\d{10}$)")
 # Brazilian mobile numbers gained a leading 9 by 2016; WhatsApp still shows many without it.
 SHORT_BRAZILIAN_MOBILE = re.compile(r"^(\d{2})([6-9]\d{7})$")
 PUNCTUATION = str.maketrans("", "", " ().-")
-NATIONAL_DIGITS = re.compile(r"[1-9][0-9]{6,11}")
 
 
 def normalize_phone(text: str, region: str) -> str | None:
@@ -23,14 +23,21 @@ def normalize_phone(text: str, region: str) -> str | None:
 
 
 def read_national_number(text: str, region: str) -> PhoneNumber | None:
-    """Read the usual form, a valid number of `region` with no dialing prefix, several times faster than parsing it."""
-    calling_code = phonenumbers.country_code_for_region(region)
-    digits = text.translate(PUNCTUATION).removeprefix(f"+{calling_code}")
-    if not NATIONAL_DIGITS.fullmatch(digits):
+    """Read the usual forms of a valid number of `region`, several times faster than parsing them."""
+    match = compile_national_pattern(region).fullmatch(text.translate(PUNCTUATION))
+    if match is None:
         return None
-    number = PhoneNumber(country_code=calling_code, national_number=int(digits))
+    number = PhoneNumber(country_code=phonenumbers.country_code_for_region(region), national_number=int(match[1]))
     update_retired_format(number)
     return number if phonenumbers.is_valid_number(number) else None
+
+
+@cache
+def compile_national_pattern(region: str) -> re.Pattern[str]:
+    """Without a plus sign, the calling code counts only before 10 digits: it is also an area code in Brazil."""
+    calling_code = phonenumbers.country_code_for_region(region)
+    trunk_prefix = phonenumbers.ndd_prefix_for_region(region, strip_non_digits=True) or ""
+    return re.compile(rf"(?:\+{calling_code}|{calling_code}(?=[0-9]{{10}})|{trunk_prefix})?([1-9][0-9]{{6,11}})")
 
 
 def parse_number(text: str, region: str) -> PhoneNumber | None:

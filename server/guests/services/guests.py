@@ -19,10 +19,14 @@ from sites.models import Site
 from sites.services.editing import lock_site, notify_owners
 
 
-def build_guest(*, site: Site, name: str, seats: int = 1, seat_names: Sequence[str] = (), **fields: Any) -> Guest:
+def build_guest_fields(*, name: str, seats: int = 1, seat_names: Sequence[str] = (), **fields: Any) -> dict[str, Any]:
     seat_answers = build_seats(seats, seat_names)
     search_text = build_guest_search_text(name, seat_answers)
-    return Guest(site=site, name=name, seats=seats, seat_answers=seat_answers, search_text=search_text, **fields)
+    return {"name": name, "seats": seats, "seat_answers": seat_answers, "search_text": search_text, **fields}
+
+
+def build_guest(**fields: Any) -> Guest:
+    return Guest(**build_guest_fields(**fields))
 
 
 @transaction.atomic

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 
 from django.db import transaction
 
-from core.bulk_inserts import copy_instances
+from core.bulk_inserts import copy_rows
 from core.errors import InvalidInputError
 from guests.importing.columns import Column, map_columns
 from guests.importing.duplicates import StoredGuest, build_import_key, find_duplicate_rows, list_namesake_warnings
@@ -11,7 +11,7 @@ from guests.importing.entries import EntryReader, GuestEntry, RowWarning, Warnin
 from guests.importing.headers import ColumnField
 from guests.importing.tables import Table
 from guests.models import Guest
-from guests.services.guests import build_guest, generate_unused_codes, require_guest_capacity
+from guests.services.guests import build_guest_fields, generate_unused_codes, require_guest_capacity
 from notifications.live_updates import Topic
 from sites.countries import COUNTRIES
 from sites.models import Site
@@ -69,9 +69,10 @@ def import_guests(
 
 
 def create_guests(site: Site, entries: list[GuestEntry]) -> None:
-    guests = [
-        build_guest(
-            site=site,
+    # A generator lets PostgreSQL insert rows while the next ones are built.
+    rows = (
+        build_guest_fields(
+            site_id=site.id,
             name=entry.name,
             group=entry.group,
             email=entry.email,
@@ -82,6 +83,6 @@ def create_guests(site: Site, entries: list[GuestEntry]) -> None:
             import_key=build_import_key(entry),
         )
         for entry, invite_code in zip(entries, generate_unused_codes(len(entries)), strict=True)
-    ]
-    copy_instances(Guest, guests)
+    )
+    copy_rows(Guest, rows)
     notify_owners(site_id=site.id, topic=Topic.GUESTS)

@@ -1,4 +1,5 @@
 import phonenumbers
+import pytest
 from hypothesis import given, strategies
 
 from guests.phones import parse_number, read_national_number
@@ -21,6 +22,11 @@ def test_a_national_number_is_read_as_the_parser_reads_it(region_and_text):
     region, text = region_and_text
 
     assert read_national_number(text, region).national_number == parse_number(text, region).national_number
+
+
+@pytest.mark.parametrize("text", ["081 99876-1234", "5581998761234", "81 9876-1234"])
+def test_a_prefixed_or_shortened_brazilian_number_is_read(text):
+    assert read_national_number(text, "BR").national_number == 81998761234
 
 
 def test_a_foreign_number_is_left_to_the_parser():

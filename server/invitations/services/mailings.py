@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
-from core.bulk_inserts import copy_instances
+from core.bulk_inserts import copy_rows
 from core.errors import ConflictError
 from core.rate_limits import RateLimit, consume_rate_limit
 from guests.selectors import list_guests
@@ -47,8 +47,8 @@ def create_mailing(
     for guest in guests:
         skip_reason = SkipReason.ALREADY_QUEUED if guest.id in queued_guest_ids else find_skip_reason(guest, kind)
         status = DeliveryStatus.SKIPPED if skip_reason else DeliveryStatus.QUEUED
-        deliveries.append(Delivery(guest_id=guest.id, status=status, skip_reason=skip_reason, **common_fields))
-    copy_instances(Delivery, deliveries)
+        deliveries.append({"guest_id": guest.id, "status": status, "skip_reason": skip_reason, **common_fields})
+    copy_rows(Delivery, deliveries)
     release_deliveries(site)
     notify_owners(site_id=site.id, topic=Topic.GUESTS)
     return mailing
