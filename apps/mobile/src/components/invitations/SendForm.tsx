@@ -39,6 +39,7 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
   const recipients = listAudience(audience)
   const emailCount = recipients.filter(canReceiveEmail).length
   const phoneRecipients = recipients.filter((guest) => guest.phone !== '')
+  const isWhatsappPrimary = phoneRecipients.length > emailCount
   const unreachableCount = recipients.filter((guest) => !canReceiveEmail(guest) && guest.phone === '').length
 
   const form = useMailingForm(kind, recipients, (mailing) => router.replace(`/guests/mailings/${mailing.id}`))
@@ -74,9 +75,10 @@ export default function SendForm({ guests, selectedGuests, initialKind }: SendFo
       title={t('invitations.send.title')}
       form={{ ...form, submit: confirmAndSend }}
       submitLabel={t('invitations.send.byEmail', { number: emailCount })}
+      submitVariant={isWhatsappPrimary ? 'secondary' : 'primary'}
       footer={
         <Button
-          variant="secondary"
+          variant={isWhatsappPrimary ? 'primary' : 'secondary'}
           icon="logo-whatsapp"
           needsConnection
           label={t('invitations.send.byWhatsapp', { number: phoneRecipients.length })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
-import Button from '@/components/ui/Button'
+import Button, { type ButtonProps } from '@/components/ui/Button'
 import Column from '@/components/ui/Column'
 import Notice from '@/components/ui/Notice'
 import { type FormController, SLOW_REQUEST_MS } from '@/hooks/useApiForm'
@@ -20,6 +20,7 @@ const RETRYABLE_CODES = ['offline', 'timeout', 'unknown']
 interface FormScreenProps extends ScreenFrameProps {
   form: FormController
   submitLabel?: string
+  submitVariant?: ButtonProps['variant']
   /** False for a form that holds nothing worth a question, such as sign-in. */
   confirmsDiscard?: boolean
 }
@@ -28,6 +29,7 @@ interface FormScreenProps extends ScreenFrameProps {
 export default function FormScreen({
   form,
   submitLabel,
+  submitVariant,
   confirmsDiscard = true,
   footer,
   children,
@@ -45,6 +47,7 @@ export default function FormScreen({
       {form.errorCode && <Notice tone="danger" message={translateErrorCode(form.errorCode)} />}
       <Button
         label={canRetry ? t('common.retry') : (submitLabel ?? t('common.save'))}
+        variant={submitVariant}
         onPress={form.submit}
         isLoading={form.isSaving && !isSlow}
         needsConnection
