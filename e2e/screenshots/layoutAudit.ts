@@ -7,10 +7,10 @@ export function listTextDefects(page: Page): Promise<string[]> {
     const WORD = /(?<![\w@/.-])\p{L}{2,18}(?![\w@/-]|\.\w)/gu
     const UNTRANSLATED_TEXT = /^[a-z]\w+(\.[a-z]\w+)+\.[a-z]+[A-Z_]\w*$|\{\{|\bundefined\b|\bNaN\b/
 
-    function listRects(node: Node, start = 0, end = node.textContent!.length): DOMRect[] {
+    function listRects(node: Node, { 0: text, index }: RegExpExecArray): DOMRect[] {
       const range = document.createRange()
-      range.setStart(node, start)
-      range.setEnd(node, end)
+      range.setStart(node, index)
+      range.setEnd(node, index + text.length)
       return [...range.getClientRects()].filter((rect) => rect.width > 0)
     }
 
@@ -26,7 +26,8 @@ export function listTextDefects(page: Page): Promise<string[]> {
 
     /** Compares the text with its control and its clipping ancestors, up to the first one that scrolls sideways. */
     function isOverflowing(node: Node): boolean {
-      const rects = listRects(node)
+      // A space at the end of a line may hang outside it.
+      const rects = [...node.textContent!.matchAll(/\S+/g)].flatMap((match) => listRects(node, match))
       for (const ancestor of listAncestors(node.parentElement)) {
         const { overflowX, overflowY } = getComputedStyle(ancestor)
         if (['auto', 'scroll'].includes(overflowX) && overflowY === 'hidden') return false
@@ -41,7 +42,7 @@ export function listTextDefects(page: Page): Promise<string[]> {
     function hasBrokenWord(node: Node): boolean {
       if (getComputedStyle(node.parentElement!).hyphens === 'auto') return false
       return [...node.textContent!.matchAll(WORD)].some(
-        ({ 0: word, index }) => new Set(listRects(node, index, index + word.length).map((rect) => rect.top)).size > 1,
+        (match) => new Set(listRects(node, match).map((rect) => rect.top)).size > 1,
       )
     }
 
