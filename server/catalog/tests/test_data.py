@@ -62,10 +62,10 @@ def test_each_idea_lists_its_variant_sets_in_title_order():
         assert kinds == sorted(set(kinds), key=VariantKind.values.index), idea.id
 
 
-def test_each_picture_that_the_catalogue_names_has_a_file():
+def test_the_picture_files_are_those_that_the_catalogue_names():
     file_stems = {path.stem for path in Path(finders.find("catalog/pictures")).glob("*.webp")}
 
-    assert list_picture_ids() - file_stems == set()
+    assert file_stems == list_picture_ids()
 
 
 @pytest.mark.parametrize(("currency_code", "exponent"), CURRENCY_EXPONENTS.items())
