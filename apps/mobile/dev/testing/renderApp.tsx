@@ -33,8 +33,9 @@ function openSocket(url) {
   return socket
 }
 
-// Refetches and closing handshakes outlive the last test, and would keep Jest's worker from exiting.
+// Cache timers, refetches and closing handshakes outlive the last test, and would keep Jest's worker from exiting.
 afterAll(async () => {
+  queryClient.clear()
   webSockets.forEach((socket) => socket.terminate())
   const requestSockets = Object.values(globalAgent.sockets).flat()
   const closings = requestSockets.map((socket) => new Promise((resolve) => socket.once('close', resolve)))
