@@ -10,6 +10,8 @@ from rest_framework.pagination import PageNumberPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from core.serializers import get_shared_serializer
+
 
 class Pagination(PageNumberPagination):
     page_size = 100
@@ -24,13 +26,13 @@ PAGE_PARAMETERS = [
 
 
 def build_page_response(
-    request: Request, rows: QuerySet | list[Any], serializer_class: type[serializers.BaseSerializer]
+    request: Request, rows: QuerySet | list[Any], serializer_class: type[serializers.Serializer]
 ) -> Response:
     pagination = Pagination()
     page_rows = pagination.paginate_queryset(rows, request)
     assert pagination.page is not None
     # `serializer.data` would keep every model instance in a reference cycle.
-    serializer = serializer_class()
+    serializer = get_shared_serializer(serializer_class)
     return Response(
         {
             "count": pagination.page.paginator.count,
