@@ -58,22 +58,24 @@ def test_names_of_1_to_60_letters_stay_inside_the_text_area(design_id):
 
 
 @pytest.mark.parametrize("design_id", DESIGNS)
-def test_design_renders_names_of_1_and_60_letters(design_id):
+@pytest.mark.parametrize("cover_jpeg", [None, COVER_JPEG], ids=["without_cover", "with_cover"])
+def test_design_renders_names_of_1_and_60_letters(design_id, cover_jpeg):
     layout = get_first_layout(design_id)
 
-    short, long = (render_hero_image(layout, create_content(*names), (98, 160)) for names in NAME_PAIRS[:2])
+    short, long = (render_hero_image(layout, create_content(*names), (98, 160), cover_jpeg) for names in NAME_PAIRS[:2])
 
     assert ImageChops.difference(short, long).getbbox() is not None
 
 
 @pytest.mark.parametrize("design_id", DESIGNS)
-def test_design_shows_the_cover_only_in_a_photo_slot(design_id):
+@pytest.mark.parametrize("cover_jpeg", [None, COVER_JPEG], ids=["without_cover", "with_cover"])
+def test_design_shows_the_cover_only_in_a_photo_slot(design_id, cover_jpeg):
     layout = get_first_layout(design_id)
 
-    image = render_hero_image(layout, create_content(), (98, 160), COVER_JPEG)
+    image = render_hero_image(layout, create_content(*NAME_PAIRS[1]), (98, 160), cover_jpeg)
 
     has_cover_pixels = any(green > 245 and red < 10 for _, (red, green, _) in image.getcolors(98 * 160))
-    assert has_cover_pixels == has_photo_slot(layout.design)
+    assert has_cover_pixels == (cover_jpeg is not None and has_photo_slot(layout.design))
 
 
 @given(

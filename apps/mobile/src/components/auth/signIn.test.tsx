@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createInMemoryApi } from '../../../dev/inMemoryApi/records'
+import { buildSummary, createInMemoryApi } from '../../../dev/inMemoryApi/records'
 import { fillField, pressButton, renderApp } from '../../../dev/testing/renderApp'
 
 async function requestCode(api) {
@@ -11,11 +11,13 @@ async function requestCode(api) {
 }
 
 test('a code signs a couple in to My Site', async () => {
-  await requestCode(createInMemoryApi())
+  const api = createInMemoryApi()
+  api.setRecord('/sites/{site_id}/summary', buildSummary())
+  await requestCode(api)
 
   await fillField('Code', '000000')
 
-  expect(await screen.findByRole('tab', { name: 'My site', selected: true })).toBeVisible()
+  expect(await screen.findByRole('switch', { name: 'Published' })).toBeChecked()
 })
 
 test('a couple without a site lands on Create Site', async () => {
